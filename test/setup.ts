@@ -1,0 +1,7 @@
+import '@shopify/flash-list/jestSetup';
+
+jest.mock('react-native-localize', () => require('react-native-localize/mock'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
