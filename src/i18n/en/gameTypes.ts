@@ -1,0 +1,5 @@
+export const gameTypes = {
+  pool: 'Pool',
+  pyramid: 'Pyramid',
+  snooker: 'Snooker',
+};

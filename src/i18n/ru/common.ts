@@ -1,0 +1,62 @@
+import type {common as source} from '../en/common';
+import type {Translation} from '../types';
+
+export const common: Translation<typeof source> = {
+  back: 'Назад',
+  cancel: 'Отмена',
+  close: 'Закрыть',
+  save: 'Сохранить',
+  done: 'Готово',
+  edit: 'Изменить',
+  change: 'Изменить',
+  continue: 'Продолжить',
+  retry: 'Повторить',
+  seeAll: 'Все',
+  all: 'Все',
+  more: 'Ещё',
+  you: 'Вы',
+  game: 'Игра',
+  loading: 'Загрузка',
+  today: 'Сегодня',
+  tomorrow: 'Завтра',
+  yesterday: 'Вчера',
+  clearSearch: 'Очистить поиск',
+  chooseDate: 'Выберите дату',
+  chooseDateTime: 'Выберите дату и время',
+  increase: 'Увеличить: {{label}}',
+  decrease: 'Уменьшить: {{label}}',
+  addFrame: 'Добавить партию: {{name}}',
+  removeFrame: 'Убрать партию: {{name}}',
+  choosePlayer: 'Выбрать соперника',
+  labelWithBadge: '{{label}}, новых: {{count}}',
+  tooShort: {
+    one: 'Напишите хотя бы {{count}} символ.',
+    few: 'Напишите хотя бы {{count}} символа.',
+    many: 'Напишите хотя бы {{count}} символов.',
+  },
+  sync: {
+    offline: 'Нет сети · обновлено {{time}}',
+    failed: 'Не удалось обновить · данные на {{time}}',
+  },
+  loadError: {
+    title: 'Не удалось загрузить',
+    message: 'Проверьте соединение и попробуйте ещё раз.',
+    offlineTitle: 'Нет сети',
+    offlineMessage: 'Загрузим, как только появится связь.',
+  },
+  crash: {
+    title: 'Вышел кикс',
+    message: 'На этом экране что-то пошло не так. Ваши матчи в сохранности.',
+  },
+  suspended: {
+    title: 'Аккаунт приостановлен: только просмотр',
+    reason: 'Причина: {{reason}}',
+    noReason: 'Можно всё смотреть, но нельзя ничего менять.',
+  },
+  discard: {
+    title: 'Выйти без сохранения?',
+    message: 'Введённые данные не сохранены.',
+    confirm: 'Выйти',
+    cancel: 'Остаться',
+  },
+};

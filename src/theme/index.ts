@@ -1,0 +1,7 @@
+export {avatarColors, mainButtonColors, materials} from './colors';
+export type {Colors, Material, Tone} from './colors';
+export {createStyles} from './createStyles';
+export {radii, sizes, spacing, type Spacing} from './metrics';
+export {getCardSurface, getGlowSurface} from './surfaces';
+export {ThemeProvider, useTheme, type ThemePreference} from './ThemeProvider';
+export {fonts, typography, type TextVariant} from './typography';

@@ -1,0 +1,24 @@
+import type {TextStyle} from 'react-native';
+
+export const fonts = {
+  regular: 'Nunito-Regular',
+  bold: 'Nunito-Bold',
+  extraBold: 'Nunito-ExtraBold',
+  black: 'Nunito-Black',
+};
+
+export const typography = {
+  caption: {fontFamily: fonts.bold, fontSize: 11},
+  small: {fontFamily: fonts.regular, fontSize: 13},
+  smallStrong: {fontFamily: fonts.extraBold, fontSize: 13},
+  body: {fontFamily: fonts.regular, fontSize: 16},
+  bodyStrong: {fontFamily: fonts.extraBold, fontSize: 16},
+  heading: {fontFamily: fonts.extraBold, fontSize: 18},
+  title: {fontFamily: fonts.extraBold, fontSize: 22},
+  number: {fontFamily: fonts.black, fontSize: 22},
+  display: {fontFamily: fonts.black, fontSize: 34, lineHeight: 42},
+  hero: {fontFamily: fonts.black, fontSize: 52, lineHeight: 60},
+  score: {fontFamily: fonts.black, fontSize: 88, lineHeight: 102},
+} satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof typography;
