@@ -1,0 +1,9 @@
+export function createElement<TagName extends keyof HTMLElementTagNameMap>(
+  tagName: TagName,
+  properties: Partial<HTMLElementTagNameMap[TagName]> = {},
+  ...children: (Node | string)[]
+): HTMLElementTagNameMap[TagName] {
+  const element = Object.assign(document.createElement(tagName), properties);
+  element.append(...children);
+  return element;
+}
