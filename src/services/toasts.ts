@@ -9,8 +9,23 @@ const DURATIONS_MS: Record<ToastType, number> = {
   error: 6000,
 };
 
+let latestToast: {type: ToastType; message: string; expiresAt: number} | null =
+  null;
+
+/** Shows the latest toast in the topmost host for the rest of its duration. */
+export function resumeLatestToast(): void {
+  if (latestToast && latestToast.expiresAt > Date.now()) {
+    Toast.show({
+      type: latestToast.type,
+      text1: latestToast.message,
+      visibilityTime: latestToast.expiresAt - Date.now(),
+    });
+  }
+}
+
 function showToast(type: ToastType, message: string): void {
-  Toast.show({type, text1: message, visibilityTime: DURATIONS_MS[type]});
+  latestToast = {type, message, expiresAt: Date.now() + DURATIONS_MS[type]};
+  resumeLatestToast();
   AccessibilityInfo.announceForAccessibility(message);
 }
 

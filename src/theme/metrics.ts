@@ -4,4 +4,9 @@ export type Spacing = keyof typeof spacing;
 
 export const radii = {button: 12, card: 18, header: 24, pill: 999};
 
-export const sizes = {touchTarget: 44, field: 46, header: 52};
+export const sizes = {
+  touchTarget: 44,
+  field: 46,
+  header: 52,
+  maximumContentWidth: 720,
+};

@@ -1,0 +1,21 @@
+import {createStyles, radii, sizes, spacing} from '@/theme';
+
+export const useStyles = createStyles(({colors}) => ({
+  target: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    justifyContent: 'center',
+  },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm - 2,
+    minHeight: 36,
+    paddingHorizontal: spacing.md + 2,
+    borderRadius: radii.button + 2,
+    backgroundColor: colors.control,
+  },
+  selected: {backgroundColor: colors.primary},
+  label: {flexShrink: 1},
+}));

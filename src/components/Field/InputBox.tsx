@@ -1,0 +1,61 @@
+import {
+  BottomSheetTextInput,
+  useBottomSheetInternal,
+} from '@gorhom/bottom-sheet';
+import {useState, type ReactNode} from 'react';
+import {TextInput, View, type TextInputProps} from 'react-native';
+
+import {useTheme} from '@/theme';
+
+import {Icon, type IconName} from '../Icon';
+import {useStyles} from './styles';
+
+export interface InputBoxProps extends Omit<TextInputProps, 'style'> {
+  label: string;
+  icon?: IconName;
+  trailing?: ReactNode;
+  isInvalid?: boolean;
+}
+
+export function InputBox({
+  label,
+  icon,
+  trailing,
+  isInvalid = false,
+  onFocus,
+  onBlur,
+  ...props
+}: InputBoxProps) {
+  const styles = useStyles();
+  const {colors, isDark} = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  // A sheet moves above the keyboard only for its own input component.
+  const Input = useBottomSheetInternal(true) ? BottomSheetTextInput : TextInput;
+  return (
+    <View
+      style={[
+        styles.box,
+        isFocused && styles.focusedBox,
+        isInvalid && styles.invalidBox,
+      ]}>
+      {icon && <Icon name={icon} size={20} tone="mutedText" />}
+      <Input
+        aria-label={label}
+        placeholderTextColor={colors.mutedText}
+        selectionColor={colors.link}
+        keyboardAppearance={isDark ? 'dark' : 'light'}
+        onFocus={event => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={event => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[styles.input, props.multiline && styles.multilineInput]}
+        {...props}
+      />
+      {trailing}
+    </View>
+  );
+}

@@ -1,0 +1,5 @@
+import {createStyles, getCardSurface} from '@/theme';
+
+export const useStyles = createStyles(({colors}) => ({
+  group: {...getCardSurface(colors), overflow: 'hidden'},
+}));

@@ -1,0 +1,29 @@
+import {createStyles, sizes, spacing} from '@/theme';
+
+export const useStyles = createStyles(({colors}) => ({
+  screen: {flex: 1, backgroundColor: colors.background},
+  column: {
+    flex: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.maximumContentWidth,
+  },
+  header: {
+    zIndex: 1,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+  },
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+  },
+  scrollContent: {flexGrow: 1, paddingBottom: spacing.xl},
+  fixedContent: {flex: 1},
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.lg,
+  },
+}));

@@ -1,0 +1,111 @@
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import {useEffect, type ReactNode} from 'react';
+import {Modal, Pressable, View} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {translateMessage} from '@/i18n';
+import {resumeLatestToast} from '@/services/toasts';
+import {spacing} from '@/theme';
+
+import {IconButton} from '../IconButton';
+import {Text} from '../Text';
+import {ToastHost} from '../ToastHost';
+import {useStyles} from './styles';
+
+export interface SheetProps {
+  isVisible: boolean;
+  title: string;
+  message?: string;
+  onClose: () => void;
+  /** False keeps a stray swipe or backdrop tap from closing the sheet. */
+  isDismissible?: boolean;
+  children?: ReactNode;
+}
+
+const ANIMATION = {duration: 220};
+
+function Background({style}: BottomSheetBackgroundProps) {
+  const styles = useStyles();
+  return <View style={[style, styles.background]} />;
+}
+
+function Handle() {
+  const styles = useStyles();
+  return <View style={styles.handle} />;
+}
+
+function OpenSheet({
+  title,
+  message,
+  onClose,
+  isDismissible = true,
+  children,
+}: SheetProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+
+  // A modal covers the root toast host, so it has its own and hands back on closing.
+  useEffect(() => resumeLatestToast, []);
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}>
+      <GestureHandlerRootView style={styles.root}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          disabled={!isDismissible}
+          onPress={onClose}
+          style={styles.backdrop}
+        />
+        <BottomSheet
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          animationConfigs={ANIMATION}
+          backgroundComponent={Background}
+          handleComponent={Handle}
+          enablePanDownToClose={isDismissible}
+          keyboardBlurBehavior="restore"
+          topInset={insets.top + spacing.xl}
+          onClose={onClose}>
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View
+              style={[
+                styles.content,
+                {paddingBottom: insets.bottom + spacing.lg},
+              ]}>
+              <View style={styles.header}>
+                <Text role="heading" variant="title" style={styles.title}>
+                  {title}
+                </Text>
+                <IconButton
+                  icon="close"
+                  tone="mutedText"
+                  label={translateMessage('common.close')}
+                  onPress={onClose}
+                />
+              </View>
+              {message !== undefined && <Text tone="mutedText">{message}</Text>}
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+        <ToastHost />
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+/** A modal bottom sheet. Its children are mounted only while it is visible. */
+export function Sheet(props: SheetProps) {
+  return props.isVisible ? <OpenSheet {...props} /> : null;
+}

@@ -1,0 +1,46 @@
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import Toast, {type ToastConfig} from 'react-native-toast-message';
+
+import type {ToastType} from '@/services/toasts';
+import {spacing, type Tone} from '@/theme';
+
+import {Icon, type IconName} from '../Icon';
+import {Text} from '../Text';
+import {useStyles} from './styles';
+
+interface ToastCardProps {
+  type: ToastType;
+  text1?: string;
+  isVisible: boolean;
+}
+
+const APPEARANCES: Record<ToastType, {name: IconName; tone: Tone}> = {
+  success: {name: 'check-circle', tone: 'positive'},
+  error: {name: 'alert-circle', tone: 'negative'},
+  info: {name: 'information', tone: 'gold'},
+};
+
+function ToastCard({type, text1, isVisible}: ToastCardProps) {
+  const styles = useStyles();
+  if (!text1) {
+    return null;
+  }
+  return (
+    <View role="alert" aria-hidden={!isVisible} style={styles.toast}>
+      <Icon {...APPEARANCES[type]} />
+      <Text style={styles.message}>{text1}</Text>
+    </View>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = {
+  success: props => <ToastCard {...props} type="success" />,
+  error: props => <ToastCard {...props} type="error" />,
+  info: props => <ToastCard {...props} type="info" />,
+};
+
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+  return <Toast config={TOAST_CONFIG} topOffset={insets.top + spacing.sm} />;
+}
