@@ -3,28 +3,32 @@ import type {SessionTokens} from '@/services';
 import {createElement} from '../createElement';
 import {getDeviceState, updateDeviceState} from '../fakes/deviceState';
 
-const TEST_LOGINS = [
-  {email: 'mira@cueline.test', description: 'player'},
-  {email: 'tom@cueline.test', description: 'player'},
-  {email: 'olga@cueline.test', description: 'organizer'},
-  {email: 'max@cueline.test', description: 'moderator'},
-  {email: 'sam@cueline.test', description: 'suspended'},
-  {email: 'nina@cueline.test', description: 'new account'},
-];
+interface TestLogin {
+  email: string;
+  description: string;
+}
+
+async function fetchJson<Result>(
+  url: string,
+  options?: RequestInit,
+): Promise<Result> {
+  const response = await fetch(url, options);
+  if (!response.ok) {
+    throw new Error(`${url} returned ${response.status}`);
+  }
+  return response.json();
+}
 
 /** Restarts the app with a session for `email` and no data of the previous account. */
 async function signIn(apiBaseUrl: string, email: string): Promise<void> {
-  const response = await fetch(`${apiBaseUrl}/dev/sessions`, {
-    method: 'POST',
-    headers: {'Content-Type': 'application/json'},
-    body: JSON.stringify({email}),
-  });
-  if (!response.ok) {
-    throw new Error(
-      `POST /dev/sessions returned ${response.status} for ${email}`,
-    );
-  }
-  const {accessToken, refreshToken}: SessionTokens = await response.json();
+  const {accessToken, refreshToken} = await fetchJson<SessionTokens>(
+    `${apiBaseUrl}/dev/sessions`,
+    {
+      method: 'POST',
+      headers: {'Content-Type': 'application/json'},
+      body: JSON.stringify({email}),
+    },
+  );
   const {notificationPermission, location} = getDeviceState();
   sessionStorage.clear();
   updateDeviceState({
@@ -36,25 +40,29 @@ async function signIn(apiBaseUrl: string, email: string): Promise<void> {
 }
 
 export function createLoginSection(apiBaseUrl: string): HTMLElement {
+  const list = createElement('div');
   const errorText = createElement('p');
-  const buttons = TEST_LOGINS.map(({email, description}) =>
-    createElement(
+  const showError = (error: unknown) =>
+    errorText.replaceChildren(String(error));
+
+  function createLoginButton({email, description}: TestLogin): HTMLElement {
+    return createElement(
       'button',
-      {
-        onclick: () =>
-          signIn(apiBaseUrl, email).catch(error =>
-            errorText.replaceChildren(String(error)),
-          ),
-      },
+      {onclick: () => signIn(apiBaseUrl, email).catch(showError)},
       createElement('strong', {}, email),
       createElement('span', {}, description),
-    ),
-  );
+    );
+  }
+
+  fetchJson<{items: TestLogin[]}>(`${apiBaseUrl}/dev/logins`)
+    .then(({items}) => list.append(...items.map(createLoginButton)))
+    .catch(showError);
+
   return createElement(
     'section',
     {},
     createElement('h2', {}, 'Test logins'),
-    ...buttons,
+    list,
     errorText,
   );
 }

@@ -1,0 +1,6 @@
+import {createPlaywrightConfig} from '../harness/createPlaywrightConfig';
+
+export default createPlaywrightConfig({
+  testDirectory: 'test/screenshots',
+  isSeeded: true,
+});
