@@ -1,0 +1,63 @@
+"""Flask configuration that is the same for every entry point."""
+
+from datetime import timedelta
+from typing import Any
+
+from sqlalchemy import make_url
+
+Config = dict[str, Any]
+
+MAX_BODY_BYTES = 64 * 1024
+REDIS_TIMEOUT_SECONDS = 1
+REDIS_TIMEOUT_OPTIONS = {
+    "socket_timeout": REDIS_TIMEOUT_SECONDS,
+    "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+}
+
+
+def build_config(
+    *, database_url: str, redis_url: str, secret_key: str, public_url: str, operator_contact: str
+) -> Config:
+    """Return the base configuration, which an entry point may extend or override."""
+    url = make_url(database_url).set(drivername="postgresql+psycopg")
+    # Prefixing keys and channels with the database name lets installations share one Redis.
+    redis_prefix = f"{url.database}:"
+    return {
+        "SECRET_KEY": secret_key,
+        "PUBLIC_URL": public_url.rstrip("/"),
+        "OPERATOR_CONTACT": operator_contact,
+        "PROXY_COUNT": 0,
+        "MAX_CONTENT_LENGTH": MAX_BODY_BYTES,
+        "SQLALCHEMY_DATABASE_URI": url,
+        "SQLALCHEMY_ENGINE_OPTIONS": {
+            "pool_size": 10,
+            "max_overflow": 10,
+            "pool_timeout": 10,
+            "pool_pre_ping": True,
+            "hide_parameters": True,
+            "connect_args": {"connect_timeout": 3, "options": "-c timezone=UTC -c jit=off"},
+        },
+        "REDIS_URL": redis_url,
+        "REDIS_PREFIX": redis_prefix,
+        "SOCKETIO_MESSAGE_QUEUE": redis_url,
+        "SOCKETIO_CHANNEL": f"{redis_prefix}socketio",
+        "SOCKETIO_ASYNC_MODE": "gevent",
+        "SOCKETIO_ALLOWED_ORIGINS": None,
+        "JWT_ACCESS_TOKEN_EXPIRES": timedelta(minutes=15),
+        "JWT_REFRESH_TOKEN_EXPIRES": timedelta(days=90),
+        "RATELIMIT_STORAGE_URI": redis_url,
+        "RATELIMIT_STORAGE_OPTIONS": dict(REDIS_TIMEOUT_OPTIONS),
+        "RATELIMIT_KEY_PREFIX": redis_prefix,
+        "RATELIMIT_IN_MEMORY_FALLBACK_ENABLED": True,
+        "CELERY": {
+            "broker_url": redis_url,
+            "broker_transport_options": {"global_keyprefix": redis_prefix, **REDIS_TIMEOUT_OPTIONS},
+            "broker_connection_retry_on_startup": True,
+            "broker_connection_max_retries": None,
+            "task_publish_retry": False,
+            "task_ignore_result": True,
+        },
+        "API_TITLE": "Cueline",
+        "API_VERSION": "1",
+        "OPENAPI_VERSION": "3.1.0",
+    }

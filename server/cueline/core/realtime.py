@@ -1,0 +1,39 @@
+"""Publishing of Socket.IO events. `accounts.sockets` handles the connections."""
+
+from collections.abc import Iterable, Sequence
+from typing import Any
+from uuid import UUID
+
+from socketio import RedisManager
+
+from cueline.core.config import REDIS_TIMEOUT_OPTIONS
+from cueline.core.services import get_services
+from cueline.core.transaction import Transaction
+
+
+class RedisEventPublisher:
+    """`EventPublisher` that reaches the sockets of every API process, also from a worker."""
+
+    def __init__(self, redis_url: str, channel: str) -> None:
+        self._manager = RedisManager(
+            redis_url, channel=channel, write_only=True, redis_options=dict(REDIS_TIMEOUT_OPTIONS)
+        )
+
+    def publish(self, event: str, payload: Any, rooms: Sequence[str]) -> None:
+        self._manager.emit(event, payload, namespace="/", to=list(rooms))
+
+
+def get_user_room(user_id: UUID) -> str:
+    return f"user:{user_id}"
+
+
+def publish_event(transaction: Transaction, event: str, payload: Any, *rooms: str) -> None:
+    """Emit `event` with the JSON-serializable `payload` to `rooms` after the commit."""
+    if rooms:
+        publisher = get_services().event_publisher
+        transaction.run_after_commit(lambda: publisher.publish(event, payload, rooms))
+
+
+def publish_change(transaction: Transaction, user_ids: Iterable[UUID], *tags: str) -> None:
+    """Tell the apps of `user_ids` to refetch the operations that have the OpenAPI `tags`."""
+    publish_event(transaction, "data:changed", {"tags": list(tags)}, *map(get_user_room, user_ids))
