@@ -1,0 +1,97 @@
+"""Creation of notifications: an inbox row, and a push unless the category is muted."""
+
+from collections.abc import Sequence
+from dataclasses import asdict, dataclass
+from functools import partial
+from typing import Any
+from uuid import uuid4
+
+from sqlalchemy import select
+
+from cueline.accounts.models import DELETED_PLAYER_NAME, User
+from cueline.core.database import db
+from cueline.core.localization import Language, LocalizedText
+from cueline.core.realtime import publish_change
+from cueline.core.services import PushMessage, get_services
+from cueline.core.transaction import Transaction
+from cueline.notifications.models import MutedCategory, Notification, NotificationCategory
+
+ACTOR_PLACEHOLDER = "{actor}"
+LINK_PREFIX = "cueline://"
+
+
+@dataclass(frozen=True)
+class NotificationTemplate:
+    """Text of one kind of notification. `{actor}` stands for a player's current name."""
+
+    category: NotificationCategory
+    title: LocalizedText
+    body: LocalizedText
+
+
+def notify_user(
+    transaction: Transaction,
+    recipient: User,
+    template: NotificationTemplate,
+    path: str,
+    actor: User | None = None,
+    **values: object,
+) -> None:
+    """Notify `recipient`. A tap opens the deep link `path`, such as `invites/<id>`."""
+    notify_users(transaction, [recipient], template, path, actor, **values)
+
+
+def notify_users(
+    transaction: Transaction,
+    recipients: Sequence[User],
+    template: NotificationTemplate,
+    path: str,
+    actor: User | None = None,
+    **values: object,
+) -> None:
+    """Send one notification to all `recipients`, with a constant number of queries."""
+    recipient_by_id = {user.id: user for user in recipients if not user.is_deleted}
+    if not recipient_by_id:
+        return
+    muted_user_ids = set(
+        db.session.scalars(
+            select(MutedCategory.user_id).where(
+                MutedCategory.user_id.in_(recipient_by_id),
+                MutedCategory.category == template.category,
+            )
+        )
+    )
+    for recipient in recipient_by_id.values():
+        notification = Notification(
+            id=uuid4(),
+            user_id=recipient.id,
+            actor=actor,
+            category=template.category,
+            titles=asdict(template.title.fill(actor=ACTOR_PLACEHOLDER, **values)),
+            bodies=asdict(template.body.fill(actor=ACTOR_PLACEHOLDER, **values)),
+            link=LINK_PREFIX + path,
+        )
+        db.session.add(notification)
+        if recipient.id not in muted_user_ids:
+            message = build_push_message(notification, recipient.language)
+            transaction.run_after_commit(partial(get_services().push_sender.send, message))
+    publish_change(transaction, recipient_by_id, "notifications", "home")
+
+
+def build_push_message(notification: Notification, language: Language) -> PushMessage:
+    return PushMessage(
+        notification_id=notification.id,
+        user_id=notification.user_id,
+        category=notification.category,
+        title=render_text(notification.titles, notification.actor, language),
+        body=render_text(notification.bodies, notification.actor, language),
+        link=notification.link,
+    )
+
+
+def render_text(text_by_language: dict[str, Any], actor: User | None, language: Language) -> str:
+    text: str = text_by_language[language]
+    if actor is None:
+        return text
+    name = DELETED_PLAYER_NAME.render(language) if actor.is_deleted else actor.display_name
+    return text.replace(ACTOR_PLACEHOLDER, name)
