@@ -1,0 +1,37 @@
+"""Everything that the features contribute to the application."""
+
+from datetime import timedelta
+from typing import Any
+
+import click
+from flask import Blueprint
+
+from cueline.accounts import auth_routes
+from cueline.accounts import commands as account_commands
+from cueline.accounts import routes as account_routes
+from cueline.accounts import tasks as account_tasks
+from cueline.clubs import models as club_models  # noqa: F401
+from cueline.core import health
+from cueline.notifications import routes as notification_routes
+from cueline.notifications import tasks as notification_tasks
+
+API_BLUEPRINTS = [
+    health.blueprint,
+    auth_routes.blueprint,
+    account_routes.account_blueprint,
+    account_routes.city_blueprint,
+    notification_routes.inbox_blueprint,
+    notification_routes.push_blueprint,
+]
+
+# HTML pages, which are not part of the OpenAPI document.
+PAGE_BLUEPRINTS: list[Blueprint] = []
+
+COMMANDS: list[click.Command] = [
+    account_commands.grant_moderator,
+]
+
+INTERVAL_BY_PERIODIC_TASK: dict[Any, timedelta] = {
+    account_tasks.delete_expired_credentials: timedelta(hours=1),
+    notification_tasks.delete_old_notifications: timedelta(hours=1),
+}

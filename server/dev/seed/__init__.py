@@ -1,0 +1,18 @@
+"""A sample city, created through the real services while time-machine moves the clock."""
+
+from random import Random
+
+from cueline.core.clock import get_current_time
+from dev.seed import players
+from dev.seed.context import SeedContext
+
+# Ratings follow the order of confirmation, so steps that record older matches come first.
+SEED_STEPS = [
+    players.seed_players,
+]
+
+
+def seed_database() -> None:
+    context = SeedContext(current_time=get_current_time(), random=Random(7))
+    for seed_step in SEED_STEPS:
+        seed_step(context)

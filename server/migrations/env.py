@@ -1,0 +1,10 @@
+"""Alembic environment. Flask-Migrate runs it inside the application context."""
+
+from alembic import context
+
+from cueline.core.database import Base, db
+
+with db.engine.connect() as connection:
+    context.configure(connection=connection, target_metadata=Base.metadata, compare_type=True)
+    with context.begin_transaction():
+        context.run_migrations()
