@@ -1,2 +1,3 @@
 export {common} from './common';
 export {gameTypes} from './gameTypes';
+export {requestErrors} from './requestErrors';

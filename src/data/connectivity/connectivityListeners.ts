@@ -1,0 +1,52 @@
+import {isAnyOf} from '@reduxjs/toolkit';
+import type {AxiosInstance} from 'axios';
+
+import {sendRequest} from '../api/httpClient';
+import {invalidateAllTags} from '../api/tags';
+import type {AppStartListening} from '../store/types';
+import {getBackoffDelayMs} from './backoff';
+import {
+  appForegrounded,
+  connectionLost,
+  connectionRestored,
+  networkChanged,
+  requestUnanswered,
+  selectIsOffline,
+} from './connectivitySlice';
+
+const PROBE_TIMEOUT_MS = 5_000;
+
+async function isServerReachable(httpClient: AxiosInstance): Promise<boolean> {
+  const {error} = await sendRequest(httpClient, {
+    url: '/health',
+    timeoutMs: PROBE_TIMEOUT_MS,
+  });
+  return error?.status !== null;
+}
+
+export function addConnectivityListeners(
+  startListening: AppStartListening,
+): void {
+  startListening({
+    matcher: isAnyOf(networkChanged, requestUnanswered, appForegrounded),
+    async effect(_action, listener) {
+      const {dispatch, getState, extra} = listener;
+      listener.cancelActiveListeners();
+      let failureCount = 0;
+      while (!(await listener.pause(isServerReachable(extra.httpClient)))) {
+        dispatch(connectionLost());
+        await listener.delay(getBackoffDelayMs(failureCount++));
+      }
+      if (selectIsOffline(getState())) {
+        dispatch(connectionRestored());
+      }
+    },
+  });
+
+  startListening({
+    matcher: isAnyOf(connectionRestored, appForegrounded),
+    effect(_action, {dispatch}) {
+      dispatch(invalidateAllTags());
+    },
+  });
+}

@@ -1,0 +1,68 @@
+import type {Reducer} from '@reduxjs/toolkit';
+import {
+  createTransform,
+  type PersistConfig,
+  type PersistedState,
+  persistReducer,
+} from 'redux-persist';
+
+import type {KeyValueStorage} from '@/services';
+
+import {CACHE_PERSIST_KEY} from '../api/baseApi';
+import {SCHEMA_VERSION} from '../api/generated/version';
+import {createCacheSnapshot} from '../offline/cacheSnapshot';
+
+/** Increment when the shape of a slice that `persistSlice` stores changes incompatibly. */
+const SLICE_VERSION = 1;
+const CACHE_WRITE_INTERVAL_MS = 250;
+
+async function discardOtherVersions(
+  state: PersistedState,
+  currentVersion: number,
+): Promise<PersistedState> {
+  return state?._persist.version === currentVersion ? state : undefined;
+}
+
+function createPersistConfig<State>(
+  key: string,
+  version: number,
+  storage: KeyValueStorage,
+): PersistConfig<State> {
+  // After a timeout, redux-persist would overwrite the stored state with the initial state.
+  return {key, version, storage, migrate: discardOtherVersions, timeout: 0};
+}
+
+/** Stores `slice` under its own key: all of it, or only `fields`. */
+export function persistSlice<State>(
+  slice: {name: string; reducer: Reducer<State>},
+  storage: KeyValueStorage,
+  fields?: (keyof State & string)[],
+) {
+  return persistReducer<State>(
+    {
+      ...createPersistConfig(slice.name, SLICE_VERSION, storage),
+      whitelist: fields,
+    },
+    slice.reducer,
+  );
+}
+
+/** Stores the offline entries of the query cache. An app with other API schemas discards them. */
+export function persistCache<State>(
+  reducer: Reducer<State>,
+  storage: KeyValueStorage,
+) {
+  return persistReducer<State>(
+    {
+      ...createPersistConfig(CACHE_PERSIST_KEY, SCHEMA_VERSION, storage),
+      whitelist: ['queries'],
+      transforms: [
+        createTransform(createCacheSnapshot, null, {whitelist: ['queries']}),
+      ],
+      // `extractRehydrationInfo` merges the entries.
+      stateReconciler: false,
+      throttle: CACHE_WRITE_INTERVAL_MS,
+    },
+    reducer,
+  );
+}

@@ -1,0 +1,18 @@
+import {combineReducers} from '@reduxjs/toolkit';
+
+import type {KeyValueStorage} from '@/services';
+
+import {api} from '../api';
+import {connectivitySlice} from '../connectivity/connectivitySlice';
+import {preferencesSlice} from '../preferences/preferencesSlice';
+import {sessionSlice} from '../session/sessionSlice';
+import {persistCache, persistSlice} from './persistence';
+
+export function createRootReducer(storage: KeyValueStorage) {
+  return combineReducers({
+    api: persistCache(api.reducer, storage),
+    connectivity: connectivitySlice.reducer,
+    preferences: persistSlice(preferencesSlice, storage),
+    session: persistSlice(sessionSlice, storage, ['account']),
+  });
+}
