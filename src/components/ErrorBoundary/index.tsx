@@ -11,17 +11,17 @@ interface ErrorBoundaryProps {
 }
 
 export class ErrorBoundary extends Component<ErrorBoundaryProps> {
-  state = {hasError: false};
+  override state = {hasError: false};
 
   static getDerivedStateFromError() {
     return {hasError: true};
   }
 
-  componentDidCatch(error: unknown) {
+  override componentDidCatch(error: unknown) {
     this.props.onError(error);
   }
 
-  render() {
+  override render() {
     if (!this.state.hasError) {
       return this.props.children;
     }

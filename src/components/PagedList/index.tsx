@@ -2,21 +2,31 @@ import {FlashList} from '@shopify/flash-list';
 import type {ReactNode} from 'react';
 import {ActivityIndicator, View} from 'react-native';
 
-import type {PagedQueryState} from '@/data/usePagedQueryState';
-import type {QueryState} from '@/data/useQueryState';
 import {translateMessage} from '@/i18n';
 import {useTheme} from '@/theme';
 
-import {QueryBoundary} from '../QueryBoundary';
+import {QueryFallback} from '../QueryBoundary/QueryFallback';
+import {
+  isRefused,
+  useIsStale,
+  type QueryStatus,
+} from '../QueryBoundary/queryStatus';
 import {useRefreshControl} from '../Screen/useRefreshControl';
 import {ListSkeleton} from '../Skeleton';
 import {SyncLabel} from '../SyncLabel';
 import {GroupedCell} from './GroupedCell';
 import {useStyles} from './styles';
 
+interface PagedQueryStatus extends QueryStatus {
+  hasNextPage?: boolean;
+  isFetchingNextPage?: boolean;
+  fetchNextPage?: () => unknown;
+}
+
 interface PagedListProps<Item> {
-  query: QueryState<Item[]> &
-    Partial<Pick<PagedQueryState<Item>, 'loadMore' | 'isLoadingMore'>>;
+  query: PagedQueryStatus;
+  /** Undefined until the first page has loaded. */
+  items: readonly Item[] | undefined;
   renderItem: (item: Item, index: number) => ReactNode;
   getKey: (item: Item) => string;
   empty: ReactNode;
@@ -32,6 +42,7 @@ const SCROLL_ANCHORING = {disabled: true};
 
 export function PagedList<Item>({
   query,
+  items,
   renderItem,
   getKey,
   empty,
@@ -42,11 +53,18 @@ export function PagedList<Item>({
 }: PagedListProps<Item>) {
   const styles = useStyles();
   const {colors} = useTheme();
-  const refreshControl = useRefreshControl(query);
-  const items = query.data ?? [];
+  const refreshControl = useRefreshControl(query.refetch);
+  const visibleItems = isRefused(query) ? undefined : items;
+  const isStale = useIsStale(query) && visibleItems !== undefined;
+
+  function loadNextPage() {
+    if (query.hasNextPage && !query.isFetching) {
+      query.fetchNextPage?.();
+    }
+  }
 
   function renderCell({item, index}: {item: Item; index: number}) {
-    const isLast = index === items.length - 1;
+    const isLast = index + 1 === items?.length;
     return appearance === 'grouped' ? (
       <GroupedCell isFirst={index === 0} isLast={isLast}>
         {renderItem(item, index)}
@@ -60,30 +78,34 @@ export function PagedList<Item>({
     <View style={styles.container}>
       <FlashList
         tabIndex={0}
-        data={items}
+        data={visibleItems ?? []}
         keyExtractor={getKey}
         renderItem={renderCell}
         refreshControl={refreshControl}
-        onEndReached={query.loadMore}
+        onEndReached={loadNextPage}
         onEndReachedThreshold={1}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         contentContainerStyle={styles.content}
         ListHeaderComponent={
-          <View style={(query.isStale || Boolean(header)) && styles.header}>
-            {query.isStale && <SyncLabel syncedAt={query.lastSyncedAt} />}
+          <View style={(isStale || Boolean(header)) && styles.header}>
+            {isStale && <SyncLabel syncedAt={query.fulfilledTimeStamp} />}
             {header}
           </View>
         }
         ListEmptyComponent={
-          <QueryBoundary query={{...query, isStale: false}} skeleton={skeleton}>
-            {empty}
-          </QueryBoundary>
+          <View style={styles.empty}>
+            {visibleItems ? (
+              empty
+            ) : (
+              <QueryFallback query={query} skeleton={skeleton} />
+            )}
+          </View>
         }
         ListFooterComponent={
           <View style={styles.footer}>
-            {query.isLoadingMore && (
+            {query.isFetchingNextPage && (
               <ActivityIndicator
                 aria-label={translateMessage('common.loading')}
                 color={colors.link}

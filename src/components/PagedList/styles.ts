@@ -5,6 +5,7 @@ export const useStyles = createStyles(({colors}) => ({
   container: {flex: 1, marginHorizontal: -spacing.lg},
   content: {paddingHorizontal: spacing.lg},
   header: {gap: spacing.md, paddingBottom: spacing.md},
+  empty: {gap: spacing.md},
   footer: {gap: spacing.md, paddingVertical: spacing.md},
   cardCell: {paddingBottom: spacing.md},
   groupedCell: {

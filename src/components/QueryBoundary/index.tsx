@@ -1,12 +1,11 @@
 import type {ReactNode} from 'react';
 
-import type {QueryState} from '@/data/useQueryState';
-
-import {ErrorState} from '../ErrorState';
 import {SyncLabel} from '../SyncLabel';
+import {QueryFallback} from './QueryFallback';
+import {isRefused, useIsStale, type QueryStatus} from './queryStatus';
 
 interface QueryBoundaryProps<Data> {
-  query: QueryState<Data>;
+  query: QueryStatus & {currentData?: Data};
   skeleton: ReactNode;
   children: ReactNode | ((data: Data) => ReactNode);
 }
@@ -17,17 +16,14 @@ export function QueryBoundary<Data>({
   skeleton,
   children,
 }: QueryBoundaryProps<Data>) {
-  if (query.data === undefined) {
-    return query.errorMessage === undefined ? (
-      skeleton
-    ) : (
-      <ErrorState message={query.errorMessage} onRetry={query.refresh} />
-    );
+  const isStale = useIsStale(query);
+  if (query.currentData === undefined || isRefused(query)) {
+    return <QueryFallback query={query} skeleton={skeleton} />;
   }
   return (
     <>
-      {query.isStale && <SyncLabel syncedAt={query.lastSyncedAt} />}
-      {typeof children === 'function' ? children(query.data) : children}
+      {isStale && <SyncLabel syncedAt={query.fulfilledTimeStamp} />}
+      {typeof children === 'function' ? children(query.currentData) : children}
     </>
   );
 }

@@ -5,7 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Header} from '../Header';
 import {TabHeader} from '../Header/TabHeader';
-import {useRefreshControl, type Refreshable} from './useRefreshControl';
+import {useRefreshControl} from './useRefreshControl';
 import {useStyles} from './styles';
 import {SuspensionBanner} from './SuspensionBanner';
 
@@ -20,8 +20,8 @@ interface ScreenProps {
   header?: ReactNode;
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
-  /** Enables pull to refresh. */
-  query?: Refreshable;
+  /** Enables pull to refresh; the spinner shows until its result settles. */
+  onRefresh?: () => unknown;
   /** False when a child, such as `PagedList`, does the scrolling. */
   isScrollable?: boolean;
 }
@@ -34,13 +34,13 @@ export function Screen({
   onBack,
   header,
   footer,
-  query,
+  onRefresh,
   isScrollable = true,
 }: ScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
-  const refreshControl = useRefreshControl(query);
+  const refreshControl = useRefreshControl(onRefresh);
   const safeArea = {
     paddingTop: insets.top,
     paddingBottom: isAboveTabBar ? 0 : insets.bottom,

@@ -1,20 +1,29 @@
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {RefreshControl, type RefreshControlProps} from 'react-native';
 
-import type {QueryState} from '@/data/useQueryState';
 import {useTheme} from '@/theme';
 
-export type Refreshable = Pick<QueryState<unknown>, 'isRefreshing' | 'refresh'>;
-
+/** The spinner shows only for a pull, never for a background refetch. */
 export function useRefreshControl(
-  query: Refreshable | undefined,
+  onRefresh: (() => unknown) | undefined,
 ): ReactElement<RefreshControlProps> | undefined {
   const {colors} = useTheme();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function refreshContent() {
+    setIsRefreshing(true);
+    try {
+      await onRefresh?.();
+    } finally {
+      setIsRefreshing(false);
+    }
+  }
+
   return (
-    query && (
+    onRefresh && (
       <RefreshControl
-        refreshing={query.isRefreshing}
-        onRefresh={query.refresh}
+        refreshing={isRefreshing}
+        onRefresh={refreshContent}
         tintColor={colors.link}
         colors={[colors.link]}
         progressBackgroundColor={colors.control}

@@ -37,6 +37,7 @@ export const common = {
   loadError: {
     title: 'Couldn’t load this',
     message: 'Check your connection and try again.',
+    unavailableTitle: 'This isn’t available',
     offlineTitle: 'You’re offline',
     offlineMessage: 'This will load once you have a signal.',
   },

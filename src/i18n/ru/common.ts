@@ -41,6 +41,7 @@ export const common: Translation<typeof source> = {
   loadError: {
     title: 'Не удалось загрузить',
     message: 'Проверьте соединение и попробуйте ещё раз.',
+    unavailableTitle: 'Это недоступно',
     offlineTitle: 'Нет сети',
     offlineMessage: 'Загрузим, как только появится связь.',
   },

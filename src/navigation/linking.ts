@@ -1,0 +1,78 @@
+import type {LinkingOptions} from '@react-navigation/native';
+
+import {GAME_TYPES} from '@/utils/gameTypes';
+
+import type {StackParamList} from './types';
+
+const MAXIMUM_COUNT = 50;
+
+// A link is outside input: a parameter that is not valid is dropped.
+function parseGameType(value: string) {
+  return GAME_TYPES.find(gameType => gameType === value);
+}
+
+function parseCount(value: string) {
+  const count = Number(value);
+  return /^\d+$/.test(value) && count <= MAXIMUM_COUNT ? count : undefined;
+}
+
+const parse = {
+  gameType: parseGameType,
+  framesWon: parseCount,
+  framesLost: parseCount,
+  raceTo: parseCount,
+};
+
+export const linking: LinkingOptions<StackParamList> = {
+  prefixes: ['cueline://'],
+  config: {
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {
+        screens: {
+          Home: '',
+          Leagues: 'leagues',
+          Tournaments: 'tournaments',
+          Players: 'players',
+          Profile: 'profile',
+        },
+      },
+      SignIn: 'sign-in',
+
+      RecordMatch: {path: 'record', parse},
+      ConfirmResult: 'matches/:matchId/confirm',
+      MatchHistory: {path: 'matches', parse},
+      MatchDetail: 'matches/:matchId',
+      LiveScore: {path: 'live', parse},
+
+      Stats: {path: 'stats', parse},
+      Achievements: 'achievements',
+      Reputation: 'reputation',
+
+      Rankings: {path: 'rankings', parse},
+      PlayerProfile: 'players/:playerId',
+      InviteForm: {path: 'invites/new', parse},
+      InviteDetail: 'invites/:inviteId',
+      Inbox: 'inbox',
+
+      Clubs: 'clubs',
+      ClubDetail: 'clubs/:clubId',
+      SuggestClub: 'clubs/new',
+      Settings: 'settings',
+      EditProfile: 'settings/profile',
+      BlockedPlayers: 'settings/blocked',
+
+      LeagueDetail: 'leagues/:leagueId',
+      LeagueForm: 'leagues/new',
+      LeagueConsole: 'leagues/:leagueId/console',
+      OrganizerConsole: 'organizer',
+
+      TournamentDetail: 'tournaments/:tournamentId',
+      TournamentForm: 'tournaments/new',
+      TournamentConsole: 'tournaments/:tournamentId/console',
+
+      ModerationQueue: 'moderation',
+      ModerationCase: 'moderation/:caseId',
+    },
+  },
+};

@@ -1,0 +1,94 @@
+import type {NavigatorScreenParams} from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+import type {GameType} from '@/utils/gameTypes';
+
+export type TabParamList = {
+  Home: undefined;
+  Leagues: undefined;
+  Tournaments: undefined;
+  Players: undefined;
+  Profile: undefined;
+};
+
+/** The screens that a signed-in player pushes over the tabs. */
+export type SceneParamList = {
+  RecordMatch:
+    | {
+        opponentId?: string;
+        gameType?: GameType;
+        scheduledMatchId?: string;
+        leagueSeasonId?: string;
+        tournamentMatchId?: string;
+        framesWon?: number;
+        framesLost?: number;
+        queuedMatchId?: string;
+      }
+    | undefined;
+  ConfirmResult: {matchId: string};
+  MatchHistory: {gameType?: GameType; status?: string} | undefined;
+  MatchDetail: {matchId: string};
+  LiveScore:
+    | {
+        opponentId?: string;
+        gameType?: GameType;
+        scheduledMatchId?: string;
+        tournamentId?: string;
+        tournamentMatchId?: string;
+        raceTo?: number;
+      }
+    | undefined;
+
+  Stats: {gameType?: GameType} | undefined;
+  Achievements: undefined;
+  Reputation: undefined;
+
+  Rankings: {gameType?: GameType} | undefined;
+  PlayerProfile: {playerId: string};
+  InviteForm: {
+    opponentId: string;
+    gameType?: GameType;
+    leagueSeasonId?: string;
+    counteredInviteId?: string;
+  };
+  InviteDetail: {inviteId: string};
+  Inbox: undefined;
+
+  Clubs: undefined;
+  ClubDetail: {clubId: string};
+  SuggestClub: undefined;
+  Settings: undefined;
+  EditProfile: undefined;
+  BlockedPlayers: undefined;
+
+  LeagueDetail: {leagueId: string};
+  LeagueForm: {leagueId?: string} | undefined;
+  LeagueConsole: {leagueId: string};
+  OrganizerConsole: undefined;
+
+  TournamentDetail: {tournamentId: string};
+  TournamentForm: {tournamentId?: string} | undefined;
+  TournamentConsole: {tournamentId: string};
+
+  ModerationQueue: undefined;
+  ModerationCase: {caseId: string};
+};
+
+export type StackParamList = SceneParamList & {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  SignIn: undefined;
+};
+
+export type SceneProps<Name extends keyof StackParamList> =
+  NativeStackScreenProps<StackParamList, Name>;
+
+export type StackNavigation = NativeStackNavigationProp<StackParamList>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackParamList {}
+  }
+}
