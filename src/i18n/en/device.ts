@@ -1,0 +1,3 @@
+export const device = {
+  notificationChannel: 'Matches and invites',
+};
