@@ -1,0 +1,153 @@
+"""Recalculation of the ratings of one game type after its history of rated matches changed."""
+
+import heapq
+from collections.abc import Callable, Iterable, Iterator
+from dataclasses import dataclass, field
+from typing import NamedTuple
+from uuid import UUID
+
+from cueline.rules.elo import (
+    INITIAL_STATE,
+    RatingState,
+    advance_state,
+    calculate_deltas,
+)
+
+
+class RatedMatch(NamedTuple):
+    """A rated match with both players' states from before it and the resulting deltas."""
+
+    sequence: int
+    player_a_id: UUID
+    player_b_id: UUID
+    is_won_by_a: bool
+    state_a: RatingState
+    state_b: RatingState
+    delta_a: int
+    delta_b: int
+
+    def get_states_before(self) -> dict[UUID, RatingState]:
+        return {self.player_a_id: self.state_a, self.player_b_id: self.state_b}
+
+    def get_states_after(self) -> dict[UUID, RatingState]:
+        return {
+            self.player_a_id: advance_state(self.state_a, self.delta_a),
+            self.player_b_id: advance_state(self.state_b, self.delta_b),
+        }
+
+    def recalculate(self, state_a: RatingState, state_b: RatingState) -> "RatedMatch":
+        """Return this match as rated from `state_a` and `state_b`."""
+        delta_a, delta_b = calculate_deltas(
+            state_a, state_b, is_won_by_a=self.is_won_by_a
+        )
+        return self._replace(
+            state_a=state_a, state_b=state_b, delta_a=delta_a, delta_b=delta_b
+        )
+
+
+class Divergence(NamedTuple):
+    """A sequence number after which the stored history is wrong for the players in `states`.
+
+    For a removed match `states` holds the states from before it; for an inserted match, the
+    states after it.
+    """
+
+    sequence: int
+    states: dict[UUID, RatingState]
+
+
+@dataclass
+class ReplayResult:
+    """The matches whose stored values are wrong, corrected, and the players' final states."""
+
+    changed_matches: list[RatedMatch] = field(default_factory=list)
+    final_states: dict[UUID, RatingState] = field(default_factory=dict)
+
+
+# Yields one player's remaining rated matches after a sequence number, in sequence order.
+MatchSource = Callable[[UUID, int], Iterator[RatedMatch]]
+
+
+def replay_all_ratings(matches: Iterable[RatedMatch]) -> ReplayResult:
+    """Rate `matches`, given in sequence order, from the initial state."""
+    result = ReplayResult()
+    states = result.final_states
+    for stored in matches:
+        replayed = stored.recalculate(
+            states.get(stored.player_a_id, INITIAL_STATE),
+            states.get(stored.player_b_id, INITIAL_STATE),
+        )
+        states.update(replayed.get_states_after())
+        if replayed != stored:
+            result.changed_matches.append(replayed)
+    return result
+
+
+def replay_ratings(
+    divergences: Iterable[Divergence], iterate_matches: MatchSource
+) -> ReplayResult:
+    """Give the same corrections as `replay_all_ratings` while reading only affected matches.
+
+    A player is followed from the point where their state differs from the stored one and dropped
+    once it is equal again. `final_states` omits dropped players, whose stored rating is correct.
+    """
+    replay = _IncrementalReplay(iterate_matches)
+    for divergence in divergences:
+        replay.enqueue(divergence)
+    return replay.run()
+
+
+class _IncrementalReplay:
+    def __init__(self, iterate_matches: MatchSource) -> None:
+        self._iterate_matches = iterate_matches
+        self._states: dict[UUID, RatingState] = {}
+        self._iterators: dict[UUID, Iterator[RatedMatch]] = {}
+        self._sequence_heap: list[int] = []
+        self._queued_steps: dict[int, Divergence | RatedMatch] = {}
+        self._changed_matches: list[RatedMatch] = []
+
+    def enqueue(self, step: Divergence | RatedMatch) -> None:
+        # Both players of a match may be followed; the match is replayed once.
+        if step.sequence not in self._queued_steps:
+            self._queued_steps[step.sequence] = step
+            heapq.heappush(self._sequence_heap, step.sequence)
+
+    def run(self) -> ReplayResult:
+        while self._sequence_heap:
+            step = self._queued_steps.pop(heapq.heappop(self._sequence_heap))
+            if isinstance(step, Divergence):
+                self._apply_divergence(step)
+            else:
+                self._replay_match(step)
+        return ReplayResult(self._changed_matches, self._states)
+
+    def _apply_divergence(self, divergence: Divergence) -> None:
+        for player_id, state in divergence.states.items():
+            # A followed player's state already reflects every earlier divergence.
+            if player_id not in self._states:
+                self._follow_player(player_id, state, divergence.sequence)
+
+    def _replay_match(self, stored: RatedMatch) -> None:
+        replayed = stored.recalculate(
+            self._states.get(stored.player_a_id, stored.state_a),
+            self._states.get(stored.player_b_id, stored.state_b),
+        )
+        if replayed != stored:
+            self._changed_matches.append(replayed)
+        stored_states = stored.get_states_after()
+        for player_id, state in replayed.get_states_after().items():
+            if state == stored_states[player_id]:
+                self._states.pop(player_id, None)
+                self._iterators.pop(player_id, None)
+            else:
+                self._follow_player(player_id, state, stored.sequence)
+
+    def _follow_player(
+        self, player_id: UUID, state: RatingState, sequence: int
+    ) -> None:
+        self._states[player_id] = state
+        if player_id not in self._iterators:
+            self._iterators[player_id] = self._iterate_matches(player_id, sequence)
+        next_match = next(self._iterators[player_id], None)
+        if next_match is not None:
+            self.enqueue(next_match)

@@ -1,0 +1,3 @@
+"""Limits on the score of a match."""
+
+MAX_FRAMES = 50
