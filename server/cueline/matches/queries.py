@@ -1,0 +1,134 @@
+"""Queries on one player's or one pair's matches, each served by an index on the player columns."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Subquery, and_, func, or_, select, tuple_, union_all
+from sqlalchemy.orm import joinedload
+
+from cueline.accounts.blocks import select_hidden_user_ids
+from cueline.accounts.models import User, UserStatus
+from cueline.core.database import db
+from cueline.core.pagination import Page, decode_cursor, fetch_page
+from cueline.matches.models import Match, MatchStatus
+
+HISTORY_SORT_KEYS = (Match.played_at, Match.id)
+RECENT_MATCH_COUNT = 200
+
+# Everything that `MatchSchema` reads.
+MATCH_LOAD_OPTIONS = (
+    joinedload(Match.player_a, innerjoin=True),
+    joinedload(Match.player_b, innerjoin=True),
+    joinedload(Match.club),
+)
+
+
+@dataclass(frozen=True)
+class HeadToHead:
+    wins: int
+    losses: int
+
+
+@dataclass(frozen=True)
+class RecentOpponent:
+    player: User
+    last_played_at: datetime
+
+
+def build_player_condition(player_id: UUID) -> ColumnElement[bool]:
+    return or_(Match.player_a_id == player_id, Match.player_b_id == player_id)
+
+
+def build_pair_condition(player_id: UUID, opponent_id: UUID) -> ColumnElement[bool]:
+    return or_(
+        and_(Match.player_a_id == player_id, Match.player_b_id == opponent_id),
+        and_(Match.player_a_id == opponent_id, Match.player_b_id == player_id),
+    )
+
+
+def select_player_matches(
+    player_id: UUID, *conditions: ColumnElement[bool], newest_count: int | None = None
+) -> Subquery:
+    """Select the matches that meet `conditions`, with columns named from the player's side.
+
+    With `newest_count`, the rows include at least that many newest matches and at most twice as
+    many, and their cost is independent of the length of the history.
+    """
+    columns = Match.__table__.c
+    statements = []
+    for own_side, other_side in ("ab", "ba"):
+        statement = select(
+            Match.id,
+            Match.game_type,
+            Match.status,
+            Match.played_at,
+            Match.confirmation_sequence,
+            Match.rated,
+            columns[f"player_{other_side}_id"].label("opponent_id"),
+            columns[f"frames_{own_side}"].label("frames_won"),
+            columns[f"frames_{other_side}"].label("frames_lost"),
+            columns[f"rating_before_{own_side}"].label("rating_before"),
+            columns[f"rating_delta_{own_side}"].label("rating_delta"),
+            columns[f"rating_before_{other_side}"].label("opponent_rating_before"),
+        ).where(columns[f"player_{own_side}_id"] == player_id, *conditions)
+        if newest_count is not None:
+            statement = statement.order_by(*(key.desc() for key in HISTORY_SORT_KEYS))
+            statement = statement.limit(newest_count)
+        statements.append(statement)
+    return union_all(*statements).subquery()
+
+
+def fetch_player_matches(
+    player_id: UUID, *conditions: ColumnElement[bool], cursor: str | None, limit: int
+) -> Page[Match]:
+    """Fetch a page of the player's matches that meet `conditions`, newest first."""
+    if cursor is not None:
+        cursor_values = decode_cursor(cursor, HISTORY_SORT_KEYS)
+        conditions = (*conditions, tuple_(*HISTORY_SORT_KEYS) < tuple_(*cursor_values))
+    candidates = select_player_matches(player_id, *conditions, newest_count=limit + 1)
+    statement = (
+        select(Match).join(candidates, candidates.c.id == Match.id).options(*MATCH_LOAD_OPTIONS)
+    )
+    return fetch_page(statement, HISTORY_SORT_KEYS, None, limit, descending=True)
+
+
+def list_player_matches(
+    player_id: UUID, *conditions: ColumnElement[bool], limit: int
+) -> Sequence[Match]:
+    """Return the player's newest `limit` matches that meet `conditions`."""
+    return fetch_player_matches(player_id, *conditions, cursor=None, limit=limit).items
+
+
+def get_head_to_head(
+    player_id: UUID, opponent_id: UUID, *conditions: ColumnElement[bool]
+) -> HeadToHead:
+    """Count the player's wins and losses in the pair's confirmed matches that meet `conditions`."""
+    is_win = (Match.player_a_id == player_id) == (Match.frames_a > Match.frames_b)
+    win_count, match_count = db.session.execute(
+        select(func.count().filter(is_win), func.count()).where(
+            build_pair_condition(player_id, opponent_id),
+            Match.status == MatchStatus.CONFIRMED,
+            *conditions,
+        )
+    ).one()
+    return HeadToHead(win_count, match_count - win_count)
+
+
+def list_recent_opponents(player_id: UUID, limit: int) -> list[RecentOpponent]:
+    """Return the opponents against whom a friendly can be reported, most recent first."""
+    played_statuses = [MatchStatus.CONFIRMED, MatchStatus.PENDING_CONFIRMATION]
+    matches = select_player_matches(
+        player_id, Match.status.in_(played_statuses), newest_count=RECENT_MATCH_COUNT
+    )
+    last_played_at = func.max(matches.c.played_at)
+    rows = db.session.execute(
+        select(User, last_played_at)
+        .join(matches, matches.c.opponent_id == User.id)
+        .where(User.status == UserStatus.ACTIVE, User.id.not_in(select_hidden_user_ids(player_id)))
+        .group_by(User.id)
+        .order_by(last_played_at.desc(), User.id)
+        .limit(limit)
+    )
+    return [RecentOpponent(*row) for row in rows]
