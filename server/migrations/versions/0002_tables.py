@@ -9,6 +9,7 @@ down_revision = "0001"
 
 
 def upgrade() -> None:
+    op.execute("CREATE SEQUENCE match_confirmation_sequence")
     op.create_table(
         "cities",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -222,9 +223,275 @@ def upgrade() -> None:
         ["user_id", "sequence"],
         unique=False,
     )
+    op.create_table(
+        "ratings",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "game_type",
+            sa.Enum(
+                "pool",
+                "pyramid",
+                "snooker",
+                name="gametype",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("value", sa.Integer(), nullable=False),
+        sa.Column("rated_matches", sa.Integer(), nullable=False),
+        sa.Column("rated_opponent_count", sa.Integer(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "rated_opponent_count BETWEEN 0 AND rated_matches", name=op.f("ck_ratings_valid_counts")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_ratings_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "game_type", name=op.f("pk_ratings")),
+    )
+    op.create_table(
+        "reputation_entries",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "match_played",
+                "dispute_upheld",
+                "report_actioned",
+                name="reputationreason",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("points", sa.Integer(), nullable=False),
+        sa.Column("incident_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_reputation_entries_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reputation_entries")),
+        sa.UniqueConstraint(
+            "incident_id",
+            "reason",
+            "user_id",
+            name=op.f("uq_reputation_entries_incident_id_reason_user_id"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_reputation_entries_user_id_reason_id"),
+        "reputation_entries",
+        ["user_id", "reason", "id"],
+        unique=False,
+        postgresql_include=["points"],
+    )
+    op.create_table(
+        "matches",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "game_type",
+            sa.Enum(
+                "pool",
+                "pyramid",
+                "snooker",
+                name="gametype",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "scheduled",
+                "pending_confirmation",
+                "confirmed",
+                "disputed",
+                "voided",
+                "cancelled",
+                name="matchstatus",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("player_a_id", sa.Uuid(), nullable=False),
+        sa.Column("player_b_id", sa.Uuid(), nullable=False),
+        sa.Column("frames_a", sa.SmallInteger(), nullable=True),
+        sa.Column("frames_b", sa.SmallInteger(), nullable=True),
+        sa.Column("played_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("club_id", sa.Uuid(), nullable=True),
+        sa.Column("league_season_id", sa.Uuid(), nullable=True),
+        sa.Column("tournament_match_id", sa.Uuid(), nullable=True),
+        sa.Column("reporter_id", sa.Uuid(), nullable=True),
+        sa.Column("confirmer_id", sa.Uuid(), nullable=True),
+        sa.Column("client_request_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "confirmation_method",
+            sa.Enum(
+                "opponent",
+                "automatic",
+                "organizer_entry",
+                "organizer_approval",
+                "moderator",
+                name="confirmationmethod",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("confirmation_sequence", sa.BigInteger(), nullable=True),
+        sa.Column("rated", sa.Boolean(), nullable=False),
+        sa.Column(
+            "unrated_reason",
+            sa.Enum(
+                "new_account",
+                "pair_limit",
+                "reported_late",
+                name="unratedreason",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("rating_before_a", sa.Integer(), nullable=True),
+        sa.Column("rating_before_b", sa.Integer(), nullable=True),
+        sa.Column("rated_count_before_a", sa.SmallInteger(), nullable=True),
+        sa.Column("rated_count_before_b", sa.SmallInteger(), nullable=True),
+        sa.Column("rating_delta_a", sa.SmallInteger(), nullable=True),
+        sa.Column("rating_delta_b", sa.SmallInteger(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("scheduled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reported_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("opened_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reminded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("disputed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("dispute_reason", sa.Text(), nullable=True),
+        sa.Column("confirmed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("voided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("void_reason", sa.Text(), nullable=True),
+        sa.Column("restored_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "status <> 'confirmed' OR (confirmation_sequence IS NOT NULL AND rated = (unrated_reason IS NULL))",
+            name=op.f("ck_matches_confirmation_is_complete"),
+        ),
+        sa.CheckConstraint(
+            "status = 'confirmed' OR NOT rated", name=op.f("ck_matches_rated_is_confirmed")
+        ),
+        sa.CheckConstraint(
+            "status IN ('scheduled', 'cancelled') OR num_nulls(frames_a, frames_b, reporter_id, reported_at) = 0",
+            name=op.f("ck_matches_result_is_complete"),
+        ),
+        sa.CheckConstraint(
+            "frames_a BETWEEN 0 AND 50 AND frames_b BETWEEN 0 AND 50 AND frames_a <> frames_b",
+            name=op.f("ck_matches_valid_score"),
+        ),
+        sa.CheckConstraint(
+            "league_season_id IS NULL OR tournament_match_id IS NULL",
+            name=op.f("ck_matches_one_event"),
+        ),
+        sa.CheckConstraint(
+            "num_nonnulls(rating_before_a, rating_before_b, rated_count_before_a, rated_count_before_b, rating_delta_a, rating_delta_b) = 6 * rated::int",
+            name=op.f("ck_matches_rating_values_if_rated"),
+        ),
+        sa.CheckConstraint("player_a_id <> player_b_id", name=op.f("ck_matches_distinct_players")),
+        sa.ForeignKeyConstraint(
+            ["club_id"], ["clubs.id"], name=op.f("fk_matches_club_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["confirmer_id"], ["users.id"], name=op.f("fk_matches_confirmer_id")
+        ),
+        sa.ForeignKeyConstraint(["player_a_id"], ["users.id"], name=op.f("fk_matches_player_a_id")),
+        sa.ForeignKeyConstraint(["player_b_id"], ["users.id"], name=op.f("fk_matches_player_b_id")),
+        sa.ForeignKeyConstraint(["reporter_id"], ["users.id"], name=op.f("fk_matches_reporter_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_matches")),
+        sa.UniqueConstraint("client_request_id", name=op.f("uq_matches_client_request_id")),
+        sa.UniqueConstraint("confirmation_sequence", name=op.f("uq_matches_confirmation_sequence")),
+    )
+    op.create_index(
+        "ix_matches_club_id",
+        "matches",
+        ["club_id"],
+        unique=False,
+        postgresql_where=sa.text("club_id IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_matches_disputed",
+        "matches",
+        ["disputed_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'disputed'"),
+    )
+    op.create_index(
+        "ix_matches_history_a",
+        "matches",
+        ["player_a_id", "played_at", "id", "game_type", "status"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_matches_history_b",
+        "matches",
+        ["player_b_id", "played_at", "id", "game_type", "status"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_matches_league_season_id",
+        "matches",
+        ["league_season_id", "played_at"],
+        unique=False,
+        postgresql_where=sa.text("league_season_id IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_matches_pair", "matches", ["player_a_id", "player_b_id", "played_at"], unique=False
+    )
+    op.create_index(
+        "ix_matches_pending",
+        "matches",
+        ["confirmer_id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending_confirmation'"),
+    )
+    op.create_index(
+        "ix_matches_rated_a",
+        "matches",
+        ["player_a_id", "game_type", "confirmation_sequence"],
+        unique=False,
+        postgresql_where=sa.text("rated"),
+    )
+    op.create_index(
+        "ix_matches_rated_b",
+        "matches",
+        ["player_b_id", "game_type", "confirmation_sequence"],
+        unique=False,
+        postgresql_where=sa.text("rated"),
+    )
+    op.create_index(
+        "ix_matches_scheduled",
+        "matches",
+        ["played_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'scheduled'"),
+    )
+    op.create_index(
+        "ix_matches_tournament_match_id",
+        "matches",
+        ["tournament_match_id"],
+        unique=False,
+        postgresql_where=sa.text("tournament_match_id IS NOT NULL"),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("matches")
+    op.drop_table("reputation_entries")
+    op.drop_table("ratings")
     op.drop_table("notifications")
     op.drop_table("muted_categories")
     op.drop_table("clubs")
@@ -233,3 +500,4 @@ def downgrade() -> None:
     op.drop_table("users")
     op.drop_table("sign_in_codes")
     op.drop_table("cities")
+    op.execute("DROP SEQUENCE match_confirmation_sequence")
