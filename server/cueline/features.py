@@ -12,6 +12,7 @@ from cueline.accounts import routes as account_routes
 from cueline.accounts import tasks as account_tasks
 from cueline.clubs import models as club_models  # noqa: F401
 from cueline.core import health
+from cueline.leagues import models as league_models  # noqa: F401
 from cueline.matches import models as match_models  # noqa: F401
 from cueline.notifications import routes as notification_routes
 from cueline.notifications import tasks as notification_tasks

@@ -11,6 +11,7 @@ from cueline.core.clock import get_current_time
 from cueline.core.database import Base
 from cueline.rules.eligibility import UnratedReason
 from cueline.rules.game_types import GameType
+from cueline.rules.leagues import FriendlyReason
 from cueline.rules.scores import MAX_FRAMES
 
 AUTO_CONFIRMATION_DELAY = timedelta(hours=72)
@@ -98,7 +99,9 @@ class Match(Base):
     played_at: Mapped[datetime]
     """Equal to `scheduled_at` until a result is reported."""
     club_id: Mapped[UUID | None] = mapped_column(ForeignKey("clubs.id", ondelete="SET NULL"))
-    league_season_id: Mapped[UUID | None]
+    league_season_id: Mapped[UUID | None] = mapped_column(ForeignKey("seasons.id"))
+    friendly_reason: Mapped[FriendlyReason | None]
+    """Set if the result was reported for a league season and failed its rules."""
     tournament_match_id: Mapped[UUID | None]
 
     reporter_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))

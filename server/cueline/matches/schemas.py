@@ -6,6 +6,7 @@ from cueline.core.schemas import ResponseSchema
 from cueline.matches.models import ConfirmationMethod, MatchStatus
 from cueline.rules.eligibility import UnratedReason
 from cueline.rules.game_types import GameType
+from cueline.rules.leagues import FriendlyReason
 
 
 class MatchSchema(ResponseSchema):
@@ -25,6 +26,7 @@ class MatchSchema(ResponseSchema):
     club_id = fields.UUID(allow_none=True)
     club = fields.Nested(ClubSummarySchema, allow_none=True)
     league_season_id = fields.UUID(allow_none=True)
+    friendly_reason = fields.Enum(FriendlyReason, by_value=True, allow_none=True)
     tournament_match_id = fields.UUID(allow_none=True)
 
     reporter_id = fields.UUID(allow_none=True)

@@ -1,0 +1,82 @@
+"""Closing a season and filling the next ones. The caller holds the group lock."""
+
+from dataclasses import replace
+
+from sqlalchemy import select
+
+from cueline.core.clock import get_current_time
+from cueline.core.database import db
+from cueline.core.errors import RefusalError
+from cueline.core.transaction import Transaction
+from cueline.leagues.changes import publish_group_change
+from cueline.leagues.entries import activate_entry
+from cueline.leagues.errors import SEASON_NOT_RUNNING
+from cueline.leagues.models import Season, SeasonStatus
+from cueline.leagues.notifications import SEASON_RESULT_BY_MOVEMENT, notify_about_season
+from cueline.leagues.seasons import get_or_create_season
+from cueline.leagues.standings import SeasonTable, TableRow, build_table
+from cueline.matches.models import Match, MatchStatus
+from cueline.matches.scheduling import cancel_match
+from cueline.rules.leagues import Movement, get_next_division
+
+
+def close_season(transaction: Transaction, season: Season) -> None:
+    """Freeze the table and enter every player in the next season. A repeat changes nothing."""
+    if season.is_closed:
+        return
+    if not season.is_running:
+        raise RefusalError(SEASON_NOT_RUNNING)
+    table = build_table(season)
+    freeze_table(transaction, table)
+    # A division that nobody stays in continues too.
+    get_or_create_season(season.league, season.number + 1)
+    for row in table.rows:
+        enter_next_season(transaction, season, row)
+    publish_group_change(transaction, season.group, [user.id for user in table.users])
+
+
+def close_final_season(transaction: Transaction, table: SeasonTable) -> None:
+    """Close a season that has no successor, so nobody moves."""
+    rows = [replace(row, movement=Movement.STAYED) for row in table.rows]
+    freeze_table(transaction, replace(table, rows=rows))
+
+
+def freeze_table(transaction: Transaction, table: SeasonTable) -> None:
+    for row in table.rows:
+        row.entry.position = row.position
+        row.entry.final_rating = row.rating
+        row.entry.movement = row.movement
+    table.season.status = SeasonStatus.CLOSED
+    table.season.closed_at = get_current_time()
+    cancel_future_matches(transaction, table.season)
+
+
+def cancel_future_matches(transaction: Transaction, season: Season) -> None:
+    """Cancel accepted challenges that are still ahead. Earlier ones may yet get a result."""
+    statement = (
+        select(Match)
+        .where(
+            Match.league_season_id == season.id,
+            Match.status == MatchStatus.SCHEDULED,
+            Match.played_at > get_current_time(),
+        )
+        .order_by(Match.id)
+        .with_for_update(key_share=True)
+        .execution_options(populate_existing=True)
+    )
+    for match in db.session.scalars(statement).all():
+        cancel_match(transaction, match)
+
+
+def enter_next_season(transaction: Transaction, season: Season, row: TableRow) -> None:
+    next_division = get_next_division(season.league.division, row.movement)
+    next_season = get_or_create_season(season.group.leagues[next_division - 1], season.number + 1)
+    activate_entry(next_season, row.entry.user_id, row.entry.joined_at)
+    notify_about_season(
+        transaction,
+        [row.entry.user],
+        SEASON_RESULT_BY_MOVEMENT[row.movement],
+        season,
+        position=row.position,
+        next_division=next_division,
+    )

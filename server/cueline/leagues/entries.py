@@ -1,0 +1,91 @@
+"""Joining, leaving and the organizer's changes to entries. The caller holds the group lock."""
+
+from datetime import datetime
+from uuid import UUID
+
+from cueline.accounts.blocks import is_pair_blocked
+from cueline.accounts.models import User
+from cueline.core.clock import get_current_time
+from cueline.core.database import db
+from cueline.core.errors import RefusalError
+from cueline.core.transaction import Transaction
+from cueline.leagues import errors
+from cueline.leagues.changes import publish_group_change
+from cueline.leagues.models import League, LeagueGroup, Season, SeasonEntry
+from cueline.leagues.notifications import ENTRANT_ASSIGNED, ENTRANT_REMOVED, notify_about_season
+from cueline.leagues.queries import find_active_entry, find_latest_entry, get_current_season
+from cueline.leagues.seasons import get_or_create_season
+from cueline.matches.scheduling import cancel_scheduled_matches
+
+
+def activate_entry(season: Season, user_id: UUID, joined_at: datetime) -> SeasonEntry:
+    """Create the user's entry in `season`, or restore an earlier one with its points."""
+    entry = db.session.get(SeasonEntry, (season.id, user_id))
+    if entry is None:
+        entry = SeasonEntry(season=season, user_id=user_id, joined_at=joined_at)
+        db.session.add(entry)
+    entry.left_at = None
+    entry.is_removed = False
+    return entry
+
+
+def deactivate_entry(transaction: Transaction, entry: SeasonEntry) -> None:
+    """Take `entry` off the table. Its matches stay, so opponents keep their points."""
+    entry.left_at = get_current_time()
+    cancel_scheduled_matches(transaction, entry.user_id, entry.season_id)
+
+
+def get_join_season(group: LeagueGroup, latest_entry: SeasonEntry | None) -> Season:
+    """Return the season that a player would join: the one they left, or the bottom division's."""
+    return latest_entry.season if latest_entry else get_current_season(group.active_leagues[-1])
+
+
+def join_group(transaction: Transaction, group: LeagueGroup, user: User) -> SeasonEntry:
+    latest_entry = find_latest_entry(group, user.id)
+    if latest_entry is not None and latest_entry.is_removed:
+        raise RefusalError(errors.REMOVED_FROM_LEAGUE)
+    entry = activate_entry(get_join_season(group, latest_entry), user.id, get_current_time())
+    publish_group_change(transaction, group, [user.id])
+    return entry
+
+
+def leave_group(transaction: Transaction, group: LeagueGroup, user: User) -> None:
+    if entry := find_active_entry(group, user.id):
+        deactivate_entry(transaction, entry)
+        publish_group_change(transaction, group, [user.id])
+
+
+def assign_entrant(transaction: Transaction, group: LeagueGroup, user: User, division: int) -> None:
+    """Add `user` to `division`, or move them there. Points do not move between divisions."""
+    if division > group.division_count:
+        raise RefusalError(errors.UNKNOWN_DIVISION)
+    league = group.active_leagues[division - 1]
+    if entry := find_active_entry(group, user.id):
+        if entry.season.league_id == league.id:
+            return
+        new_entry = move_entry(transaction, entry, league)
+    elif not user.is_active or is_pair_blocked(user.id, group.organizer_id):
+        raise RefusalError(errors.PLAYER_UNAVAILABLE)
+    else:
+        new_entry = activate_entry(get_current_season(league), user.id, get_current_time())
+    if user.id != group.organizer_id:
+        notify_about_season(transaction, [user], ENTRANT_ASSIGNED, new_entry.season)
+    publish_group_change(transaction, group, [user.id])
+
+
+def move_entry(transaction: Transaction, entry: SeasonEntry, league: League) -> SeasonEntry:
+    """Move to the same season of `league`, or to its current one if that season has closed."""
+    number = max(entry.season.number, get_current_season(league).number)
+    deactivate_entry(transaction, entry)
+    return activate_entry(get_or_create_season(league, number), entry.user_id, entry.joined_at)
+
+
+def remove_entrant(transaction: Transaction, group: LeagueGroup, user: User) -> None:
+    entry = find_active_entry(group, user.id)
+    if entry is None:
+        return
+    deactivate_entry(transaction, entry)
+    if user.id != group.organizer_id:
+        entry.is_removed = True
+        notify_about_season(transaction, [user], ENTRANT_REMOVED, entry.season)
+    publish_group_change(transaction, group, [user.id])

@@ -1,0 +1,90 @@
+"""Lookups of seasons and entries that the league services share."""
+
+from collections.abc import Collection, Sequence
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, select
+from sqlalchemy.orm import contains_eager
+
+from cueline.core.database import db
+from cueline.core.errors import NOT_FOUND, RefusalError
+from cueline.leagues.models import League, LeagueGroup, Season, SeasonEntry, SeasonStatus
+
+IS_UNCLOSED = Season.status != SeasonStatus.CLOSED
+
+
+def select_seasons(*conditions: ColumnElement[bool]) -> Select[Season]:
+    """Select seasons with their league, group and city. `conditions` may refer to all three."""
+    return (
+        select(Season)
+        .join(Season.league)
+        .join(League.group)
+        .where(*conditions)
+        .options(
+            contains_eager(Season.league)
+            .contains_eager(League.group)
+            .joinedload(LeagueGroup.city, innerjoin=True)
+        )
+    )
+
+
+def list_unclosed_seasons(group_ids: Collection[UUID]) -> Sequence[Season]:
+    """Return the open and running seasons of the groups, by division and then number."""
+    statement = select_seasons(League.group_id.in_(group_ids), IS_UNCLOSED)
+    return db.session.scalars(statement.order_by(League.division, Season.number)).all()
+
+
+def find_season(league: League, number: int) -> Season | None:
+    return db.session.scalar(select(Season).filter_by(league_id=league.id, number=number))
+
+
+def get_current_season(league: League) -> Season:
+    """Return the division's earliest unclosed season, or its last one if all are closed."""
+    statement = select(Season).filter_by(league_id=league.id).limit(1)
+    season = db.session.scalar(statement.where(IS_UNCLOSED).order_by(Season.number))
+    season = season or db.session.scalar(statement.order_by(Season.number.desc()))
+    if season is None:
+        # The division was removed before it played a season.
+        raise RefusalError(NOT_FOUND)
+    return season
+
+
+def select_current_entries(*conditions: ColumnElement[bool]) -> Select[SeasonEntry]:
+    """Select entries of unclosed seasons, including those whose player has left."""
+    return (
+        select(SeasonEntry)
+        .join(SeasonEntry.season)
+        .join(Season.league)
+        .where(IS_UNCLOSED, *conditions)
+    )
+
+
+def find_latest_entry(group: LeagueGroup, user_id: UUID) -> SeasonEntry | None:
+    """Return the user's active entry in `group`, or else the one that they left last."""
+    statement = select_current_entries(League.group_id == group.id, SeasonEntry.user_id == user_id)
+    return db.session.scalar(statement.order_by(SeasonEntry.left_at.desc().nulls_first()).limit(1))
+
+
+def find_active_entry(group: LeagueGroup, user_id: UUID) -> SeasonEntry | None:
+    entry = find_latest_entry(group, user_id)
+    return entry if entry is not None and entry.left_at is None else None
+
+
+def select_entered_season_ids(user_id: UUID) -> Select[UUID]:
+    """Select the unclosed seasons in which the user has an active entry."""
+    return select_current_entries(
+        SeasonEntry.user_id == user_id, SeasonEntry.left_at.is_(None)
+    ).with_only_columns(SeasonEntry.season_id)
+
+
+def select_entered_group_ids(user_id: UUID) -> Select[UUID]:
+    return select_entered_season_ids(user_id).with_only_columns(League.group_id)
+
+
+def select_fellow_entrant_ids(user_id: UUID) -> Select[UUID]:
+    """Select the other players of the unclosed seasons that the user has entered."""
+    return select(SeasonEntry.user_id).where(
+        SeasonEntry.season_id.in_(select_entered_season_ids(user_id).correlate(None)),
+        SeasonEntry.left_at.is_(None),
+        SeasonEntry.user_id != user_id,
+    )
