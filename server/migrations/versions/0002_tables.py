@@ -150,6 +150,39 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_clubs_city_id"), "clubs", ["city_id"], unique=False)
     op.create_table(
+        "league_groups",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("city_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "game_type",
+            sa.Enum(
+                "pool",
+                "pyramid",
+                "snooker",
+                name="gametype",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("organizer_id", sa.Uuid(), nullable=False),
+        sa.Column("division_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["city_id"], ["cities.id"], name=op.f("fk_league_groups_city_id")),
+        sa.ForeignKeyConstraint(
+            ["organizer_id"], ["users.id"], name=op.f("fk_league_groups_organizer_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_league_groups")),
+    )
+    op.create_index(op.f("ix_league_groups_city_id"), "league_groups", ["city_id"], unique=False)
+    op.create_index(
+        op.f("ix_league_groups_organizer_id"), "league_groups", ["organizer_id"], unique=False
+    )
+    op.create_table(
         "muted_categories",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -288,6 +321,53 @@ def upgrade() -> None:
         postgresql_include=["points"],
     )
     op.create_table(
+        "leagues",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.Column("division", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["group_id"], ["league_groups.id"], name=op.f("fk_leagues_group_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_leagues")),
+        sa.UniqueConstraint("group_id", "division", name=op.f("uq_leagues_group_id_division")),
+    )
+    op.create_table(
+        "seasons",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("league_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open",
+                "running",
+                "closed",
+                name="seasonstatus",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("promote_count", sa.Integer(), nullable=False),
+        sa.Column("relegate_count", sa.Integer(), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("start_date <= end_date", name=op.f("ck_seasons_date_order")),
+        sa.ForeignKeyConstraint(["league_id"], ["leagues.id"], name=op.f("fk_seasons_league_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_seasons")),
+        sa.UniqueConstraint("league_id", "number", name=op.f("uq_seasons_league_id_number")),
+    )
+    op.create_index(
+        "ix_seasons_running",
+        "seasons",
+        ["end_date"],
+        unique=False,
+        postgresql_where=sa.text("status = 'running'"),
+    )
+    op.create_table(
         "matches",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -326,6 +406,21 @@ def upgrade() -> None:
         sa.Column("played_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("club_id", sa.Uuid(), nullable=True),
         sa.Column("league_season_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "friendly_reason",
+            sa.Enum(
+                "season_not_running",
+                "outside_season",
+                "not_entrants",
+                "out_of_range",
+                "points_limit",
+                name="friendlyreason",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=True,
+        ),
         sa.Column("tournament_match_id", sa.Uuid(), nullable=True),
         sa.Column("reporter_id", sa.Uuid(), nullable=True),
         sa.Column("confirmer_id", sa.Uuid(), nullable=True),
@@ -408,6 +503,9 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(
             ["confirmer_id"], ["users.id"], name=op.f("fk_matches_confirmer_id")
         ),
+        sa.ForeignKeyConstraint(
+            ["league_season_id"], ["seasons.id"], name=op.f("fk_matches_league_season_id")
+        ),
         sa.ForeignKeyConstraint(["player_a_id"], ["users.id"], name=op.f("fk_matches_player_a_id")),
         sa.ForeignKeyConstraint(["player_b_id"], ["users.id"], name=op.f("fk_matches_player_b_id")),
         sa.ForeignKeyConstraint(["reporter_id"], ["users.id"], name=op.f("fk_matches_reporter_id")),
@@ -486,14 +584,50 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("tournament_match_id IS NOT NULL"),
     )
+    op.create_table(
+        "season_entries",
+        sa.Column("season_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("points", sa.Integer(), nullable=False),
+        sa.Column("played_count", sa.Integer(), nullable=False),
+        sa.Column("won_count", sa.Integer(), nullable=False),
+        sa.Column("joined_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("left_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_removed", sa.Boolean(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=True),
+        sa.Column("final_rating", sa.Integer(), nullable=True),
+        sa.Column(
+            "movement",
+            sa.Enum(
+                "promoted",
+                "stayed",
+                "relegated",
+                name="movement",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["season_id"], ["seasons.id"], name=op.f("fk_season_entries_season_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_season_entries_user_id")),
+        sa.PrimaryKeyConstraint("season_id", "user_id", name=op.f("pk_season_entries")),
+    )
+    op.create_index(op.f("ix_season_entries_user_id"), "season_entries", ["user_id"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_table("season_entries")
     op.drop_table("matches")
+    op.drop_table("seasons")
+    op.drop_table("leagues")
     op.drop_table("reputation_entries")
     op.drop_table("ratings")
     op.drop_table("notifications")
     op.drop_table("muted_categories")
+    op.drop_table("league_groups")
     op.drop_table("clubs")
     op.drop_table("blocks")
     op.drop_table("auth_sessions")
