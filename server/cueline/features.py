@@ -6,16 +6,18 @@ from typing import Any
 import click
 from flask import Blueprint
 
-from cueline.accounts import auth_routes
+from cueline.accounts import auth_routes, profile_routes
 from cueline.accounts import commands as account_commands
 from cueline.accounts import routes as account_routes
 from cueline.accounts import tasks as account_tasks
-from cueline.clubs import models as club_models  # noqa: F401
+from cueline.clubs import commands as club_commands
+from cueline.clubs import routes as club_routes
 from cueline.core import health
 from cueline.leagues import models as league_models  # noqa: F401
 from cueline.matches import models as match_models  # noqa: F401
 from cueline.notifications import routes as notification_routes
 from cueline.notifications import tasks as notification_tasks
+from cueline.pages import routes as page_routes
 from cueline.ratings import models as rating_models  # noqa: F401
 
 API_BLUEPRINTS = [
@@ -23,15 +25,20 @@ API_BLUEPRINTS = [
     auth_routes.blueprint,
     account_routes.account_blueprint,
     account_routes.city_blueprint,
+    profile_routes.blueprint,
+    club_routes.blueprint,
     notification_routes.inbox_blueprint,
     notification_routes.push_blueprint,
 ]
 
 # HTML pages, which are not part of the OpenAPI document.
-PAGE_BLUEPRINTS: list[Blueprint] = []
+PAGE_BLUEPRINTS: list[Blueprint] = [
+    page_routes.blueprint,
+]
 
 COMMANDS: list[click.Command] = [
     account_commands.grant_moderator,
+    club_commands.import_clubs,
 ]
 
 INTERVAL_BY_PERIODIC_TASK: dict[Any, timedelta] = {

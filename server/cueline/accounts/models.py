@@ -62,7 +62,7 @@ class User(Base):
     birth_date: Mapped[date | None]
     city_id: Mapped[UUID] = mapped_column(ForeignKey("cities.id"), index=True, nullable=True)
     """Null only after a purge."""
-    photo_key: Mapped[str | None]
+    photo_key: Mapped[str | None] = mapped_column(unique=True)
     language: Mapped[Language] = mapped_column(default=Language.EN)
     role: Mapped[Role] = mapped_column(default=Role.PLAYER)
     reputation: Mapped[int] = mapped_column(default=0)

@@ -1,5 +1,5 @@
 from dataclasses import dataclass
-from datetime import date
+from datetime import date, timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -16,6 +16,8 @@ from cueline.core.hashing import compute_keyed_hash
 from cueline.core.localization import Language
 from cueline.core.text import normalize_search_text
 from cueline.rules.age import MINIMUM_AGE_YEARS, calculate_age
+
+PURGE_DELAY = timedelta(days=14)
 
 
 @dataclass(frozen=True)
