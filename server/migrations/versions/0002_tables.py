@@ -91,6 +91,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("auth_id", name=op.f("uq_users_auth_id")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+        sa.UniqueConstraint("photo_key", name=op.f("uq_users_photo_key")),
     )
     op.create_index(op.f("ix_users_city_id"), "users", ["city_id"], unique=False)
     op.create_index(op.f("ix_users_purge_at"), "users", ["purge_at"], unique=False)
@@ -135,13 +136,18 @@ def upgrade() -> None:
         "clubs",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("name_key", sa.Text(), nullable=False),
         sa.Column("city_id", sa.Uuid(), nullable=False),
+        sa.Column("address", sa.Text(), nullable=True),
         sa.Column("lat", sa.Double(), nullable=True),
         sa.Column("lng", sa.Double(), nullable=True),
         sa.Column("tables", sa.Integer(), nullable=True),
         sa.Column("approved", sa.Boolean(), nullable=False),
         sa.Column("suggested_by_id", sa.Uuid(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(lat IS NULL) = (lng IS NULL)", name=op.f("ck_clubs_complete_position")
+        ),
         sa.ForeignKeyConstraint(["city_id"], ["cities.id"], name=op.f("fk_clubs_city_id")),
         sa.ForeignKeyConstraint(
             ["suggested_by_id"], ["users.id"], name=op.f("fk_clubs_suggested_by_id")
@@ -149,6 +155,8 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_clubs")),
     )
     op.create_index(op.f("ix_clubs_city_id"), "clubs", ["city_id"], unique=False)
+    op.create_index(op.f("ix_clubs_lat"), "clubs", ["lat"], unique=False)
+    op.create_index(op.f("ix_clubs_suggested_by_id"), "clubs", ["suggested_by_id"], unique=False)
     op.create_table(
         "league_groups",
         sa.Column("id", sa.Uuid(), nullable=False),
