@@ -1,0 +1,17 @@
+export const profile = {
+  memberSince: '{{city}} · joined {{date}}',
+  edit: 'Edit profile',
+  viewPublic: 'See your profile as others do',
+  moderator: 'Moderator',
+  yourGame: 'Your game',
+  community: 'Community',
+  stats: 'Stats',
+  history: 'Match history',
+  achievements: 'Achievements',
+  rankings: 'Rankings',
+  reputation: 'Reputation',
+  clubs: 'Clubs',
+  organizerConsole: 'Organizer console',
+  moderationQueue: 'Moderation queue',
+  settings: 'Settings',
+};

@@ -1,0 +1,7 @@
+export const tabs = {
+  Home: 'Home',
+  Leagues: 'Leagues',
+  Tournaments: 'Tournaments',
+  Players: 'Players',
+  Profile: 'Profile',
+};

@@ -1,0 +1,55 @@
+import {NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import type {ComponentType} from 'react';
+
+import {useSessionStatus} from '@/data/session/hooks';
+import {SignInScene} from '@/scenes/signIn';
+
+import {linking} from './linking';
+import {renderSceneLayout} from './SceneLayout';
+import {STACK_SCENES} from './scenes';
+import {TabNavigator} from './TabNavigator';
+import type {SceneParamList, StackParamList} from './types';
+import {useNavigationTheme} from './useNavigationTheme';
+
+const Stack = createNativeStackNavigator<StackParamList>();
+
+const stackScenes = Object.entries(STACK_SCENES) as [
+  keyof SceneParamList,
+  ComponentType,
+][];
+
+const DOCUMENT_TITLE = {formatter: () => 'Cueline'};
+
+export function RootNavigator() {
+  const isSignedIn = useSessionStatus() === 'signedIn';
+  const theme = useNavigationTheme();
+  return (
+    <NavigationContainer
+      linking={linking}
+      theme={theme}
+      documentTitle={DOCUMENT_TITLE}>
+      <Stack.Navigator
+        // Continues to a link that was opened while signed out.
+        UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+        screenOptions={{headerShown: false}}>
+        {isSignedIn ? (
+          <>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Group screenLayout={renderSceneLayout}>
+              {stackScenes.map(([name, scene]) => (
+                <Stack.Screen key={name} name={name} component={scene} />
+              ))}
+            </Stack.Group>
+          </>
+        ) : (
+          <Stack.Screen
+            name="SignIn"
+            component={SignInScene}
+            layout={renderSceneLayout}
+          />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,30 @@
+import {useNavigation} from '@react-navigation/native';
+
+import {useGetAccountQuery} from '@/data/api';
+import {useAccount} from '@/data/session/hooks';
+
+type ProfileLink =
+  | 'Stats'
+  | 'MatchHistory'
+  | 'Achievements'
+  | 'Rankings'
+  | 'Reputation'
+  | 'Clubs'
+  | 'OrganizerConsole'
+  | 'ModerationQueue'
+  | 'Settings'
+  | 'EditProfile';
+
+export function useProfileViewModel() {
+  const navigation = useNavigation();
+  const account = useAccount();
+  const {refetch} = useGetAccountQuery();
+  return {
+    account,
+    isModerator: account.role === 'moderator',
+    refreshAccount: refetch,
+    openScene: (name: ProfileLink) => navigation.navigate(name),
+    openPublicProfile: () =>
+      navigation.navigate('PlayerProfile', {playerId: account.id}),
+  };
+}
