@@ -13,11 +13,14 @@ from cueline.accounts import tasks as account_tasks
 from cueline.clubs import commands as club_commands
 from cueline.clubs import routes as club_routes
 from cueline.core import health
+from cueline.invites import routes as invite_routes
+from cueline.invites import tasks as invite_tasks
 from cueline.leagues import models as league_models  # noqa: F401
 from cueline.matches import models as match_models  # noqa: F401
 from cueline.notifications import routes as notification_routes
 from cueline.notifications import tasks as notification_tasks
 from cueline.pages import routes as page_routes
+from cueline.players import routes as player_routes
 from cueline.ratings import models as rating_models  # noqa: F401
 
 API_BLUEPRINTS = [
@@ -29,6 +32,9 @@ API_BLUEPRINTS = [
     club_routes.blueprint,
     notification_routes.inbox_blueprint,
     notification_routes.push_blueprint,
+    invite_routes.blueprint,
+    player_routes.player_blueprint,
+    player_routes.ranking_blueprint,
 ]
 
 # HTML pages, which are not part of the OpenAPI document.
@@ -43,5 +49,6 @@ COMMANDS: list[click.Command] = [
 
 INTERVAL_BY_PERIODIC_TASK: dict[Any, timedelta] = {
     account_tasks.delete_expired_credentials: timedelta(hours=1),
+    invite_tasks.expire_overdue_invites: timedelta(minutes=5),
     notification_tasks.delete_old_notifications: timedelta(hours=1),
 }

@@ -1,3 +1,4 @@
+from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import date, timedelta
 from uuid import UUID
@@ -10,7 +11,7 @@ from cueline.accounts.cities import CityChoice, resolve_city
 from cueline.accounts.errors import EMAIL_SUSPENDED, UNDERAGE
 from cueline.accounts.models import User
 from cueline.core.clock import get_current_time
-from cueline.core.database import db, get_row
+from cueline.core.database import db, get_row, lock_row
 from cueline.core.errors import NOT_FOUND, RefusalError
 from cueline.core.hashing import compute_keyed_hash
 from cueline.core.localization import Language
@@ -65,3 +66,9 @@ def create_user(email: str, profile: Profile, language: Language = Language.EN) 
     db.session.add(user)
     db.session.flush()
     return user
+
+
+def lock_users(user_ids: Iterable[UUID]) -> None:
+    """Lock and reload the user rows in id order, or refuse with 404 if one does not exist."""
+    for user_id in sorted(user_ids):
+        lock_row(User, user_id)

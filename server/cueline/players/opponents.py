@@ -1,0 +1,31 @@
+"""The players that the app stores for opponent search while offline."""
+
+from sqlalchemy import or_
+
+from cueline.accounts.models import User
+from cueline.core.database import db
+from cueline.matches.queries import list_recent_opponents
+from cueline.players.cards import PlayerCard, build_player_cards, select_other_players
+from cueline.players.follows import select_followee_ids
+
+RECENT_OPPONENT_COUNT = 50
+MAX_KNOWN_OPPONENT_COUNT = 500
+
+
+def list_known_opponents(viewer: User) -> list[PlayerCard]:
+    """Return recent opponents, latest first, then followed players and fellow entrants by name."""
+    index_by_recent_id = {
+        opponent.player.id: index
+        for index, opponent in enumerate(list_recent_opponents(viewer.id, RECENT_OPPONENT_COUNT))
+    }
+    is_recent = User.id.in_(index_by_recent_id)
+    players = db.session.scalars(
+        select_other_players(viewer)
+        .where(or_(is_recent, User.id.in_(select_followee_ids(viewer.id))))
+        .order_by(is_recent.desc(), User.search_name, User.id)
+        .limit(MAX_KNOWN_OPPONENT_COUNT)
+    )
+    sorted_players = sorted(
+        players, key=lambda player: index_by_recent_id.get(player.id, RECENT_OPPONENT_COUNT)
+    )
+    return build_player_cards(viewer, sorted_players)

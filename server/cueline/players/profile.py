@@ -1,0 +1,84 @@
+"""A player's profile as one viewer sees it."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID
+
+from cueline.accounts.models import User
+from cueline.matches.models import Match, MatchStatus
+from cueline.matches.queries import HeadToHead, get_head_to_head, list_player_matches
+from cueline.players.cards import PlayerCard, build_player_cards
+from cueline.players.follows import count_followers
+from cueline.players.rankings import get_city_positions
+from cueline.players.visibility import get_visible_player
+from cueline.ratings.models import Rating
+from cueline.ratings.service import list_ratings
+from cueline.rules.elo import calculate_expected_score
+from cueline.rules.game_types import GameType
+
+RECENT_MATCH_COUNT = 5
+
+
+@dataclass(frozen=True)
+class Matchup:
+    """The viewer against the player in one game type, from the viewer's side."""
+
+    viewer_rating: int
+    win_probability: float
+    head_to_head: HeadToHead
+
+
+@dataclass(frozen=True)
+class GameProfile:
+    game_type: GameType
+    rating: int
+    rated_matches: int
+    city_position: int | None
+    matchup: Matchup | None
+    """None on the viewer's own profile."""
+
+
+@dataclass(frozen=True)
+class PlayerProfile(PlayerCard):
+    created_at: datetime
+    is_active: bool
+    follower_count: int
+    games: Sequence[GameProfile]
+    recent_matches: Sequence[Match]
+
+
+def get_player_profile(viewer: User, player_id: UUID) -> PlayerProfile:
+    player = get_visible_player(viewer, player_id)
+    (card,) = build_player_cards(viewer, [player])
+    position_by_game_type = get_city_positions(player)
+    games = [
+        GameProfile(
+            game_type=rating.game_type,
+            rating=rating.value,
+            rated_matches=rating.rated_matches,
+            city_position=position_by_game_type.get(rating.game_type),
+            matchup=None if player.id == viewer.id else build_matchup(viewer_rating, rating),
+        )
+        for rating, viewer_rating in zip(card.ratings, list_ratings(viewer.id), strict=True)
+    ]
+    return PlayerProfile(
+        **vars(card),
+        created_at=player.created_at,
+        is_active=player.is_active,
+        follower_count=count_followers(player.id),
+        games=games,
+        recent_matches=list_player_matches(
+            player.id, Match.status == MatchStatus.CONFIRMED, limit=RECENT_MATCH_COUNT
+        ),
+    )
+
+
+def build_matchup(viewer_rating: Rating, player_rating: Rating) -> Matchup:
+    return Matchup(
+        viewer_rating=viewer_rating.value,
+        win_probability=calculate_expected_score(viewer_rating.value, player_rating.value),
+        head_to_head=get_head_to_head(
+            viewer_rating.user_id, player_rating.user_id, Match.game_type == player_rating.game_type
+        ),
+    )
