@@ -158,6 +158,17 @@ def upgrade() -> None:
     op.create_index(op.f("ix_clubs_lat"), "clubs", ["lat"], unique=False)
     op.create_index(op.f("ix_clubs_suggested_by_id"), "clubs", ["suggested_by_id"], unique=False)
     op.create_table(
+        "follows",
+        sa.Column("follower_id", sa.Uuid(), nullable=False),
+        sa.Column("followee_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("follower_id <> followee_id", name=op.f("ck_follows_distinct_users")),
+        sa.ForeignKeyConstraint(["followee_id"], ["users.id"], name=op.f("fk_follows_followee_id")),
+        sa.ForeignKeyConstraint(["follower_id"], ["users.id"], name=op.f("fk_follows_follower_id")),
+        sa.PrimaryKeyConstraint("follower_id", "followee_id", name=op.f("pk_follows")),
+    )
+    op.create_index(op.f("ix_follows_followee_id"), "follows", ["followee_id"], unique=False)
+    op.create_table(
         "league_groups",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -624,9 +635,92 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("season_id", "user_id", name=op.f("pk_season_entries")),
     )
     op.create_index(op.f("ix_season_entries_user_id"), "season_entries", ["user_id"], unique=False)
+    op.create_table(
+        "invites",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("from_id", sa.Uuid(), nullable=False),
+        sa.Column("to_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "game_type",
+            sa.Enum(
+                "pool",
+                "pyramid",
+                "snooker",
+                name="gametype",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("proposed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("club_id", sa.Uuid(), nullable=True),
+        sa.Column("league_season_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open",
+                "accepted",
+                "declined",
+                "countered",
+                "expired",
+                "cancelled",
+                name="invitestatus",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("countered_invite_id", sa.Uuid(), nullable=True),
+        sa.Column("match_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(status = 'accepted') = (match_id IS NOT NULL)",
+            name=op.f("ck_invites_match_if_accepted"),
+        ),
+        sa.CheckConstraint("from_id <> to_id", name=op.f("ck_invites_distinct_users")),
+        sa.ForeignKeyConstraint(
+            ["club_id"], ["clubs.id"], name=op.f("fk_invites_club_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["countered_invite_id"], ["invites.id"], name=op.f("fk_invites_countered_invite_id")
+        ),
+        sa.ForeignKeyConstraint(["from_id"], ["users.id"], name=op.f("fk_invites_from_id")),
+        sa.ForeignKeyConstraint(["match_id"], ["matches.id"], name=op.f("fk_invites_match_id")),
+        sa.ForeignKeyConstraint(["to_id"], ["users.id"], name=op.f("fk_invites_to_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invites")),
+        sa.UniqueConstraint("countered_invite_id", name=op.f("uq_invites_countered_invite_id")),
+        sa.UniqueConstraint("match_id", name=op.f("uq_invites_match_id")),
+    )
+    op.create_index(op.f("ix_invites_club_id"), "invites", ["club_id"], unique=False)
+    op.create_index(
+        op.f("ix_invites_from_id_status"), "invites", ["from_id", "status"], unique=False
+    )
+    op.create_index(
+        "ix_invites_open",
+        "invites",
+        ["expires_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.create_index(op.f("ix_invites_to_id_status"), "invites", ["to_id", "status"], unique=False)
+    op.create_index(
+        "uq_invites_open_pair",
+        "invites",
+        [
+            sa.literal_column("LEAST(from_id, to_id)"),
+            sa.literal_column("GREATEST(from_id, to_id)"),
+            "game_type",
+        ],
+        unique=True,
+        postgresql_where=sa.text("status = 'open'"),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("invites")
     op.drop_table("season_entries")
     op.drop_table("matches")
     op.drop_table("seasons")
@@ -636,6 +730,7 @@ def downgrade() -> None:
     op.drop_table("notifications")
     op.drop_table("muted_categories")
     op.drop_table("league_groups")
+    op.drop_table("follows")
     op.drop_table("clubs")
     op.drop_table("blocks")
     op.drop_table("auth_sessions")
