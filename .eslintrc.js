@@ -23,6 +23,7 @@ const NATIVE_ONLY_IMPORTS = {
     'react-native-geolocation-service',
     'react-native-image-picker',
     'react-native-keychain',
+    'react-native-share',
   ],
   message: 'Use the injected service from useServices().',
 };

@@ -2,9 +2,11 @@ import type {
   KeyValueStorage,
   NetworkStatus,
   Services,
+  SharedFile,
   TokenStorage,
 } from '@/services';
 
+import {createElement} from '../createElement';
 import {fakeDateTimePicker} from './dateTimePicker';
 import {getDeviceState, updateDeviceState} from './deviceState';
 import {fakeNotifications, fakePushGateway} from './notifications';
@@ -35,6 +37,15 @@ const network: NetworkStatus = {
   },
 };
 
+async function downloadFile({
+  fileName,
+  mimeType,
+  text,
+}: SharedFile): Promise<void> {
+  const href = URL.createObjectURL(new Blob([text], {type: mimeType}));
+  createElement('a', {href, download: fileName}).click();
+}
+
 export function createPreviewServices(apiBaseUrl: string): Services {
   return {
     apiBaseUrl,
@@ -54,6 +65,7 @@ export function createPreviewServices(apiBaseUrl: string): Services {
     shareSheet: {
       share: async content =>
         updateDeviceState({shares: [content, ...getDeviceState().shares]}),
+      shareFile: downloadFile,
     },
     keepAwake: {
       activate: () => updateDeviceState({isKeptAwake: true}),

@@ -86,7 +86,7 @@ export type PhotoResult =
   | {status: 'failed'};
 
 export interface PhotoPicker {
-  /** Yields a downsized JPEG. Never rejects. */
+  /** Yields a downsized JPEG, or a PNG if the original is one. Never rejects. */
   pickPhoto(source: PhotoSource): Promise<PhotoResult>;
 }
 
@@ -119,8 +119,18 @@ export interface SharedContent {
   url?: string;
 }
 
+export interface SharedFile {
+  title: string;
+  /** Includes the extension. */
+  fileName: string;
+  mimeType: string;
+  text: string;
+}
+
+/** Both methods also resolve when the player dismisses the sheet. */
 export interface ShareSheet {
   share(content: SharedContent): Promise<void>;
+  shareFile(file: SharedFile): Promise<void>;
 }
 
 export interface KeepAwake {

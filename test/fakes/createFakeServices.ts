@@ -108,7 +108,10 @@ export function createFakeServices() {
     dateTimePicker: {pickDateTime: jest.fn().mockResolvedValue(null)},
     crashReporter: {setUserId: jest.fn(), reportError: jest.fn()},
     network: createFakeNetwork(),
-    shareSheet: {share: jest.fn().mockResolvedValue(undefined)},
+    shareSheet: {
+      share: jest.fn().mockResolvedValue(undefined),
+      shareFile: jest.fn().mockResolvedValue(undefined),
+    },
     keepAwake: {activate: jest.fn(), deactivate: jest.fn()},
     systemSettings: {
       openAppSettings: jest.fn().mockResolvedValue(undefined),
