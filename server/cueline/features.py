@@ -10,6 +10,7 @@ from cueline.accounts import auth_routes, profile_routes
 from cueline.accounts import commands as account_commands
 from cueline.accounts import routes as account_routes
 from cueline.accounts import tasks as account_tasks
+from cueline.achievements import routes as achievement_routes
 from cueline.clubs import commands as club_commands
 from cueline.clubs import routes as club_routes
 from cueline.core import health
@@ -22,6 +23,7 @@ from cueline.notifications import tasks as notification_tasks
 from cueline.pages import routes as page_routes
 from cueline.players import routes as player_routes
 from cueline.ratings import models as rating_models  # noqa: F401
+from cueline.stats import routes as stats_routes
 
 API_BLUEPRINTS = [
     health.blueprint,
@@ -32,6 +34,8 @@ API_BLUEPRINTS = [
     club_routes.blueprint,
     notification_routes.inbox_blueprint,
     notification_routes.push_blueprint,
+    achievement_routes.blueprint,
+    stats_routes.blueprint,
     invite_routes.blueprint,
     player_routes.player_blueprint,
     player_routes.ranking_blueprint,

@@ -3,10 +3,11 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Subquery, and_, func, or_, select, tuple_, union_all
-from sqlalchemy.orm import joinedload
+from sqlalchemy.orm import InstrumentedAttribute, joinedload
 
 from cueline.accounts.blocks import select_hidden_user_ids
 from cueline.accounts.models import User, UserStatus
@@ -49,12 +50,15 @@ def build_pair_condition(player_id: UUID, opponent_id: UUID) -> ColumnElement[bo
 
 
 def select_player_matches(
-    player_id: UUID, *conditions: ColumnElement[bool], newest_count: int | None = None
+    player_id: UUID,
+    *conditions: ColumnElement[bool],
+    newest_count: int | None = None,
+    sort_keys: Sequence[InstrumentedAttribute[Any]] = HISTORY_SORT_KEYS,
 ) -> Subquery:
     """Select the matches that meet `conditions`, with columns named from the player's side.
 
-    With `newest_count`, the rows include at least that many newest matches and at most twice as
-    many, and their cost is independent of the length of the history.
+    With `newest_count`, the rows include at least that many newest matches by `sort_keys` and at
+    most twice as many, and their cost is independent of the length of the history.
     """
     columns = Match.__table__.c
     statements = []
@@ -74,7 +78,7 @@ def select_player_matches(
             columns[f"rating_before_{other_side}"].label("opponent_rating_before"),
         ).where(columns[f"player_{own_side}_id"] == player_id, *conditions)
         if newest_count is not None:
-            statement = statement.order_by(*(key.desc() for key in HISTORY_SORT_KEYS))
+            statement = statement.order_by(*(key.desc() for key in sort_keys))
             statement = statement.limit(newest_count)
         statements.append(statement)
     return union_all(*statements).subquery()

@@ -16,9 +16,7 @@ class UnratedReason(StrEnum):
     REPORTED_LATE = "reported_late"
 
 
-def exceeds_pair_limit(
-    played_at: datetime, other_played_times: Iterable[datetime]
-) -> bool:
+def exceeds_pair_limit(played_at: datetime, other_played_times: Iterable[datetime]) -> bool:
     """Return whether a match at `played_at` would overfill any `PAIR_WINDOW` that contains it.
 
     Windows are half-open: two matches exactly `PAIR_WINDOW` apart never share one. Later matches
@@ -42,10 +40,7 @@ def find_unrated_reason(
 
     `pair_rated_times` holds `played_at` of the pair's other rated matches in all game types.
     """
-    if any(
-        played_at - created_at < MIN_ACCOUNT_AGE
-        for created_at in account_creation_times
-    ):
+    if any(played_at - created_at < MIN_ACCOUNT_AGE for created_at in account_creation_times):
         return UnratedReason.NEW_ACCOUNT
     if exceeds_pair_limit(played_at, pair_rated_times):
         return UnratedReason.PAIR_LIMIT

@@ -32,11 +32,7 @@ def advance_state(state: RatingState, delta: int) -> RatingState:
 
 
 def get_k_factor(rated_count: int) -> int:
-    return (
-        PROVISIONAL_K_FACTOR
-        if rated_count < PROVISIONAL_MATCH_COUNT
-        else ESTABLISHED_K_FACTOR
-    )
+    return PROVISIONAL_K_FACTOR if rated_count < PROVISIONAL_MATCH_COUNT else ESTABLISHED_K_FACTOR
 
 
 def calculate_expected_score(rating: int, opponent_rating: int) -> float:
@@ -44,9 +40,7 @@ def calculate_expected_score(rating: int, opponent_rating: int) -> float:
     return 1 / (1 + 10 ** ((opponent_rating - rating) / 400))
 
 
-def calculate_delta(
-    state: RatingState, opponent_rating: int, *, is_winner: bool
-) -> int:
+def calculate_delta(state: RatingState, opponent_rating: int, *, is_winner: bool) -> int:
     expected_score = calculate_expected_score(state.rating, opponent_rating)
     return round(get_k_factor(state.rated_count) * (int(is_winner) - expected_score))
 

@@ -37,12 +37,8 @@ class RatedMatch(NamedTuple):
 
     def recalculate(self, state_a: RatingState, state_b: RatingState) -> "RatedMatch":
         """Return this match as rated from `state_a` and `state_b`."""
-        delta_a, delta_b = calculate_deltas(
-            state_a, state_b, is_won_by_a=self.is_won_by_a
-        )
-        return self._replace(
-            state_a=state_a, state_b=state_b, delta_a=delta_a, delta_b=delta_b
-        )
+        delta_a, delta_b = calculate_deltas(state_a, state_b, is_won_by_a=self.is_won_by_a)
+        return self._replace(state_a=state_a, state_b=state_b, delta_a=delta_a, delta_b=delta_b)
 
 
 class Divergence(NamedTuple):
@@ -83,9 +79,7 @@ def replay_all_ratings(matches: Iterable[RatedMatch]) -> ReplayResult:
     return result
 
 
-def replay_ratings(
-    divergences: Iterable[Divergence], iterate_matches: MatchSource
-) -> ReplayResult:
+def replay_ratings(divergences: Iterable[Divergence], iterate_matches: MatchSource) -> ReplayResult:
     """Give the same corrections as `replay_all_ratings` while reading only affected matches.
 
     A player is followed from the point where their state differs from the stored one and dropped
@@ -142,9 +136,7 @@ class _IncrementalReplay:
             else:
                 self._follow_player(player_id, state, stored.sequence)
 
-    def _follow_player(
-        self, player_id: UUID, state: RatingState, sequence: int
-    ) -> None:
+    def _follow_player(self, player_id: UUID, state: RatingState, sequence: int) -> None:
         self._states[player_id] = state
         if player_id not in self._iterators:
             self._iterators[player_id] = self._iterate_matches(player_id, sequence)

@@ -29,10 +29,7 @@ def test_account_of_exactly_24_hours_is_rated():
 
 
 def test_account_younger_than_24_hours_is_unrated():
-    assert (
-        find_reason(account_age=timedelta(hours=24) - SECOND)
-        is UnratedReason.NEW_ACCOUNT
-    )
+    assert find_reason(account_age=timedelta(hours=24) - SECOND) is UnratedReason.NEW_ACCOUNT
 
 
 def test_report_after_exactly_14_days_is_rated():
@@ -40,10 +37,7 @@ def test_report_after_exactly_14_days_is_rated():
 
 
 def test_report_after_more_than_14_days_is_unrated():
-    assert (
-        find_reason(report_delay=timedelta(days=14) + SECOND)
-        is UnratedReason.REPORTED_LATE
-    )
+    assert find_reason(report_delay=timedelta(days=14) + SECOND) is UnratedReason.REPORTED_LATE
 
 
 @pytest.mark.parametrize(
@@ -56,9 +50,7 @@ def test_report_after_more_than_14_days_is_unrated():
         pytest.param([1, 2, 3], True, id="backdated before three matches"),
         pytest.param([-80, 40, 80], True, id="backdated between matches"),
         pytest.param([-100, -90, 90, 100], False, id="no single window holds four"),
-        pytest.param(
-            [-204, -203, -202, -201], False, id="full window excludes the match"
-        ),
+        pytest.param([-204, -203, -202, -201], False, id="full window excludes the match"),
     ],
 )
 def test_pair_limit_applies_to_every_window(hour_offsets, is_exceeded):

@@ -14,7 +14,5 @@ from cueline.rules.manipulation import is_one_sided
         (10, 2, False),
     ],
 )
-def test_one_sided_needs_nine_matches_and_ninety_percent(
-    win_count, loss_count, is_flagged
-):
+def test_one_sided_needs_nine_matches_and_ninety_percent(win_count, loss_count, is_flagged):
     assert is_one_sided(win_count, loss_count) is is_flagged

@@ -12,18 +12,14 @@ from cueline.rules.replay import (
 )
 
 
-def create_history(
-    random, player_count, match_count, first_sequence=0, first_player_index=0
-):
+def create_history(random, player_count, match_count, first_sequence=0, first_player_index=0):
     player_ids = [UUID(int=first_player_index + index) for index in range(player_count)]
     matches = []
     for sequence in range(first_sequence, first_sequence + match_count):
         player_a_id, player_b_id = random.sample(player_ids, 2)
         states = (INITIAL_STATE, INITIAL_STATE)
         matches.append(
-            RatedMatch(
-                sequence, player_a_id, player_b_id, random.random() < 0.5, *states, 0, 0
-            )
+            RatedMatch(sequence, player_a_id, player_b_id, random.random() < 0.5, *states, 0, 0)
         )
     return rate_history(matches)
 
@@ -42,8 +38,7 @@ def create_source(matches):
         return (
             match
             for match in matches
-            if match.sequence > after_sequence
-            and player_id in match.get_states_before()
+            if match.sequence > after_sequence and player_id in match.get_states_before()
         )
 
     return iterate_matches
@@ -51,22 +46,16 @@ def create_source(matches):
 
 def remove_matches(history, removed):
     remaining = [match for match in history if match not in removed]
-    divergences = [
-        Divergence(match.sequence, match.get_states_before()) for match in removed
-    ]
+    divergences = [Divergence(match.sequence, match.get_states_before()) for match in removed]
     return remaining, replay_ratings(divergences, create_source(remaining))
 
 
 @pytest.mark.parametrize("seed", range(25))
 def test_removal_corrects_the_same_matches_as_full_replay(seed):
     random = Random(seed)
-    history = create_history(
-        random, player_count=random.randint(2, 12), match_count=300
-    )
+    history = create_history(random, player_count=random.randint(2, 12), match_count=300)
 
-    remaining, result = remove_matches(
-        history, random.sample(history, random.randint(1, 6))
-    )
+    remaining, result = remove_matches(history, random.sample(history, random.randint(1, 6)))
 
     assert result.changed_matches == replay_all_ratings(remaining).changed_matches
 
@@ -74,14 +63,10 @@ def test_removal_corrects_the_same_matches_as_full_replay(seed):
 @pytest.mark.parametrize("seed", range(25))
 def test_removal_gives_the_same_final_states_as_full_replay(seed):
     random = Random(seed)
-    history = create_history(
-        random, player_count=12, match_count=random.randint(6, 300)
-    )
+    history = create_history(random, player_count=12, match_count=random.randint(6, 300))
     stored_states = replay_all_ratings(history).final_states
 
-    remaining, result = remove_matches(
-        history, random.sample(history, random.randint(1, 6))
-    )
+    remaining, result = remove_matches(history, random.sample(history, random.randint(1, 6)))
 
     initial_states = dict.fromkeys(stored_states, INITIAL_STATE)
     expected_states = initial_states | replay_all_ratings(remaining).final_states

@@ -1,0 +1,99 @@
+"""Statistics of one player in one game type. Unrated matches count for all but the ratings."""
+
+from collections import Counter
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from sqlalchemy import select
+
+from cueline.accounts.models import User
+from cueline.core.database import db
+from cueline.matches.models import Match
+from cueline.matches.queries import MATCH_LOAD_OPTIONS
+from cueline.rules.elo import INITIAL_RATING, PROVISIONAL_MATCH_COUNT
+from cueline.rules.game_types import GameType
+from cueline.rules.streaks import calculate_best_win_streak, calculate_current_streak
+from cueline.stats.history import PlayedMatch, list_played_matches
+from cueline.stats.months import MonthResult, build_month_results
+from cueline.stats.trend import Trend, build_trends
+
+FORM_MATCH_COUNT = 10
+RIVAL_COUNT = 5
+
+
+@dataclass(frozen=True)
+class Rival:
+    player: User
+    wins: int
+    losses: int
+
+
+@dataclass(frozen=True)
+class Stats:
+    game_type: GameType
+    rating: int
+    peak_rating: int
+    rated_matches: int
+    matches_until_settled: int
+    trends: dict[str, Trend]
+    wins: int
+    losses: int
+    win_rate: float | None
+    frame_difference: int
+    current_streak: int
+    best_streak: int
+    form: list[bool]
+    best_win: Match | None
+    months: list[MonthResult]
+    rivals: list[Rival]
+
+
+def calculate_stats(user: User, game_type: GameType) -> Stats:
+    matches = list_played_matches(user.id, game_type)
+    outcomes = [match.frame_difference > 0 for match in matches]
+    wins = [match for match in matches if match.frame_difference > 0]
+    rated_match_count = sum(match.rating_after is not None for match in matches)
+    trends = build_trends(matches)
+    ratings = [point.rating for point in trends["all"].points] or [INITIAL_RATING]
+    return Stats(
+        game_type=game_type,
+        rating=ratings[-1],
+        peak_rating=max(ratings),
+        rated_matches=rated_match_count,
+        matches_until_settled=max(0, PROVISIONAL_MATCH_COUNT - rated_match_count),
+        trends=trends,
+        wins=len(wins),
+        losses=len(matches) - len(wins),
+        win_rate=len(wins) / len(matches) if matches else None,
+        frame_difference=sum(match.frame_difference for match in matches),
+        current_streak=calculate_current_streak(outcomes),
+        best_streak=calculate_best_win_streak(outcomes),
+        form=outcomes[-FORM_MATCH_COUNT:],
+        best_win=find_best_win(wins),
+        months=build_month_results(matches, user.city.time_zone),
+        rivals=list_rivals(matches),
+    )
+
+
+def find_best_win(wins: Sequence[PlayedMatch]) -> Match | None:
+    """Return the latest rated win over the opponent who had the highest rating at the time."""
+    rated_wins = [(win.opponent_rating, win.sequence) for win in wins if win.opponent_rating]
+    if not rated_wins:
+        return None
+    _, sequence = max(rated_wins)
+    return db.session.scalar(
+        select(Match).where(Match.confirmation_sequence == sequence).options(*MATCH_LOAD_OPTIONS)
+    )
+
+
+def list_rivals(matches: Sequence[PlayedMatch]) -> list[Rival]:
+    """Return the most frequent opponents; of equally frequent ones, the most recent first."""
+    match_counts = Counter(match.opponent_id for match in reversed(matches))
+    win_counts = Counter(match.opponent_id for match in matches if match.frame_difference > 0)
+    rival_counts = dict(match_counts.most_common(RIVAL_COUNT))
+    rivals = db.session.scalars(select(User).where(User.id.in_(rival_counts)))
+    rival_by_id = {rival.id: rival for rival in rivals}
+    return [
+        Rival(rival_by_id[rival_id], win_counts[rival_id], match_count - win_counts[rival_id])
+        for rival_id, match_count in rival_counts.items()
+    ]

@@ -1,0 +1,94 @@
+"""Ratings over time."""
+
+from bisect import bisect_left
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from itertools import accumulate
+from uuid import UUID
+
+from sqlalchemy import func, select
+
+from cueline.core.clock import get_current_time
+from cueline.core.database import db
+from cueline.matches.models import Match
+from cueline.matches.queries import select_player_matches
+from cueline.rules.downsampling import select_sample_indexes
+from cueline.rules.elo import INITIAL_RATING
+from cueline.rules.game_types import GameType
+from cueline.stats.history import PlayedMatch
+
+MAX_POINT_COUNT = 60
+RECENT_MATCH_COUNT = 20
+DURATION_BY_RANGE = {"quarter": timedelta(days=91), "year": timedelta(days=365), "all": None}
+
+
+@dataclass(frozen=True)
+class TrendPoint:
+    time: datetime
+    rating: int
+
+
+@dataclass(frozen=True)
+class Trend:
+    """The first point is the rating before the first match of the range."""
+
+    points: list[TrendPoint]
+
+    @property
+    def change(self) -> int:
+        return self.points[-1].rating - self.points[0].rating if self.points else 0
+
+
+def build_trends(matches: Sequence[PlayedMatch]) -> dict[str, Trend]:
+    """Return the downsampled trend of each range. A range without rated matches has no points."""
+    ratings, played_times = [INITIAL_RATING], []
+    for match in sorted(matches):
+        if match.rating_after is not None:
+            ratings.append(match.rating_after)
+            played_times.append(match.played_at)
+    # Ratings follow the order of confirmation, so a late report takes its predecessor's time.
+    times = list(accumulate(played_times, max))
+
+    trends = {}
+    for range_name, duration in DURATION_BY_RANGE.items():
+        start_index = bisect_left(times, get_current_time() - duration) if duration else 0
+        trends[range_name] = build_trend(times[start_index:], ratings[start_index:])
+    return trends
+
+
+def build_trend(match_times: list[datetime], ratings: list[int]) -> Trend:
+    """`ratings` holds the rating before the first match, then the one after each match."""
+    if not match_times:
+        return Trend([])
+    times = [match_times[0], *match_times]
+    indexes = select_sample_indexes(ratings, MAX_POINT_COUNT)
+    return Trend([TrendPoint(times[index], ratings[index]) for index in indexes])
+
+
+def fetch_recent_trend(user_id: UUID, game_type: GameType) -> list[int]:
+    """Return the ratings before and after the latest rated matches, oldest first."""
+    match = select_player_matches(
+        user_id,
+        Match.rated.expression,
+        Match.game_type == game_type,
+        newest_count=RECENT_MATCH_COUNT,
+        sort_keys=[Match.confirmation_sequence],
+    ).c
+    rows = db.session.execute(
+        select(match.rating_before, match.rating_delta)
+        .order_by(match.confirmation_sequence.desc())
+        .limit(RECENT_MATCH_COUNT)
+    ).all()
+    if not rows:
+        return []
+    return [rows[-1].rating_before, *(before + delta for before, delta in reversed(rows))]
+
+
+def fetch_rating_changes(user_id: UUID, since: datetime) -> dict[GameType, int]:
+    """Sum the deltas of matches played from `since` on. A game type without any is omitted."""
+    match = select_player_matches(user_id, Match.rated.expression, Match.played_at >= since).c
+    rows = db.session.execute(
+        select(match.game_type, func.sum(match.rating_delta)).group_by(match.game_type)
+    )
+    return {game_type: change for game_type, change in rows}
