@@ -340,6 +340,45 @@ def upgrade() -> None:
         postgresql_include=["points"],
     )
     op.create_table(
+        "user_achievements",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "code",
+            sa.Enum(
+                "first_win",
+                "ten_wins",
+                "fifty_wins",
+                "five_win_streak",
+                "ten_win_streak",
+                "rating_1350",
+                "rating_1500",
+                "giant_killer",
+                "whitewash",
+                "five_deciders",
+                "ten_opponents",
+                "hundred_matches",
+                "all_rounder",
+                "pool_specialist",
+                "pyramid_specialist",
+                "snooker_specialist",
+                "tournament_champion",
+                "promoted",
+                name="achievementcode",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("earned_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_revealed", sa.Boolean(), nullable=False),
+        sa.Column("source_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_user_achievements_user_id")
+        ),
+        sa.PrimaryKeyConstraint("user_id", "code", name=op.f("pk_user_achievements")),
+    )
+    op.create_table(
         "leagues",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("group_id", sa.Uuid(), nullable=False),
@@ -725,6 +764,7 @@ def downgrade() -> None:
     op.drop_table("matches")
     op.drop_table("seasons")
     op.drop_table("leagues")
+    op.drop_table("user_achievements")
     op.drop_table("reputation_entries")
     op.drop_table("ratings")
     op.drop_table("notifications")
