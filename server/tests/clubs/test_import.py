@@ -4,7 +4,7 @@ from sqlalchemy import select
 from cueline.accounts.cities import CityChoice
 from cueline.clubs.models import Club
 from cueline.core.database import db
-from tests.club_factories import create_club
+from tests.clubs.factories import create_club
 
 HEADER = "name,city,latitude,longitude,tables\n"
 VALID_ROW = "Café Cue,Leeds,53.8,-1.55,12\n"

@@ -3,8 +3,8 @@ import pytest
 from cueline.accounts.cities import CityChoice
 from cueline.clubs import service
 from cueline.core.transaction import open_transaction
-from tests.club_factories import create_club
-from tests.database import count_queries
+from tests.clubs.factories import create_club
+from tests.database import count_request_queries
 from tests.factories import create_suspended_user
 
 YORK = CityChoice("York")
@@ -35,12 +35,8 @@ def test_search_covers_all_cities_with_profile_city_first(client, user):
 def test_list_query_count_is_constant(client, user):
     for index in range(5):
         create_club(f"Club {index}", city=CityChoice(f"City {index}"))
-    headers = client.create_headers(user)
 
-    with count_queries() as queries:
-        client.get("/clubs?query=club", headers=headers)
-
-    assert len(queries) == 2
+    assert count_request_queries(client, "/clubs?query=club", user) == 2
 
 
 def test_nearby_clubs_sort_by_distance_with_missing_coordinates_last(client, user):
