@@ -16,7 +16,9 @@ from cueline.clubs import routes as club_routes
 from cueline.core import health
 from cueline.invites import routes as invite_routes
 from cueline.invites import tasks as invite_tasks
-from cueline.leagues import models as league_models  # noqa: F401
+from cueline.league_management import console_routes as league_console_routes
+from cueline.league_management import routes as league_routes
+from cueline.league_management import tasks as league_tasks
 from cueline.matches import models as match_models  # noqa: F401
 from cueline.notifications import routes as notification_routes
 from cueline.notifications import tasks as notification_tasks
@@ -37,6 +39,8 @@ API_BLUEPRINTS = [
     achievement_routes.blueprint,
     stats_routes.blueprint,
     invite_routes.blueprint,
+    league_routes.blueprint,
+    league_console_routes.blueprint,
     player_routes.player_blueprint,
     player_routes.ranking_blueprint,
 ]
@@ -54,5 +58,6 @@ COMMANDS: list[click.Command] = [
 INTERVAL_BY_PERIODIC_TASK: dict[Any, timedelta] = {
     account_tasks.delete_expired_credentials: timedelta(hours=1),
     invite_tasks.expire_overdue_invites: timedelta(minutes=5),
+    league_tasks.close_due_seasons: timedelta(minutes=5),
     notification_tasks.delete_old_notifications: timedelta(hours=1),
 }

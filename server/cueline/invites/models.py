@@ -52,7 +52,7 @@ class Invite(Base):
     club_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("clubs.id", ondelete="SET NULL"), index=True
     )
-    league_season_id: Mapped[UUID | None]
+    league_season_id: Mapped[UUID | None] = mapped_column(ForeignKey("seasons.id"), index=True)
     status: Mapped[InviteStatus] = mapped_column(default=InviteStatus.OPEN)
     countered_invite_id: Mapped[UUID | None] = mapped_column(ForeignKey("invites.id"), unique=True)
     """The invite to which this one is the counter-offer."""

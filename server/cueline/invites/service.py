@@ -1,4 +1,4 @@
-"""The life cycle of an invite. A player's action locks both user rows, then the invite row."""
+"""The life cycle of an invite. A player's action locks any season, both users, then the invite."""
 
 from dataclasses import dataclass
 from datetime import datetime, timedelta
@@ -9,7 +9,7 @@ from cueline.accounts.models import User
 from cueline.accounts.users import get_visible_user, lock_users
 from cueline.clubs.service import get_visible_club
 from cueline.core.clock import get_current_time
-from cueline.core.database import db, lock_row
+from cueline.core.database import db, get_row, lock_row
 from cueline.core.errors import FORBIDDEN, RefusalError
 from cueline.core.realtime import get_user_room, publish_change, publish_event
 from cueline.core.transaction import Transaction
@@ -22,6 +22,12 @@ from cueline.invites.queries import (
     lock_open_invites,
 )
 from cueline.invites.schemas import InviteSchema
+from cueline.leagues.challenges import (
+    check_challenge_range,
+    check_challenge_terms,
+    lock_challenge_table,
+)
+from cueline.leagues.models import Season
 from cueline.matches.scheduling import schedule_match
 from cueline.notifications.service import NotificationTemplate
 from cueline.rules.game_types import GameType
@@ -45,6 +51,10 @@ def create_invite(
 ) -> Invite:
     if recipient_id == sender.id:
         raise RefusalError(errors.SELF_INVITE)
+    if league_season_id is not None:
+        table = lock_challenge_table(league_season_id, sender.id, recipient_id)
+        check_challenge_range(table, sender.id, recipient_id)
+        check_challenge_terms(table.season, game_type, proposal.proposed_at)
     lock_users([sender.id, recipient_id])
     recipient = get_visible_user(recipient_id)
     check_players(sender, recipient, league_season_id)
@@ -78,6 +88,13 @@ def check_proposed_time(proposed_at: datetime) -> None:
         raise RefusalError(errors.PROPOSED_TIME_TOO_LATE, day_count=MAX_PROPOSAL_LEAD_TIME.days)
 
 
+def check_league_terms(invite: Invite, proposed_at: datetime) -> None:
+    """Refuse a time outside a challenge's season. The range applied only when it was sent."""
+    if invite.league_season_id is not None:
+        season = get_row(Season, invite.league_season_id)
+        check_challenge_terms(season, invite.game_type, proposed_at)
+
+
 def check_no_open_invite(
     transaction: Transaction, user_id: UUID, other_id: UUID, game_type: GameType
 ) -> None:
@@ -104,6 +121,7 @@ def accept_invite(transaction: Transaction, user: User, invite_id: UUID) -> Invi
     if invite.is_time_passed:
         raise RefusalError(errors.PROPOSED_TIME_PASSED)
     check_players(invite.sender, user, invite.league_season_id)
+    check_league_terms(invite, invite.proposed_at)
     invite.match = schedule_match(
         transaction,
         game_type=invite.game_type,
@@ -132,6 +150,7 @@ def counter_invite(
     invite = lock_received_invite(user, invite_id)
     check_players(user, invite.sender, invite.league_season_id)
     check_proposed_time(proposal.proposed_at)
+    check_league_terms(invite, proposal.proposed_at)
     # The original club stays allowed, although it may be a suggestion that only the sender sees.
     if proposal.club_id is not None and proposal.club_id != invite.club_id:
         get_visible_club(user, proposal.club_id)
@@ -178,7 +197,10 @@ def cancel_friendly_invites(transaction: Transaction, user_id: UUID, other_id: U
 
 
 def lock_open_invite(user: User, invite_id: UUID) -> Invite:
-    lock_users(get_own_invite(user, invite_id).player_ids)
+    invite = get_own_invite(user, invite_id)
+    if invite.league_season_id is not None:
+        lock_row(Season, invite.league_season_id)
+    lock_users(invite.player_ids)
     invite = lock_row(Invite, invite_id)
     if invite.current_status is not InviteStatus.OPEN:
         raise RefusalError(errors.INVITE_CLOSED)

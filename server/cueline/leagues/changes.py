@@ -6,6 +6,7 @@ from cueline.core.transaction import Transaction
 from cueline.leagues.models import LeagueGroup
 
 LEAGUE_TAG = "leagues"
+CONSOLE_TAG = "league_console"
 
 
 def publish_table_change(transaction: Transaction, league_ids: Iterable[UUID]) -> None:
@@ -19,4 +20,5 @@ def publish_group_change(
 ) -> None:
     """Publish to every division of `group`, its organizer and `user_ids`."""
     publish_table_change(transaction, [league.id for league in group.leagues])
-    publish_change(transaction, {group.organizer_id, *user_ids}, LEAGUE_TAG, "home")
+    publish_change(transaction, [group.organizer_id], LEAGUE_TAG, CONSOLE_TAG)
+    publish_change(transaction, user_ids, LEAGUE_TAG, "home")

@@ -4,6 +4,8 @@ from dataclasses import replace
 
 from sqlalchemy import select
 
+from cueline.achievements.definitions import AchievementCode
+from cueline.achievements.service import grant_achievement
 from cueline.core.clock import get_current_time
 from cueline.core.database import db
 from cueline.core.errors import RefusalError
@@ -30,7 +32,8 @@ def close_season(transaction: Transaction, season: Season) -> None:
     freeze_table(transaction, table)
     # A division that nobody stays in continues too.
     get_or_create_season(season.league, season.number + 1)
-    for row in table.rows:
+    # Granting an achievement locks the user's row, and users are locked in the order of their ids.
+    for row in sorted(table.rows, key=lambda row: row.entry.user_id):
         enter_next_season(transaction, season, row)
     publish_group_change(transaction, season.group, [user.id for user in table.users])
 
@@ -80,3 +83,5 @@ def enter_next_season(transaction: Transaction, season: Season, row: TableRow) -
         position=row.position,
         next_division=next_division,
     )
+    if row.movement is Movement.PROMOTED:
+        grant_achievement(transaction, row.entry.user, AchievementCode.PROMOTED, season.id)

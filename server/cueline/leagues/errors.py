@@ -82,6 +82,13 @@ PLAYER_UNAVAILABLE = Refusal(
         en="This player can't be added to the league.", ru="Этого игрока нельзя добавить в лигу."
     ),
 )
+ORGANIZER_UNAVAILABLE = Refusal(
+    "organizer_unavailable",
+    409,
+    LocalizedText(
+        en="This player can't organize a league.", ru="Этот игрок не может быть организатором лиги."
+    ),
+)
 NOT_ENTRANTS = Refusal(
     "not_entrants",
     409,

@@ -20,6 +20,7 @@ from cueline.rules.game_types import GameType
 
 
 def create_group(
+    transaction: Transaction,
     organizer: User,
     *,
     name: str,
@@ -42,6 +43,7 @@ def create_group(
     db.session.add(group)
     for league in group.leagues:
         create_season(league, 1, settings)
+    publish_group_change(transaction, group)
     return group
 
 
@@ -97,8 +99,9 @@ def get_last_season_number(league: League) -> int:
 
 
 def reassign_group(transaction: Transaction, group: LeagueGroup, organizer: User) -> None:
-    publish_group_change(transaction, group, [organizer.id])
     group.organizer = organizer
+    db.session.flush()
+    publish_group_change(transaction, group)
     top_season = get_current_season(group.leagues[0])
     notify_about_season(transaction, [organizer], GROUP_REASSIGNED, top_season)
 

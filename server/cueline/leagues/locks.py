@@ -26,9 +26,9 @@ def lock_group(group_id: UUID) -> LeagueGroup:
     return group
 
 
-def lock_active_group(league_id: UUID) -> LeagueGroup:
-    """Lock the group of `league_id`, or refuse if it is cancelled."""
-    group = lock_group(get_row(League, league_id).group_id)
+def lock_active_group(group_id: UUID) -> LeagueGroup:
+    """Lock the group, or refuse if it is cancelled."""
+    group = lock_group(group_id)
     if group.is_cancelled:
         raise RefusalError(LEAGUE_CANCELLED)
     return group
@@ -40,7 +40,7 @@ def check_organizer(group: LeagueGroup, user: User) -> None:
 
 
 def lock_organized_group(league_id: UUID, organizer: User) -> LeagueGroup:
-    group = lock_active_group(league_id)
+    group = lock_active_group(get_row(League, league_id).group_id)
     check_organizer(group, organizer)
     return group
 

@@ -1,0 +1,68 @@
+from datetime import date
+from typing import Any
+
+from marshmallow import fields, post_load, validate
+
+from cueline.accounts.schemas import validate_name
+from cueline.core.schemas import BoundedInteger, RequestSchema, ResponseSchema, Text
+from cueline.leagues.schemas import LeagueGroupSchema, SeasonSchema, TableRowSchema
+from cueline.leagues.seasons import SeasonSettings
+from cueline.matches.schemas import MatchSchema
+from cueline.rules.game_types import GameType
+from cueline.rules.leagues import DEFAULT_MOVEMENT_COUNT
+
+MAX_DIVISION_COUNT = 10
+MAX_MOVEMENT_COUNT = 20
+SEASON_DATE_RANGE = validate.Range(date(2000, 1, 1), date(2099, 12, 31))
+
+
+class SeasonSettingsSchema(RequestSchema):
+    start_date = fields.Date(required=True, validate=SEASON_DATE_RANGE)
+    end_date = fields.Date(required=True, validate=SEASON_DATE_RANGE)
+    promote_count = BoundedInteger(0, MAX_MOVEMENT_COUNT, load_default=DEFAULT_MOVEMENT_COUNT)
+    relegate_count = BoundedInteger(0, MAX_MOVEMENT_COUNT, load_default=DEFAULT_MOVEMENT_COUNT)
+
+    @post_load
+    def group_settings(self, data: dict[str, Any], **kwargs: Any) -> dict[str, Any]:
+        settings = SeasonSettings(
+            data.pop("start_date"),
+            data.pop("end_date"),
+            data.pop("promote_count"),
+            data.pop("relegate_count"),
+        )
+        return {**data, "settings": settings}
+
+
+class SeasonUpdateSchema(SeasonSettingsSchema):
+    applies_to_all_divisions = fields.Boolean(load_default=False)
+
+
+class LeagueUpdateSchema(RequestSchema):
+    name = Text(required=True, min_length=3, max_length=50, validate=validate_name)
+    description = Text(min_length=0, max_length=500, multiline=True, load_default="")
+    division_count = BoundedInteger(1, MAX_DIVISION_COUNT, required=True)
+
+
+class LeagueCreationSchema(LeagueUpdateSchema, SeasonSettingsSchema):
+    game_type = fields.Enum(GameType, by_value=True, required=True)
+
+
+class EntrantAssignmentSchema(RequestSchema):
+    division = BoundedInteger(1, MAX_DIVISION_COUNT, required=True)
+
+
+class UnresolvedLeagueResultSchema(ResponseSchema):
+    match = fields.Nested(MatchSchema)
+    is_approvable = fields.Boolean()
+
+
+class ConsoleSeasonSchema(ResponseSchema):
+    season = fields.Nested(SeasonSchema, attribute="table.season")
+    rows = fields.List(fields.Nested(TableRowSchema), attribute="table.rows")
+    blocking_divisions = fields.List(fields.Integer())
+    unresolved_results = fields.List(fields.Nested(UnresolvedLeagueResultSchema))
+
+
+class LeagueConsoleSchema(ResponseSchema):
+    group = fields.Nested(LeagueGroupSchema)
+    seasons = fields.List(fields.Nested(ConsoleSeasonSchema))
