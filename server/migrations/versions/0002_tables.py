@@ -727,6 +727,9 @@ def upgrade() -> None:
             ["countered_invite_id"], ["invites.id"], name=op.f("fk_invites_countered_invite_id")
         ),
         sa.ForeignKeyConstraint(["from_id"], ["users.id"], name=op.f("fk_invites_from_id")),
+        sa.ForeignKeyConstraint(
+            ["league_season_id"], ["seasons.id"], name=op.f("fk_invites_league_season_id")
+        ),
         sa.ForeignKeyConstraint(["match_id"], ["matches.id"], name=op.f("fk_invites_match_id")),
         sa.ForeignKeyConstraint(["to_id"], ["users.id"], name=op.f("fk_invites_to_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_invites")),
@@ -736,6 +739,9 @@ def upgrade() -> None:
     op.create_index(op.f("ix_invites_club_id"), "invites", ["club_id"], unique=False)
     op.create_index(
         op.f("ix_invites_from_id_status"), "invites", ["from_id", "status"], unique=False
+    )
+    op.create_index(
+        op.f("ix_invites_league_season_id"), "invites", ["league_season_id"], unique=False
     )
     op.create_index(
         "ix_invites_open",
