@@ -19,12 +19,14 @@ from cueline.invites import tasks as invite_tasks
 from cueline.league_management import console_routes as league_console_routes
 from cueline.league_management import routes as league_routes
 from cueline.league_management import tasks as league_tasks
-from cueline.matches import models as match_models  # noqa: F401
 from cueline.notifications import routes as notification_routes
 from cueline.notifications import tasks as notification_tasks
 from cueline.pages import routes as page_routes
 from cueline.players import routes as player_routes
-from cueline.ratings import models as rating_models  # noqa: F401
+from cueline.ratings import commands as rating_commands
+from cueline.reports import routes as report_routes
+from cueline.results import routes as result_routes
+from cueline.results import tasks as result_tasks
 from cueline.stats import routes as stats_routes
 
 API_BLUEPRINTS = [
@@ -36,6 +38,8 @@ API_BLUEPRINTS = [
     club_routes.blueprint,
     notification_routes.inbox_blueprint,
     notification_routes.push_blueprint,
+    result_routes.blueprint,
+    report_routes.blueprint,
     achievement_routes.blueprint,
     stats_routes.blueprint,
     invite_routes.blueprint,
@@ -53,6 +57,7 @@ PAGE_BLUEPRINTS: list[Blueprint] = [
 COMMANDS: list[click.Command] = [
     account_commands.grant_moderator,
     club_commands.import_clubs,
+    rating_commands.verify_ratings,
 ]
 
 INTERVAL_BY_PERIODIC_TASK: dict[Any, timedelta] = {
@@ -60,4 +65,7 @@ INTERVAL_BY_PERIODIC_TASK: dict[Any, timedelta] = {
     invite_tasks.expire_overdue_invites: timedelta(minutes=5),
     league_tasks.close_due_seasons: timedelta(minutes=5),
     notification_tasks.delete_old_notifications: timedelta(hours=1),
+    result_tasks.auto_confirm_matches: timedelta(minutes=1),
+    result_tasks.expire_scheduled_matches: timedelta(hours=1),
+    result_tasks.remind_unopened_results: timedelta(minutes=10),
 }

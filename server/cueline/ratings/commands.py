@@ -1,0 +1,24 @@
+import click
+from flask.cli import with_appcontext
+
+from cueline.core.database import db
+from cueline.core.transaction import open_transaction
+from cueline.ratings.verification import find_differences
+
+
+@click.command("verify-ratings")
+@with_appcontext
+def verify_ratings() -> None:
+    """Recalculate all ratings and reputation, and list stored values that differ.
+
+    It reads one snapshot and takes no lock, so it is safe on a live database.
+    """
+    difference_count = 0
+    with open_transaction():
+        db.session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+        for difference in find_differences():
+            click.echo(difference)
+            difference_count += 1
+    if difference_count:
+        raise click.ClickException(f"Found differences: {difference_count}")
+    click.echo("All ratings and reputation equal a calculation from scratch.")

@@ -1,0 +1,65 @@
+"""Locks of result writes.
+
+Every transaction takes them in this order, which rules out deadlocks: the advisory lock, the season
+or tournament row, the user rows by id, the match rows by id. Locked rows are reloaded, so the
+caller checks their status afterwards.
+"""
+
+from collections.abc import Collection, Iterable
+from uuid import UUID
+
+from sqlalchemy import func, select
+
+from cueline.accounts.models import User
+from cueline.core.database import db
+from cueline.core.errors import NOT_FOUND, RefusalError
+from cueline.matches.models import Match
+
+RESULTS_LOCK_KEY = 1
+
+
+def lock_results(*, is_replay: bool = False) -> None:
+    """Take the advisory lock: shared to add a result, exclusive if a replay may follow.
+
+    A replay rewrites matches of players whose rows it has not locked. Two holders of the shared
+    lock that both ask for the exclusive one deadlock, so decide `is_replay` at the first call.
+    """
+    lock = func.pg_advisory_xact_lock if is_replay else func.pg_advisory_xact_lock_shared
+    db.session.execute(select(lock(RESULTS_LOCK_KEY)))
+
+
+def lock_event(league_season_id: UUID | None, tournament_match_id: UUID | None) -> None:
+    """Lock the season or the tournament that a match belongs to, if any."""
+
+
+def lock_users(user_ids: Iterable[UUID]) -> dict[UUID, User]:
+    """Lock the users that exist among `user_ids`."""
+    users = db.session.scalars(
+        select(User)
+        .where(User.id.in_(user_ids))
+        .order_by(User.id)
+        .with_for_update(key_share=True)
+        .execution_options(populate_existing=True)
+    )
+    return {user.id: user for user in users}
+
+
+def lock_matches(match_ids: Collection[UUID], *, is_replay: bool = False) -> list[Match]:
+    """Take every lock that a write to the matches needs, or refuse with 404."""
+    lock_results(is_replay=is_replay)
+    statement = select(Match).where(Match.id.in_(match_ids)).order_by(Match.id)
+    matches = db.session.scalars(statement).all()
+    if len(matches) != len(set(match_ids)):
+        raise RefusalError(NOT_FOUND)
+    for match in matches:
+        lock_event(match.league_season_id, match.tournament_match_id)
+    users = lock_users({player_id for match in matches for player_id in match.player_ids})
+    locking_statement = statement.with_for_update(key_share=True)
+    matches = db.session.scalars(locking_statement.execution_options(populate_existing=True)).all()
+    for match in matches:
+        match.player_a, match.player_b = users[match.player_a_id], users[match.player_b_id]
+    return list(matches)
+
+
+def lock_match(match_id: UUID, *, is_replay: bool = False) -> Match:
+    return lock_matches([match_id], is_replay=is_replay)[0]

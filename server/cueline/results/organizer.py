@@ -1,0 +1,63 @@
+"""Result writes of an organizer. The caller has checked the organizer's rights to the event."""
+
+from cueline.accounts.models import User
+from cueline.achievements.service import update_achievements
+from cueline.core.errors import RefusalError
+from cueline.core.realtime import publish_change
+from cueline.core.transaction import Transaction
+from cueline.matches.changes import RESULT_TAGS
+from cueline.matches.models import ConfirmationMethod, Match, MatchStatus
+from cueline.results import errors, notices
+from cueline.results.confirmation import apply_confirmation
+from cueline.results.entries import (
+    ResultEntry,
+    check_entry,
+    check_frames,
+    request_confirmation,
+    store_entry,
+)
+from cueline.results.locks import lock_users
+from cueline.results.responses import check_pending
+
+
+def enter_result(
+    transaction: Transaction,
+    organizer: User,
+    entry: ResultEntry,
+    *,
+    is_confirmed: bool,
+    scheduled_match: Match | None = None,
+) -> Match:
+    """Store `entry`, confirmed at once or pending. The caller holds the locks up to the event."""
+    users = lock_users([entry.player_a_id, entry.player_b_id])
+    check_entry(entry, users)
+    match = store_entry(entry, organizer, scheduled_match)
+    if is_confirmed:
+        apply_confirmation(transaction, match, ConfirmationMethod.ORGANIZER_ENTRY)
+    else:
+        request_confirmation(transaction, match)
+    return match
+
+
+def approve_result(transaction: Transaction, match: Match) -> None:
+    """Confirm the locked, pending `match` in place of its confirmer."""
+    check_pending(match)
+    if match.is_under_review:
+        raise RefusalError(errors.MATCH_UNDER_REVIEW)
+    apply_confirmation(transaction, match, ConfirmationMethod.ORGANIZER_APPROVAL)
+
+
+def change_frames(transaction: Transaction, match: Match, frames_a: int, frames_b: int) -> None:
+    """Correct the score of the locked, confirmed `match`. The winner, and so each rating, stays."""
+    check_frames(frames_a, frames_b)
+    if match.status is not MatchStatus.CONFIRMED or (frames_a > frames_b) != match.is_won_by_a:
+        raise ValueError(
+            f"frames_a={frames_a}, frames_b={frames_b} must keep the winner of a confirmed match,"
+            f" but match_id={match.id} has status={match.status}, winner_id={match.winner_id}"
+        )
+    if (frames_a, frames_b) == (match.frames_a, match.frames_b):
+        return
+    match.frames_a, match.frames_b = frames_a, frames_b
+    notices.notify_players(transaction, match, notices.SCORE_CORRECTED, match.players)
+    update_achievements(transaction, match.players)
+    publish_change(transaction, match.player_ids, *RESULT_TAGS)

@@ -1,0 +1,160 @@
+"""A player's report of a result."""
+
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import and_, func, not_, select
+
+from cueline.accounts.blocks import is_pair_blocked
+from cueline.accounts.models import User
+from cueline.clubs.service import get_approved_club
+from cueline.core.database import db, get_row, lock_row
+from cueline.core.errors import NOT_FOUND, RefusalError
+from cueline.core.transaction import Transaction
+from cueline.matches.models import ConfirmationMethod, Match, MatchStatus
+from cueline.matches.queries import build_pair_condition
+from cueline.results import errors
+from cueline.results.entries import (
+    ResultEntry,
+    check_entry,
+    request_confirmation,
+    resolve_played_at,
+    store_entry,
+)
+from cueline.results.locks import lock_event, lock_results, lock_users
+from cueline.rules.game_types import GameType
+
+DUPLICATE_WINDOW = timedelta(hours=3)
+MAX_PENDING_PER_OPPONENT = 10
+
+
+@dataclass(frozen=True, kw_only=True)
+class ResultReport:
+    id: UUID
+    game_type: GameType
+    opponent_id: UUID
+    frames_won: int
+    frames_lost: int
+    played_at: datetime | None = None
+    club_id: UUID | None = None
+    scheduled_match_id: UUID | None = None
+    league_season_id: UUID | None = None
+    tournament_match_id: UUID | None = None
+    is_separate_match: bool = False
+
+
+def report_match(transaction: Transaction, reporter: User, report: ResultReport) -> Match:
+    """Store `report` as pending. Resending the same `report.id` returns the stored match."""
+    stored_match = find_stored_match(reporter, report.id)
+    if stored_match is not None:
+        return stored_match
+
+    played_at = resolve_played_at(report.played_at)
+    entry = build_entry(reporter, report, played_at)
+    lock_results()
+    lock_event(entry.league_season_id, entry.tournament_match_id)
+    users = lock_users([reporter.id, report.opponent_id])
+    # A concurrent resend may have committed while this one waited for the locks.
+    stored_match = find_stored_match(reporter, report.id)
+    if stored_match is not None:
+        return stored_match
+
+    check_entry(entry, users)
+    scheduled_match = lock_scheduled_match(report)
+    if not report.is_separate_match:
+        check_no_duplicate(reporter, report, played_at)
+    is_friendly = entry.league_season_id is None and entry.tournament_match_id is None
+    if is_friendly and is_pair_blocked(reporter.id, report.opponent_id):
+        raise RefusalError(errors.OPPONENT_UNAVAILABLE)
+    check_pending_limit(reporter, report.opponent_id)
+
+    match = store_entry(entry, reporter, scheduled_match)
+    request_confirmation(transaction, match)
+    return match
+
+
+def find_stored_match(reporter: User, client_request_id: UUID) -> Match | None:
+    match = db.session.scalar(select(Match).where(Match.client_request_id == client_request_id))
+    if match is not None and match.reporter_id != reporter.id:
+        raise RefusalError(errors.MATCH_ID_CONFLICT)
+    return match
+
+
+def build_entry(reporter: User, report: ResultReport, played_at: datetime) -> ResultEntry:
+    """Check what `report` refers to. A scheduled match supplies its league season."""
+    league_season_id = report.league_season_id
+    if report.scheduled_match_id is not None:
+        scheduled_match = get_row(Match, report.scheduled_match_id)
+        check_scheduled_match(scheduled_match, reporter, report)
+        league_season_id = league_season_id or scheduled_match.league_season_id
+    if report.club_id is not None:
+        get_approved_club(report.club_id)
+    return ResultEntry(
+        game_type=report.game_type,
+        player_a_id=reporter.id,
+        player_b_id=report.opponent_id,
+        frames_a=report.frames_won,
+        frames_b=report.frames_lost,
+        played_at=played_at,
+        club_id=report.club_id,
+        league_season_id=None if report.tournament_match_id else league_season_id,
+        tournament_match_id=report.tournament_match_id,
+        client_request_id=report.id,
+    )
+
+
+def check_scheduled_match(match: Match, reporter: User, report: ResultReport) -> None:
+    if reporter.id not in match.player_ids:
+        raise RefusalError(NOT_FOUND)
+    is_same_opponent = match.get_opponent_id(reporter.id) == report.opponent_id
+    if not is_same_opponent or match.game_type is not report.game_type:
+        raise RefusalError(errors.SCHEDULED_MATCH_MISMATCH)
+
+
+def lock_scheduled_match(report: ResultReport) -> Match | None:
+    """Return the row to fill. A match that was cancelled meanwhile gets a new row."""
+    if report.scheduled_match_id is None:
+        return None
+    match = lock_row(Match, report.scheduled_match_id)
+    if match.status is MatchStatus.SCHEDULED:
+        return match
+    if match.status is MatchStatus.CANCELLED or report.is_separate_match:
+        return None
+    raise RefusalError(errors.POSSIBLE_DUPLICATE, {"matchId": match.id})
+
+
+def check_no_duplicate(reporter: User, report: ResultReport, played_at: datetime) -> None:
+    """Refuse if someone else reported a nearby match that `reporter` has not confirmed."""
+    is_confirmed_by_reporter = and_(
+        Match.confirmation_method.is_not_distinct_from(ConfirmationMethod.OPPONENT),
+        Match.confirmer_id == reporter.id,
+    )
+    statuses = [MatchStatus.PENDING_CONFIRMATION, MatchStatus.DISPUTED, MatchStatus.CONFIRMED]
+    duplicate_id = db.session.scalar(
+        select(Match.id)
+        .where(
+            build_pair_condition(reporter.id, report.opponent_id),
+            Match.played_at.between(played_at - DUPLICATE_WINDOW, played_at + DUPLICATE_WINDOW),
+            Match.game_type == report.game_type,
+            Match.status.in_(statuses),
+            Match.reporter_id != reporter.id,
+            not_(is_confirmed_by_reporter),
+        )
+        .order_by(func.abs(func.extract("epoch", Match.played_at - played_at)))
+        .limit(1)
+    )
+    if duplicate_id is not None:
+        raise RefusalError(errors.POSSIBLE_DUPLICATE, {"matchId": duplicate_id})
+
+
+def check_pending_limit(reporter: User, opponent_id: UUID) -> None:
+    pending_count = db.session.execute(
+        select(func.count()).where(
+            Match.status == MatchStatus.PENDING_CONFIRMATION,
+            Match.confirmer_id == opponent_id,
+            Match.reporter_id == reporter.id,
+        )
+    ).scalar_one()
+    if pending_count >= MAX_PENDING_PER_OPPONENT:
+        raise RefusalError(errors.TOO_MANY_PENDING, limit=MAX_PENDING_PER_OPPONENT)

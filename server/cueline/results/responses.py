@@ -1,0 +1,87 @@
+"""What the players do with a match after it was scheduled or reported.
+
+Repeating an action that already succeeded changes nothing, so a client may retry it.
+"""
+
+from uuid import UUID
+
+from cueline.accounts.models import User
+from cueline.core.clock import get_current_time
+from cueline.core.errors import FORBIDDEN, RefusalError
+from cueline.core.transaction import Transaction
+from cueline.matches.changes import publish_match_change
+from cueline.matches.models import ConfirmationMethod, Match, MatchStatus
+from cueline.matches.scheduling import cancel_match, cancel_match_for_player
+from cueline.results import errors, notices
+from cueline.results.confirmation import apply_confirmation
+from cueline.results.locks import lock_match
+
+
+def confirm_match(transaction: Transaction, user: User, match_id: UUID) -> Match:
+    match = lock_match(match_id)
+    check_confirmer(match, user)
+    if match.status is not MatchStatus.CONFIRMED:
+        check_pending(match)
+        if match.is_under_review:
+            raise RefusalError(errors.MATCH_UNDER_REVIEW)
+        apply_confirmation(transaction, match, ConfirmationMethod.OPPONENT)
+    return match
+
+
+def dispute_match(transaction: Transaction, user: User, match_id: UUID, reason: str) -> Match:
+    match = lock_match(match_id)
+    check_confirmer(match, user)
+    if match.status is MatchStatus.DISPUTED and match.dispute_reason == reason:
+        return match
+    check_pending(match)
+    match.status = MatchStatus.DISPUTED
+    match.disputed_at = get_current_time()
+    match.dispute_reason = reason
+    opponent = match.get_opponent(user.id)
+    notices.notify_players(transaction, match, notices.RESULT_DISPUTED, [opponent])
+    publish_match_change(transaction, match)
+    return match
+
+
+def withdraw_match(transaction: Transaction, user: User, match_id: UUID) -> Match:
+    """Take back a pending report. A match that was scheduled becomes scheduled again."""
+    match = lock_match(match_id)
+    if match.reporter_id != user.id:
+        raise RefusalError(errors.NOT_REPORTER)
+    if match.status in (MatchStatus.CANCELLED, MatchStatus.SCHEDULED):
+        return match
+    check_pending(match)
+    confirmer = notices.get_confirmer(match)
+    notices.notify_players(transaction, match, notices.RESULT_WITHDRAWN, [confirmer])
+    if match.scheduled_at is None:
+        cancel_match(transaction, match)
+    else:
+        # `reporter_id` and `client_request_id` stay, so that a late resend is still recognized.
+        match.status = MatchStatus.SCHEDULED
+        match.played_at = match.scheduled_at
+        match.frames_a = match.frames_b = match.confirmer_id = None
+        match.reported_at = match.opened_at = match.reminded_at = None
+        publish_match_change(transaction, match)
+    return match
+
+
+def cancel_scheduled_match(transaction: Transaction, user: User, match_id: UUID) -> Match:
+    match = lock_match(match_id)
+    if user.id not in match.player_ids or match.tournament_match_id is not None:
+        raise RefusalError(FORBIDDEN)
+    if match.status is MatchStatus.SCHEDULED:
+        cancel_match_for_player(transaction, match, user.id)
+    elif match.status is not MatchStatus.CANCELLED:
+        raise RefusalError(errors.MATCH_NOT_SCHEDULED)
+    return match
+
+
+def check_confirmer(match: Match, user: User) -> None:
+    if match.confirmer_id != user.id:
+        is_withdrawn = match.confirmer_id is None and user.id in match.player_ids
+        raise RefusalError(errors.MATCH_NOT_PENDING if is_withdrawn else errors.NOT_CONFIRMER)
+
+
+def check_pending(match: Match) -> None:
+    if not match.is_pending:
+        raise RefusalError(errors.MATCH_NOT_PENDING)
