@@ -302,6 +302,78 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "game_type", name=op.f("pk_ratings")),
     )
     op.create_table(
+        "reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "target_type",
+            sa.Enum(
+                "user",
+                "match",
+                name="reporttargettype",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=True),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column(
+            "trigger",
+            sa.Enum(
+                "dismissed_disputes",
+                "one_sided_pair",
+                "organizer_own_win",
+                name="reporttrigger",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("counterpart_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open",
+                "actioned",
+                "dismissed",
+                name="reportstatus",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "reporter_id IS NULL OR trigger IS NULL", name=op.f("ck_reports_one_source")
+        ),
+        sa.ForeignKeyConstraint(
+            ["counterpart_id"], ["users.id"], name=op.f("fk_reports_counterpart_id")
+        ),
+        sa.ForeignKeyConstraint(["reporter_id"], ["users.id"], name=op.f("fk_reports_reporter_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+    )
+    op.create_index(
+        "ix_reports_one_open_per_reporter",
+        "reports",
+        ["reporter_id", "target_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.create_index(
+        "ix_reports_open",
+        "reports",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.create_index(op.f("ix_reports_reporter_id"), "reports", ["reporter_id"], unique=False)
+    op.create_index(op.f("ix_reports_target_id"), "reports", ["target_id"], unique=False)
+    op.create_table(
         "reputation_entries",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -772,6 +844,7 @@ def downgrade() -> None:
     op.drop_table("leagues")
     op.drop_table("user_achievements")
     op.drop_table("reputation_entries")
+    op.drop_table("reports")
     op.drop_table("ratings")
     op.drop_table("notifications")
     op.drop_table("muted_categories")
