@@ -28,6 +28,9 @@ from cueline.reports import routes as report_routes
 from cueline.results import routes as result_routes
 from cueline.results import tasks as result_tasks
 from cueline.stats import routes as stats_routes
+from cueline.tournaments import bracket_routes, entry_routes
+from cueline.tournaments import routes as tournament_routes
+from cueline.tournaments import tasks as tournament_tasks
 
 API_BLUEPRINTS = [
     health.blueprint,
@@ -47,6 +50,10 @@ API_BLUEPRINTS = [
     league_console_routes.blueprint,
     player_routes.player_blueprint,
     player_routes.ranking_blueprint,
+    tournament_routes.blueprint,
+    entry_routes.blueprint,
+    bracket_routes.blueprint,
+    bracket_routes.score_blueprint,
 ]
 
 # HTML pages, which are not part of the OpenAPI document.
@@ -68,4 +75,5 @@ INTERVAL_BY_PERIODIC_TASK: dict[Any, timedelta] = {
     result_tasks.auto_confirm_matches: timedelta(minutes=1),
     result_tasks.expire_scheduled_matches: timedelta(hours=1),
     result_tasks.remind_unopened_results: timedelta(minutes=10),
+    tournament_tasks.call_scheduled_matches: timedelta(minutes=1),
 }

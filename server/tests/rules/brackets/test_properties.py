@@ -83,7 +83,8 @@ def test_no_seed_is_in_two_open_matches(tournament_format):
 
 
 @pytest.mark.parametrize(
-    ("tournament_format", "expected_loss_count"), [(TournamentFormat.SINGLE_ELIM, 1), (TournamentFormat.DOUBLE_ELIM, 2)]
+    ("tournament_format", "expected_loss_count"),
+    [(TournamentFormat.SINGLE_ELIM, 1), (TournamentFormat.DOUBLE_ELIM, 2)],
 )
 def test_eliminated_seeds_have_exact_loss_count(tournament_format, expected_loss_count):
     for entrant_count in ENTRANT_COUNTS:

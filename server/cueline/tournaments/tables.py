@@ -1,0 +1,150 @@
+"""Tables, match times and running scores. The caller holds the tournament's lock."""
+
+from collections.abc import Sequence
+from datetime import datetime
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import ColumnElement
+
+from cueline.accounts.models import User
+from cueline.core.errors import RefusalError
+from cueline.core.transaction import Transaction
+from cueline.tournaments import errors, messages
+from cueline.tournaments.access import require_playable, require_status
+from cueline.tournaments.events import (
+    publish_bracket_update,
+    publish_row_changes,
+    publish_tournament_change,
+)
+from cueline.tournaments.models import (
+    ACTIVE_STATUSES,
+    OPEN_STATES,
+    Tournament,
+    TournamentMatch,
+    TournamentStatus,
+)
+from cueline.tournaments.rows import load_rows
+from cueline.tournaments.schedule import IS_UNDER_WAY, build_tables, list_next_rows
+
+
+def configure_tables(
+    transaction: Transaction, tournament: Tournament, table_count: int, auto_assign_tables: bool
+) -> None:
+    require_status(tournament, *ACTIVE_STATUSES)
+    displaced_rows = load_rows(tournament, TournamentMatch.table_number > table_count)
+    if displaced_rows:
+        raise RefusalError(errors.TABLE_IN_USE, table_number=displaced_rows[0].table_number)
+    tournament.table_count = table_count
+    tournament.auto_assign_tables = auto_assign_tables
+    fill_tables_and_publish(transaction, tournament, [])
+    publish_tournament_change(transaction, tournament)
+
+
+def assign_table(transaction: Transaction, row: TournamentMatch, table_number: int) -> None:
+    """Put `row` on a free table, or move it there."""
+    tournament = row.tournament
+    require_playable(row)
+    if table_number > tournament.table_count:
+        raise RefusalError(errors.UNKNOWN_TABLE, table_number=table_number)
+    if row.table_number == table_number:
+        return
+    for other_row in load_rows(
+        tournament, TournamentMatch.table_number.is_not(None), TournamentMatch.id != row.id
+    ):
+        if other_row.table_number == table_number:
+            raise RefusalError(errors.TABLE_IN_USE, table_number=table_number)
+        if set(other_row.entries) & set(row.entries):
+            raise RefusalError(errors.PLAYER_ON_TABLE, table_number=other_row.table_number)
+    _call_to_table(transaction, row, table_number)
+    fill_tables_and_publish(transaction, tournament, [row])
+
+
+def release_table(transaction: Transaction, row: TournamentMatch) -> None:
+    """Take `row` off its table and discard its running score."""
+    require_playable(row)
+    row.clear_table_and_score()
+    fill_tables_and_publish(transaction, row.tournament, [row], TournamentMatch.id != row.id)
+
+
+def assign_proposed_tables(transaction: Transaction, tournament: Tournament) -> None:
+    require_status(tournament, TournamentStatus.LIVE)
+    publish_row_changes(transaction, tournament, _call_proposed_rows(transaction, tournament))
+
+
+def fill_tables_and_publish(
+    transaction: Transaction,
+    tournament: Tournament,
+    changed_rows: Sequence[TournamentMatch],
+    *candidate_conditions: ColumnElement[bool],
+) -> None:
+    """End a change of the bracket: fill free tables if that is automatic, and emit one update."""
+    called_rows = []
+    if tournament.auto_assign_tables and tournament.status is TournamentStatus.LIVE:
+        called_rows = _call_proposed_rows(transaction, tournament, *candidate_conditions)
+    publish_row_changes(transaction, tournament, [*changed_rows, *called_rows])
+
+
+def schedule_rows(
+    transaction: Transaction,
+    tournament: Tournament,
+    rows: Sequence[TournamentMatch],
+    scheduled_at: datetime | None,
+) -> None:
+    """Set or clear the time of the open matches among `rows`."""
+    require_status(tournament, *ACTIVE_STATUSES)
+    open_rows = [row for row in rows if row.state in OPEN_STATES]
+    if not open_rows:
+        raise RefusalError(errors.MATCH_NOT_OPEN)
+    changed_rows = [row for row in open_rows if row.scheduled_at != scheduled_at]
+    for row in changed_rows:
+        row.scheduled_at = scheduled_at
+    if scheduled_at is not None and not tournament.is_draft:
+        entries = [entry for row in changed_rows for entry in row.entries]
+        local_time = scheduled_at.astimezone(ZoneInfo(tournament.city.time_zone))
+        messages.notify_entrants(
+            transaction, tournament, entries, messages.MATCH_SCHEDULED, time=local_time
+        )
+    fill_tables_and_publish(transaction, tournament, changed_rows)
+
+
+def set_running_score(
+    transaction: Transaction,
+    row: TournamentMatch,
+    scorer: User,
+    frames_a: int | None,
+    frames_b: int | None,
+) -> None:
+    """Show a score in the bracket, or clear it with None. It never advances anyone."""
+    if scorer.id not in (row.player_a_id, row.player_b_id, row.tournament.organizer_id):
+        raise RefusalError(errors.NOT_IN_MATCH)
+    require_playable(row)
+    if (row.provisional_frames_a, row.provisional_frames_b) != (frames_a, frames_b):
+        row.provisional_frames_a, row.provisional_frames_b = frames_a, frames_b
+        publish_bracket_update(transaction, row.tournament, [row])
+
+
+def _call_proposed_rows(
+    transaction: Transaction, tournament: Tournament, *candidate_conditions: ColumnElement[bool]
+) -> list[TournamentMatch]:
+    playing_rows = load_rows(tournament, IS_UNDER_WAY)
+    next_rows = list_next_rows(tournament, playing_rows, *candidate_conditions)
+    called_rows = []
+    for table in build_tables(tournament, playing_rows, next_rows):
+        if table.proposed_match is not None:
+            _call_to_table(transaction, table.proposed_match, table.number)
+            called_rows.append(table.proposed_match)
+    return called_rows
+
+
+def _call_to_table(transaction: Transaction, row: TournamentMatch, table_number: int) -> None:
+    row.table_number = table_number
+    for entry, opponent in zip(row.entries, reversed(row.entries), strict=True):
+        messages.notify_entrants(
+            transaction,
+            row.tournament,
+            [entry],
+            messages.CALLED_AGAINST_PLAYER if opponent.user else messages.CALLED_AGAINST_GUEST,
+            opponent.user,
+            table_number=table_number,
+            guest=opponent.guest_name,
+        )
