@@ -462,6 +462,111 @@ def upgrade() -> None:
         sa.UniqueConstraint("group_id", "division", name=op.f("uq_leagues_group_id_division")),
     )
     op.create_table(
+        "tournaments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("organizer_id", sa.Uuid(), nullable=False),
+        sa.Column("city_id", sa.Uuid(), nullable=False),
+        sa.Column("club_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "scope",
+            sa.Enum(
+                "local",
+                "regional",
+                name="tournamentscope",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "game_type",
+            sa.Enum(
+                "pool",
+                "pyramid",
+                "snooker",
+                name="gametype",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "format",
+            sa.Enum(
+                "single_elim",
+                "double_elim",
+                "round_robin",
+                name="tournamentformat",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("race_to", sa.Integer(), nullable=False),
+        sa.Column("max_entrants", sa.Integer(), nullable=False),
+        sa.Column("entrant_count", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "registration",
+                "live",
+                "finished",
+                "cancelled",
+                name="tournamentstatus",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("finished_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_check_in_open", sa.Boolean(), nullable=False),
+        sa.Column("is_seeded_manually", sa.Boolean(), nullable=False),
+        sa.Column("has_bracket", sa.Boolean(), nullable=False),
+        sa.Column("bracket_version", sa.Integer(), nullable=False),
+        sa.Column("table_count", sa.Integer(), nullable=False),
+        sa.Column("auto_assign_tables", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["city_id"], ["cities.id"], name=op.f("fk_tournaments_city_id")),
+        sa.ForeignKeyConstraint(
+            ["club_id"], ["clubs.id"], name=op.f("fk_tournaments_club_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["organizer_id"], ["users.id"], name=op.f("fk_tournaments_organizer_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tournaments")),
+    )
+    op.create_index(
+        op.f("ix_tournaments_city_id_status_starts_at"),
+        "tournaments",
+        ["city_id", "status", "starts_at"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_tournaments_club_id"), "tournaments", ["club_id"], unique=False)
+    op.create_index(
+        op.f("ix_tournaments_organizer_id"), "tournaments", ["organizer_id"], unique=False
+    )
+    op.create_index(op.f("ix_tournaments_status"), "tournaments", ["status"], unique=False)
+    op.create_table(
+        "prizes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("tournament_id", sa.Uuid(), nullable=False),
+        sa.Column("place", sa.Integer(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("winning_place", sa.Integer(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["tournament_id"], ["tournaments.id"], name=op.f("fk_prizes_tournament_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_prizes")),
+    )
+    op.create_index(op.f("ix_prizes_tournament_id"), "prizes", ["tournament_id"], unique=False)
+    op.create_table(
         "seasons",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("league_id", sa.Uuid(), nullable=False),
@@ -496,6 +601,36 @@ def upgrade() -> None:
         ["end_date"],
         unique=False,
         postgresql_where=sa.text("status = 'running'"),
+    )
+    op.create_table(
+        "tournament_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("tournament_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("guest_name", sa.Text(), nullable=True),
+        sa.Column("seed", sa.Integer(), nullable=False),
+        sa.Column("seeding_rating", sa.Integer(), nullable=True),
+        sa.Column("registered_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_checked_in", sa.Boolean(), nullable=False),
+        sa.Column("is_withdrawn", sa.Boolean(), nullable=False),
+        sa.Column("final_place", sa.Integer(), nullable=True),
+        sa.CheckConstraint(
+            "(user_id IS NULL) <> (guest_name IS NULL)",
+            name=op.f("ck_tournament_entries_user_or_guest"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["tournament_id"], ["tournaments.id"], name=op.f("fk_tournament_entries_tournament_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_tournament_entries_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tournament_entries")),
+        sa.UniqueConstraint(
+            "tournament_id", "user_id", name=op.f("uq_tournament_entries_tournament_id_user_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_tournament_entries_user_id"), "tournament_entries", ["user_id"], unique=False
     )
     op.create_table(
         "matches",
@@ -834,13 +969,91 @@ def upgrade() -> None:
         unique=True,
         postgresql_where=sa.text("status = 'open'"),
     )
+    op.create_table(
+        "tournament_matches",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("tournament_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column(
+            "bracket",
+            sa.Enum(
+                "winners",
+                "losers",
+                "final",
+                "rr",
+                name="bracketsection",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("round", sa.Integer(), nullable=False),
+        sa.Column("slot", sa.Integer(), nullable=False),
+        sa.Column("next_match_id", sa.Uuid(), nullable=True),
+        sa.Column("loser_next_match_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "waiting",
+                "ready",
+                "played",
+                "walkover",
+                "bye",
+                "skipped",
+                name="matchstate",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("entry_a_id", sa.Uuid(), nullable=True),
+        sa.Column("entry_b_id", sa.Uuid(), nullable=True),
+        sa.Column("is_bye_a", sa.Boolean(), nullable=False),
+        sa.Column("is_bye_b", sa.Boolean(), nullable=False),
+        sa.Column("winner_entry_id", sa.Uuid(), nullable=True),
+        sa.Column("frames_a", sa.Integer(), nullable=True),
+        sa.Column("frames_b", sa.Integer(), nullable=True),
+        sa.Column("provisional_frames_a", sa.Integer(), nullable=True),
+        sa.Column("provisional_frames_b", sa.Integer(), nullable=True),
+        sa.Column("match_id", sa.Uuid(), nullable=True),
+        sa.Column("scheduled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("table_number", sa.Integer(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["entry_a_id"], ["tournament_entries.id"], name=op.f("fk_tournament_matches_entry_a_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["entry_b_id"], ["tournament_entries.id"], name=op.f("fk_tournament_matches_entry_b_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["match_id"], ["matches.id"], name=op.f("fk_tournament_matches_match_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["tournament_id"], ["tournaments.id"], name=op.f("fk_tournament_matches_tournament_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tournament_matches")),
+        sa.UniqueConstraint(
+            "tournament_id", "number", name=op.f("uq_tournament_matches_tournament_id_number")
+        ),
+    )
+    op.create_index(
+        op.f("ix_tournament_matches_entry_a_id"), "tournament_matches", ["entry_a_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_tournament_matches_entry_b_id"), "tournament_matches", ["entry_b_id"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("tournament_matches")
     op.drop_table("invites")
     op.drop_table("season_entries")
     op.drop_table("matches")
+    op.drop_table("tournament_entries")
     op.drop_table("seasons")
+    op.drop_table("prizes")
+    op.drop_table("tournaments")
     op.drop_table("leagues")
     op.drop_table("user_achievements")
     op.drop_table("reputation_entries")
