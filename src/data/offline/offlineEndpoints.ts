@@ -1,5 +1,10 @@
 import {api} from '../api';
-import {prefetchQuery, type OfflineEndpoint} from './offlineEndpoint';
+import {CITY_CLUBS, clubsApi} from '../clubs/clubsApi';
+import {
+  prefetchQuery,
+  retainQuery,
+  type OfflineEndpoint,
+} from './offlineEndpoint';
 
 /**
  * The queries that open without a connection. `prefetchQuery` fetches the given arguments ahead and
@@ -7,4 +12,7 @@ import {prefetchQuery, type OfflineEndpoint} from './offlineEndpoint';
  */
 export const offlineEndpoints: OfflineEndpoint[] = [
   prefetchQuery(api.endpoints.getAccount, [undefined]),
+  prefetchQuery(clubsApi.endpoints.clubPages, [CITY_CLUBS]),
+  retainQuery(api.endpoints.getClub),
+  retainQuery(api.endpoints.getNotificationSettings),
 ];
