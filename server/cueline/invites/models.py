@@ -67,7 +67,7 @@ class Invite(Base):
     club: Mapped[Club | None] = relationship()
     match: Mapped[Match | None] = relationship()
     countered_invite: Mapped["Invite | None"] = relationship(
-        remote_side=[id], back_populates="counter_offer"
+        remote_side="Invite.id", back_populates="counter_offer"
     )
     counter_offer: Mapped["Invite | None"] = relationship(back_populates="countered_invite")
 

@@ -86,7 +86,7 @@ def unfollow_player(player_id: UUID) -> None:
 @player_blueprint.put("/<uuid:player_id>/block")
 @player_blueprint.response(204)
 def block_player(player_id: UUID) -> None:
-    """Block the player, which ends the pair's follows, friendly invites and scheduled friendlies."""
+    """Block the player, which ends the pair's follows, friendly invites and friendlies."""
     with open_transaction() as transaction:
         blocking.block_player(transaction, get_current_user(), player_id)
 
