@@ -10,7 +10,6 @@ from sqlalchemy.orm import joinedload
 from cueline.accounts.blocks import select_hidden_user_ids
 from cueline.accounts.models import User, UserStatus
 from cueline.core.database import db
-from cueline.core.pagination import Page
 from cueline.players.models import Follow
 from cueline.ratings.models import Rating
 from cueline.ratings.service import list_ratings_by_user
@@ -65,7 +64,3 @@ def build_player_cards(viewer: User, players: Sequence[User]) -> list[PlayerCard
         )
         for player in players
     ]
-
-
-def build_card_page(viewer: User, page: Page[User]) -> Page[PlayerCard]:
-    return Page(build_player_cards(viewer, page.items), page.next_cursor)

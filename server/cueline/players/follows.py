@@ -3,7 +3,6 @@ from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import Select, delete, exists, func, select, union
-from sqlalchemy.orm import joinedload
 
 from cueline.accounts.blocks import select_hidden_user_ids
 from cueline.accounts.models import User, UserStatus
@@ -12,14 +11,12 @@ from cueline.core.clock import get_current_time
 from cueline.core.database import db
 from cueline.core.errors import Refusal, RefusalError
 from cueline.core.localization import LocalizedText
-from cueline.core.pagination import Page, fetch_page
 from cueline.core.realtime import publish_change
 from cueline.core.transaction import Transaction
 from cueline.matches.models import Match, MatchStatus
 from cueline.matches.queries import MATCH_LOAD_OPTIONS
 from cueline.notifications.models import Notification, NotificationCategory
 from cueline.notifications.service import NotificationTemplate, notify_user
-from cueline.players.cards import PlayerCard, build_card_page
 from cueline.players.models import Follow
 from cueline.players.visibility import get_visible_player
 
@@ -105,16 +102,6 @@ def count_followers(player_id: UUID) -> int:
         .join(User, User.id == Follow.follower_id)
         .where(Follow.followee_id == player_id, User.status != UserStatus.DELETION_REQUESTED)
     ).scalar_one()
-
-
-def fetch_followed_players(viewer: User, cursor: str | None, limit: int) -> Page[PlayerCard]:
-    statement = (
-        select(User)
-        .where(User.id.in_(select_followee_ids(viewer.id)))
-        .options(joinedload(User.city))
-    )
-    page = fetch_page(statement, (User.search_name, User.id), cursor, limit)
-    return build_card_page(viewer, page)
 
 
 def list_followed_results(viewer: User, limit: int) -> list[FollowedResult]:

@@ -5,7 +5,10 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
+from cueline.accounts.blocks import select_hidden_user_ids
 from cueline.accounts.models import User
+from cueline.achievements.models import UserAchievement
+from cueline.achievements.service import list_earned_achievements
 from cueline.matches.models import Match, MatchStatus
 from cueline.matches.queries import HeadToHead, get_head_to_head, list_player_matches
 from cueline.players.cards import PlayerCard, build_player_cards
@@ -16,6 +19,7 @@ from cueline.ratings.models import Rating
 from cueline.ratings.service import list_ratings
 from cueline.rules.elo import calculate_expected_score
 from cueline.rules.game_types import GameType
+from cueline.stats.trend import fetch_recent_trend
 
 RECENT_MATCH_COUNT = 5
 
@@ -35,6 +39,7 @@ class GameProfile:
     rating: int
     rated_matches: int
     city_position: int | None
+    trend: list[int]
     matchup: Matchup | None
     """None on the viewer's own profile."""
 
@@ -45,6 +50,7 @@ class PlayerProfile(PlayerCard):
     is_active: bool
     follower_count: int
     games: Sequence[GameProfile]
+    achievements: Sequence[UserAchievement]
     recent_matches: Sequence[Match]
 
 
@@ -58,6 +64,7 @@ def get_player_profile(viewer: User, player_id: UUID) -> PlayerProfile:
             rating=rating.value,
             rated_matches=rating.rated_matches,
             city_position=position_by_game_type.get(rating.game_type),
+            trend=fetch_recent_trend(player.id, rating.game_type),
             matchup=None if player.id == viewer.id else build_matchup(viewer_rating, rating),
         )
         for rating, viewer_rating in zip(card.ratings, list_ratings(viewer.id), strict=True)
@@ -68,9 +75,19 @@ def get_player_profile(viewer: User, player_id: UUID) -> PlayerProfile:
         is_active=player.is_active,
         follower_count=count_followers(player.id),
         games=games,
-        recent_matches=list_player_matches(
-            player.id, Match.status == MatchStatus.CONFIRMED, limit=RECENT_MATCH_COUNT
-        ),
+        achievements=list_earned_achievements(player.id),
+        recent_matches=list_recent_matches(viewer, player),
+    )
+
+
+def list_recent_matches(viewer: User, player: User) -> Sequence[Match]:
+    """Return the player's newest confirmed matches against opponents whom no block hides."""
+    return list_player_matches(
+        player.id,
+        Match.status == MatchStatus.CONFIRMED,
+        Match.player_a_id.not_in(select_hidden_user_ids(viewer.id)),
+        Match.player_b_id.not_in(select_hidden_user_ids(viewer.id)),
+        limit=RECENT_MATCH_COUNT,
     )
 
 

@@ -20,13 +20,19 @@ PlayerCardPageSchema = build_page_schema(schemas.PlayerCardSchema)
 @player_blueprint.query(schemas.PlayerSearchQuerySchema)
 @player_blueprint.response(200, PlayerCardPageSchema)
 def search_players(
-    query: str, similar_rating_in: GameType | None, cursor: str | None, limit: int
+    query: str,
+    similar_rating_in: GameType | None,
+    followed_only: bool,
+    cursor: str | None,
+    limit: int,
 ) -> Page[PlayerCard]:
     """Find other active players by name or city; without `query`, those of the caller's city.
 
     `similarRatingIn` keeps players within 100 points of the caller in that game type.
+    `followedOnly` keeps the players whom the caller follows, in any city.
     """
-    return search.search_players(get_current_user(), query, similar_rating_in, cursor, limit)
+    criteria = search.SearchCriteria(query, similar_rating_in, followed_only)
+    return search.search_players(get_current_user(), criteria, cursor, limit)
 
 
 @player_blueprint.get("/suggested")
@@ -42,14 +48,6 @@ def list_suggested_opponents(game_type: GameType) -> Page[PlayerCard]:
 def list_known_opponents() -> Page[PlayerCard]:
     """List recent opponents, followed players and fellow entrants, for search while offline."""
     return Page(opponents.list_known_opponents(get_current_user()))
-
-
-@player_blueprint.get("/followed")
-@player_blueprint.query(PageQuerySchema)
-@player_blueprint.response(200, PlayerCardPageSchema)
-def list_followed_players(cursor: str | None, limit: int) -> Page[PlayerCard]:
-    """List the players whom the caller follows, by name."""
-    return follows.fetch_followed_players(get_current_user(), cursor, limit)
 
 
 @player_blueprint.get("/blocked")

@@ -1,6 +1,7 @@
 from marshmallow import fields
 
 from cueline.accounts.schemas import PlayerSummarySchema
+from cueline.achievements.schemas import EarnedAchievementSchema
 from cueline.core.pagination import PageQuerySchema
 from cueline.core.schemas import RequestSchema, ResponseSchema, Text
 from cueline.matches.schemas import HeadToHeadSchema, MatchSchema
@@ -16,6 +17,7 @@ class GameTypeQuerySchema(RequestSchema):
 class PlayerSearchQuerySchema(PageQuerySchema):
     query = Text(min_length=0, max_length=60, load_default="")
     similar_rating_in = fields.Enum(GameType, by_value=True, load_default=None, allow_none=False)
+    followed_only = fields.Boolean(load_default=False)
 
 
 class RankingQuerySchema(GameTypeQuerySchema):
@@ -44,6 +46,7 @@ class GameProfileSchema(ResponseSchema):
     rating = fields.Integer()
     rated_matches = fields.Integer()
     city_position = fields.Integer(allow_none=True)
+    trend = fields.List(fields.Integer())
     matchup = fields.Nested(MatchupSchema, allow_none=True)
 
 
@@ -52,6 +55,7 @@ class PlayerProfileSchema(PlayerCardSchema):
     is_active = fields.Boolean()
     follower_count = fields.Integer()
     games = fields.List(fields.Nested(GameProfileSchema))
+    achievements = fields.List(fields.Nested(EarnedAchievementSchema))
     recent_matches = fields.List(fields.Nested(MatchSchema))
 
 

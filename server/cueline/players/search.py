@@ -1,6 +1,7 @@
 """Player search by name or city, and by similar rating."""
 
 from collections.abc import Sequence
+from dataclasses import dataclass
 
 from sqlalchemy import ColumnElement, Select, and_, case, func, or_, select
 
@@ -9,12 +10,8 @@ from cueline.accounts.models import City, User
 from cueline.core.database import db
 from cueline.core.pagination import Page, fetch_page
 from cueline.core.text import build_name_key, normalize_search_text
-from cueline.players.cards import (
-    PlayerCard,
-    build_card_page,
-    build_player_cards,
-    select_other_players,
-)
+from cueline.players.cards import PlayerCard, build_player_cards, select_other_players
+from cueline.players.follows import select_followee_ids
 from cueline.ratings.models import Rating
 from cueline.ratings.service import get_rating_values
 from cueline.rules.elo import INITIAL_RATING
@@ -24,20 +21,31 @@ SIMILAR_RATING_RANGE = 100
 SUGGESTION_COUNT = 8
 
 
-def search_players(
-    viewer: User, query: str, similar_rating_in: GameType | None, cursor: str | None, limit: int
-) -> Page[PlayerCard]:
-    """Find players by name or city; an empty `query` lists the viewer's city.
+@dataclass(frozen=True)
+class SearchCriteria:
+    query: str
+    similar_rating_in: GameType | None
+    followed_only: bool
 
-    Names with a word that starts with `query` come first, and the viewer's city before others.
+
+def search_players(
+    viewer: User, criteria: SearchCriteria, cursor: str | None, limit: int
+) -> Page[PlayerCard]:
+    """Find the players who meet `criteria`.
+
+    Names with a word that starts with the query come first, and the viewer's city before others.
     """
-    search_text = normalize_search_text(query)
-    statement = select_other_players(viewer).where(
-        build_query_condition(search_text) if search_text else User.city_id == viewer.city_id
-    )
-    if similar_rating_in is not None:
-        statement = join_rating(statement, similar_rating_in).where(
-            build_rating_distance(viewer, similar_rating_in) <= SIMILAR_RATING_RANGE
+    search_text = normalize_search_text(criteria.query)
+    statement = select_other_players(viewer)
+    if search_text:
+        statement = statement.where(build_query_condition(search_text))
+    elif not criteria.followed_only:
+        statement = statement.where(User.city_id == viewer.city_id)
+    if criteria.followed_only:
+        statement = statement.where(User.id.in_(select_followee_ids(viewer.id)))
+    if (game_type := criteria.similar_rating_in) is not None:
+        statement = join_rating(statement, game_type).where(
+            build_rating_distance(viewer, game_type) <= SIMILAR_RATING_RANGE
         )
     is_word_start = or_(
         User.search_name.startswith(search_text, autoescape=True),
@@ -49,7 +57,8 @@ def search_players(
         User.search_name,
         User.id,
     )
-    return build_card_page(viewer, fetch_page(statement, sort_keys, cursor, limit))
+    page = fetch_page(statement, sort_keys, cursor, limit)
+    return Page(build_player_cards(viewer, page.items), page.next_cursor)
 
 
 def build_query_condition(search_text: str) -> ColumnElement[bool]:
