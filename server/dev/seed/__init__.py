@@ -3,13 +3,14 @@
 from random import Random
 
 from cueline.core.clock import get_current_time
-from dev.seed import clubs, players
+from dev.seed import clubs, players, social
 from dev.seed.context import SeedContext
 
 # Ratings follow the order of confirmation, so steps that record older matches come first.
 SEED_STEPS = [
     players.seed_players,
     clubs.seed_clubs,
+    social.seed_social,
 ]
 
 
