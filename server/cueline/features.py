@@ -14,6 +14,7 @@ from cueline.achievements import routes as achievement_routes
 from cueline.clubs import commands as club_commands
 from cueline.clubs import routes as club_routes
 from cueline.core import health
+from cueline.home import routes as home_routes
 from cueline.invites import routes as invite_routes
 from cueline.invites import tasks as invite_tasks
 from cueline.league_management import console_routes as league_console_routes
@@ -45,6 +46,7 @@ API_BLUEPRINTS = [
     report_routes.blueprint,
     achievement_routes.blueprint,
     stats_routes.blueprint,
+    home_routes.blueprint,
     invite_routes.blueprint,
     league_routes.blueprint,
     league_console_routes.blueprint,

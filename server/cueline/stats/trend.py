@@ -91,4 +91,4 @@ def fetch_rating_changes(user_id: UUID, since: datetime) -> dict[GameType, int]:
     rows = db.session.execute(
         select(match.game_type, func.sum(match.rating_delta)).group_by(match.game_type)
     )
-    return {game_type: change for game_type, change in rows}
+    return dict(rows.all())

@@ -1,0 +1,91 @@
+"""Everything that the Home screen shows."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from sqlalchemy import ColumnElement, select
+
+from cueline.accounts.models import User
+from cueline.core.database import db
+from cueline.invites.models import Invite
+from cueline.invites.queries import list_open_invites
+from cueline.matches.models import Match, MatchStatus
+from cueline.matches.queries import MATCH_LOAD_OPTIONS, build_player_condition
+from cueline.notifications.inbox import count_unread_notifications
+from cueline.players.follows import FollowedResult, list_followed_results
+from cueline.players.rankings import get_city_positions
+from cueline.ratings.service import list_ratings
+from cueline.rules.game_types import GameType
+from cueline.stats.months import get_month_start
+from cueline.stats.trend import fetch_rating_changes, fetch_recent_trend
+
+MAX_MATCHES_PER_SECTION = 20
+FOLLOWED_RESULT_COUNT = 5
+
+
+@dataclass(frozen=True)
+class HomeRating:
+    game_type: GameType
+    value: int
+    rated_matches: int
+    month_change: int
+    city_position: int | None
+    trend: list[int]
+
+
+@dataclass(frozen=True)
+class Home:
+    ratings: list[HomeRating]
+    has_played: bool
+    unread_count: int
+    matches_to_confirm: Sequence[Match]
+    matches_awaiting_opponent: Sequence[Match]
+    invites: Sequence[Invite]
+    upcoming_matches: Sequence[Match]
+    followed_results: list[FollowedResult]
+
+
+def build_home(user: User) -> Home:
+    is_pending = Match.status == MatchStatus.PENDING_CONFIRMATION
+    is_played = Match.status.not_in([MatchStatus.SCHEDULED, MatchStatus.CANCELLED])
+    played_match_id = select(Match.id).where(build_player_condition(user.id), is_played).limit(1)
+    return Home(
+        ratings=list_home_ratings(user),
+        has_played=db.session.scalar(played_match_id) is not None,
+        unread_count=count_unread_notifications(user),
+        matches_to_confirm=list_earliest_matches(is_pending, Match.confirmer_id == user.id),
+        matches_awaiting_opponent=list_earliest_matches(
+            is_pending, build_player_condition(user.id), Match.confirmer_id != user.id
+        ),
+        invites=list_open_invites(user),
+        upcoming_matches=list_earliest_matches(
+            Match.status == MatchStatus.SCHEDULED, build_player_condition(user.id)
+        ),
+        followed_results=list_followed_results(user, FOLLOWED_RESULT_COUNT),
+    )
+
+
+def list_home_ratings(user: User) -> list[HomeRating]:
+    month_changes = fetch_rating_changes(user.id, get_month_start(user.city.time_zone))
+    city_positions = get_city_positions(user)
+    return [
+        HomeRating(
+            game_type=rating.game_type,
+            value=rating.value,
+            rated_matches=rating.rated_matches,
+            month_change=month_changes.get(rating.game_type, 0),
+            city_position=city_positions.get(rating.game_type),
+            trend=fetch_recent_trend(user.id, rating.game_type) if rating.rated_matches else [],
+        )
+        for rating in list_ratings(user.id)
+    ]
+
+
+def list_earliest_matches(*conditions: ColumnElement[bool]) -> Sequence[Match]:
+    return db.session.scalars(
+        select(Match)
+        .where(*conditions)
+        .options(*MATCH_LOAD_OPTIONS)
+        .order_by(Match.played_at, Match.id)
+        .limit(MAX_MATCHES_PER_SECTION)
+    ).all()
