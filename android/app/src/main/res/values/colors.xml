@@ -1,0 +1,4 @@
+<resources>
+    <color name="background">#F5F5F5</color>
+    <color name="accent">#B8161D</color>
+</resources>
