@@ -57,6 +57,7 @@ Press Ctrl-C to stop.
     {
       name: 'metro',
       command: `react-native start --no-interactive --port ${settings.METRO_PORT}`,
+      env: {CUELINE_API_URL: apiUrl, ...settings},
     },
     {
       name: 'preview',
