@@ -1,8 +1,9 @@
 """Routes under /dev, which only the development entry point registers."""
 
-from dev.routes import accounts, outboxes
+from dev.routes import accounts, matches, outboxes
 
 BLUEPRINTS = [
     accounts.blueprint,
+    matches.blueprint,
     outboxes.blueprint,
 ]

@@ -3,14 +3,17 @@
 from random import Random
 
 from cueline.core.clock import get_current_time
-from dev.seed import clubs, players, social
+from dev.seed import clubs, matches, players, social
 from dev.seed.context import SeedContext
 
 # Ratings follow the order of confirmation, so steps that record older matches come first.
 SEED_STEPS = [
     players.seed_players,
     clubs.seed_clubs,
+    matches.seed_matches,
     social.seed_social,
+    matches.seed_open_results,
+    matches.clear_old_notices,
 ]
 
 
