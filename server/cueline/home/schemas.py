@@ -5,6 +5,7 @@ from cueline.invites.schemas import InviteSchema
 from cueline.matches.schemas import MatchSchema
 from cueline.players.schemas import FollowedResultSchema
 from cueline.ratings.schemas import RatingSchema
+from cueline.tournaments.schemas import PlayableMatchSchema
 
 
 class HomeRatingSchema(RatingSchema):
@@ -21,4 +22,5 @@ class HomeSchema(ResponseSchema):
     matches_awaiting_opponent = fields.List(fields.Nested(MatchSchema))
     invites = fields.List(fields.Nested(InviteSchema))
     upcoming_matches = fields.List(fields.Nested(MatchSchema))
+    tournament_matches = fields.List(fields.Nested(PlayableMatchSchema))
     followed_results = fields.List(fields.Nested(FollowedResultSchema))

@@ -10,7 +10,11 @@ from cueline.core.database import db
 from cueline.invites.models import Invite
 from cueline.invites.queries import list_open_invites
 from cueline.matches.models import Match, MatchStatus
-from cueline.matches.queries import MATCH_LOAD_OPTIONS, build_player_condition
+from cueline.matches.queries import (
+    MATCH_LOAD_OPTIONS,
+    build_player_condition,
+    select_player_matches,
+)
 from cueline.notifications.inbox import count_unread_notifications
 from cueline.players.follows import FollowedResult, list_followed_results
 from cueline.players.rankings import get_city_positions
@@ -18,6 +22,7 @@ from cueline.ratings.service import list_ratings
 from cueline.rules.game_types import GameType
 from cueline.stats.months import get_month_start
 from cueline.stats.trend import fetch_rating_changes, fetch_recent_trend
+from cueline.tournaments.queries import PlayableMatch, list_playable_matches
 
 MAX_MATCHES_PER_SECTION = 20
 FOLLOWED_RESULT_COUNT = 5
@@ -42,13 +47,14 @@ class Home:
     matches_awaiting_opponent: Sequence[Match]
     invites: Sequence[Invite]
     upcoming_matches: Sequence[Match]
+    tournament_matches: list[PlayableMatch]
     followed_results: list[FollowedResult]
 
 
 def build_home(user: User) -> Home:
     is_pending = Match.status == MatchStatus.PENDING_CONFIRMATION
     is_played = Match.status.not_in([MatchStatus.SCHEDULED, MatchStatus.CANCELLED])
-    played_match_id = select(Match.id).where(build_player_condition(user.id), is_played).limit(1)
+    played_match_id = select(select_player_matches(user.id, is_played, newest_count=1).c.id)
     return Home(
         ratings=list_home_ratings(user),
         has_played=db.session.scalar(played_match_id) is not None,
@@ -61,6 +67,7 @@ def build_home(user: User) -> Home:
         upcoming_matches=list_earliest_matches(
             Match.status == MatchStatus.SCHEDULED, build_player_condition(user.id)
         ),
+        tournament_matches=list_playable_matches(user),
         followed_results=list_followed_results(user, FOLLOWED_RESULT_COUNT),
     )
 
