@@ -141,7 +141,7 @@ def release_table(tournament_match_id: UUID) -> TournamentMatch:
 
 
 @score_blueprint.put(f"{MATCH_PATH}/running-score")
-@score_blueprint.body(schemas.RunningScoreRequestSchema)
+@score_blueprint.body(schemas.FramesRequestSchema)
 @score_blueprint.response(204)
 def set_running_score(tournament_match_id: UUID, frames_a: int, frames_b: int) -> None:
     """As one of its players or the organizer: show the score of a match in progress."""

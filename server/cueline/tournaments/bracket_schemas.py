@@ -130,6 +130,6 @@ class RoundTimeRequestSchema(MatchTimeRequestSchema):
     round_number = BoundedInteger(1, MAX_ENTRANT_COUNT, data_key="round", required=True)
 
 
-class RunningScoreRequestSchema(RequestSchema):
+class FramesRequestSchema(RequestSchema):
     frames_a = BoundedInteger(0, MAX_FRAMES, required=True)
     frames_b = BoundedInteger(0, MAX_FRAMES, required=True)

@@ -151,7 +151,7 @@ CORRECTION_RESETS_MATCHES = Refusal(
     409,
     LocalizedText(
         en="Later matches depend on this result ({match_count}). Review them to continue.",
-        ru="От этого результата зависят другие матчи ({match_count}). Проверьте их, чтобы продолжить.",
+        ru="От этого результата зависят другие матчи ({match_count}). Сначала проверьте их.",
     ),
 )
 TOURNAMENT_MATCH_CLOSED = Refusal(

@@ -301,5 +301,11 @@ class TournamentMatch(Base):
             return TournamentMatchStatus.CALLED
         return STATUS_BY_STATE[self.state]
 
+    def detach_match(self) -> None:
+        """Unlink the report or result, which was really played and so remains as a friendly."""
+        if self.match is not None:
+            self.match.tournament_match_id = None
+            self.match = None
+
     def clear_table_and_score(self) -> None:
         self.table_number = self.provisional_frames_a = self.provisional_frames_b = None

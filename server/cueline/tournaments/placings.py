@@ -3,7 +3,7 @@
 from collections.abc import Iterable, Mapping
 from typing import Any
 
-from cueline.achievements.models import AchievementCode
+from cueline.achievements.definitions import AchievementCode
 from cueline.achievements.service import grant_achievement, revoke_achievement
 from cueline.core.transaction import Transaction
 from cueline.rules.brackets.layout import build_layout

@@ -90,11 +90,8 @@ def _resolve_rows(
 
 
 def _update_row(row: TournamentMatch, values: Mapping[str, Any]) -> None:
-    is_match_outdated = _has_other_entries(row, values) or values["state"] is MatchState.WALKOVER
-    if is_match_outdated and row.match is not None:
-        # The match was really played, so it stays in history as a friendly.
-        row.match.tournament_match_id = None
-        row.match = None
+    if _has_other_entries(row, values) or values["state"] is MatchState.WALKOVER:
+        row.detach_match()
     row.clear_table_and_score()
     for name, value in values.items():
         setattr(row, name, value)

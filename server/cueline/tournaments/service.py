@@ -18,7 +18,7 @@ from cueline.tournaments.events import publish_bracket_update, publish_tournamen
 from cueline.tournaments.models import ACTIVE_STATUSES, Tournament, TournamentStatus
 from cueline.tournaments.placings import assign_final_places
 from cueline.tournaments.rows import load_rows
-from cueline.tournaments.schedule import IS_UNDER_WAY
+from cueline.tournaments.schedule import IS_REPORTED, IS_UNDER_WAY
 from cueline.tournaments.tables import fill_tables_and_publish
 
 DRAW_SETTINGS = {"format", "game_type"}
@@ -96,10 +96,11 @@ def cancel_tournament(transaction: Transaction, tournament: Tournament) -> None:
     require_status(tournament, *ACTIVE_STATUSES)
     if tournament.is_draft:
         discard_draft(tournament)
-    playing_rows = load_rows(tournament, IS_UNDER_WAY)
-    for row in playing_rows:
+    interrupted_rows = load_rows(tournament, IS_UNDER_WAY | IS_REPORTED)
+    for row in interrupted_rows:
+        row.detach_match()
         row.clear_table_and_score()
-    publish_bracket_update(transaction, tournament, playing_rows)
+    publish_bracket_update(transaction, tournament, interrupted_rows)
     tournament.status = TournamentStatus.CANCELLED
     tournament.is_check_in_open = False
     _announce_change(transaction, tournament, messages.CANCELLED)

@@ -50,9 +50,6 @@ def sync_bracket(transaction: Transaction, match: Match) -> None:
         return
     if row.tournament.status is TournamentStatus.FINISHED:
         set_title_validity(transaction, row, is_valid=not is_discarded)
-    elif match.status is MatchStatus.CANCELLED:
-        row.match = None
-        row.clear_table_and_score()
     publish_bracket_update(transaction, row.tournament, [row])
 
 
