@@ -28,6 +28,7 @@ from cueline.ratings import commands as rating_commands
 from cueline.reports import routes as report_routes
 from cueline.results import routes as result_routes
 from cueline.results import tasks as result_tasks
+from cueline.results import tournament_routes as tournament_result_routes
 from cueline.stats import routes as stats_routes
 from cueline.tournaments import bracket_routes, entry_routes
 from cueline.tournaments import routes as tournament_routes
@@ -56,6 +57,7 @@ API_BLUEPRINTS = [
     entry_routes.blueprint,
     bracket_routes.blueprint,
     bracket_routes.score_blueprint,
+    tournament_result_routes.blueprint,
 ]
 
 # HTML pages, which are not part of the OpenAPI document.

@@ -14,6 +14,7 @@ from cueline.ratings.reputation import add_reputation
 from cueline.ratings.updates import update_ratings
 from cueline.reports.detection import report_suspicious_result
 from cueline.results import notices
+from cueline.tournaments.match_sync import sync_bracket
 
 TEMPLATE_BY_METHOD = {
     ConfirmationMethod.AUTOMATIC: notices.RESULT_AUTO_CONFIRMED,
@@ -28,6 +29,7 @@ def apply_confirmation(transaction: Transaction, match: Match, method: Confirmat
     update_ratings(match, sequence)
     add_reputation(match.player_ids, ReputationReason.MATCH_PLAYED, match.id)
     notify_match_confirmed(transaction, match, method)
+    sync_bracket(transaction, match)
     update_achievements(transaction, match.players)
     report_suspicious_result(match)
 

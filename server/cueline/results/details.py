@@ -7,6 +7,8 @@ from cueline.core.clock import get_current_time
 from cueline.matches.models import Match, MatchStatus
 from cueline.matches.visibility import is_moderating, is_party
 from cueline.ratings.updates import RatingProjection, project_ratings
+from cueline.tournaments.match_sync import find_match_tournament
+from cueline.tournaments.models import Tournament
 
 
 @dataclass(frozen=True)
@@ -15,6 +17,7 @@ class MatchDetail:
     dispute_reason: str | None
     void_reason: str | None
     projection: RatingProjection | None
+    tournament: Tournament | None
 
 
 def mark_match_opened(user: User, match: Match) -> None:
@@ -31,4 +34,5 @@ def build_match_detail(user: User, match: Match) -> MatchDetail:
         dispute_reason=match.dispute_reason if can_read_reasons else None,
         void_reason=match.void_reason if can_read_reasons else None,
         projection=project_ratings(match) if is_undecided else None,
+        tournament=find_match_tournament(match),
     )

@@ -14,6 +14,7 @@ from cueline.accounts.models import User
 from cueline.core.database import db
 from cueline.core.errors import NOT_FOUND, RefusalError
 from cueline.matches.models import Match
+from cueline.tournaments.access import lock_parent_tournament
 
 RESULTS_LOCK_KEY = 1
 
@@ -30,6 +31,8 @@ def lock_results(*, is_replay: bool = False) -> None:
 
 def lock_event(league_season_id: UUID | None, tournament_match_id: UUID | None) -> None:
     """Lock the season or the tournament that a match belongs to, if any."""
+    if tournament_match_id is not None:
+        lock_parent_tournament(tournament_match_id)
 
 
 def lock_users(user_ids: Iterable[UUID]) -> dict[UUID, User]:

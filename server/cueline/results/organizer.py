@@ -7,6 +7,8 @@ from cueline.core.realtime import publish_change
 from cueline.core.transaction import Transaction
 from cueline.matches.changes import RESULT_TAGS
 from cueline.matches.models import ConfirmationMethod, Match, MatchStatus
+from cueline.ratings.history import store_corrected_matches
+from cueline.ratings.replay import plan_insertion
 from cueline.results import errors, notices
 from cueline.results.confirmation import apply_confirmation
 from cueline.results.entries import (
@@ -18,6 +20,8 @@ from cueline.results.entries import (
 )
 from cueline.results.locks import lock_users
 from cueline.results.responses import check_pending
+from cueline.results.voiding import finish_replay
+from cueline.tournaments.match_sync import sync_bracket
 
 
 def enter_result(
@@ -59,5 +63,22 @@ def change_frames(transaction: Transaction, match: Match, frames_a: int, frames_
         return
     match.frames_a, match.frames_b = frames_a, frames_b
     notices.notify_players(transaction, match, notices.SCORE_CORRECTED, match.players)
+    sync_bracket(transaction, match)
     update_achievements(transaction, match.players)
     publish_change(transaction, match.player_ids, *RESULT_TAGS)
+
+
+def change_winner(transaction: Transaction, match: Match, frames_a: int, frames_b: int) -> None:
+    """Correct the confirmed `match`, locked with `is_replay=True`, and replay later ratings.
+
+    It keeps its sequence number, so ratings end as if it had been entered correctly.
+    """
+    match.frames_a, match.frames_b = frames_a, frames_b
+    match.confirmation_method = ConfirmationMethod.ORGANIZER_ENTRY
+    plans = []
+    if match.rated and match.confirmation_sequence is not None:
+        rated_match, plan = plan_insertion(match, match.confirmation_sequence)
+        store_corrected_matches([rated_match])
+        plans.append(plan)
+    notices.notify_players(transaction, match, notices.SCORE_CORRECTED, match.players)
+    finish_replay(transaction, [match], plans)

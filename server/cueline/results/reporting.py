@@ -1,10 +1,10 @@
 """A player's report of a result."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import and_, func, not_, select
+from sqlalchemy import and_, func, not_, select, true
 
 from cueline.accounts.blocks import is_pair_blocked
 from cueline.accounts.models import User
@@ -24,6 +24,8 @@ from cueline.results.entries import (
 )
 from cueline.results.locks import lock_event, lock_results, lock_users
 from cueline.rules.game_types import GameType
+from cueline.tournaments.match_sync import check_report, has_players, sync_bracket
+from cueline.tournaments.models import TournamentMatch
 
 DUPLICATE_WINDOW = timedelta(hours=3)
 MAX_PENDING_PER_OPPONENT = 10
@@ -61,6 +63,7 @@ def report_match(transaction: Transaction, reporter: User, report: ResultReport)
         return stored_match
 
     check_entry(entry, users)
+    entry = resolve_tournament_entry(entry, report)
     scheduled_match = lock_scheduled_match(report)
     if not report.is_separate_match:
         check_no_duplicate(reporter, report, played_at)
@@ -71,6 +74,7 @@ def report_match(transaction: Transaction, reporter: User, report: ResultReport)
 
     match = store_entry(entry, reporter, scheduled_match)
     request_confirmation(transaction, match)
+    sync_bracket(transaction, match)
     return match
 
 
@@ -112,9 +116,23 @@ def check_scheduled_match(match: Match, reporter: User, report: ResultReport) ->
         raise RefusalError(errors.SCHEDULED_MATCH_MISMATCH)
 
 
+def resolve_tournament_entry(entry: ResultEntry, report: ResultReport) -> ResultEntry:
+    """Check the bracket row of `entry`, if any. A separate match of its pair is a friendly."""
+    if entry.tournament_match_id is None:
+        return entry
+    row = get_row(TournamentMatch, entry.tournament_match_id)
+    player_ids = (entry.player_a_id, entry.player_b_id)
+    if row.match_id is not None and has_players(row, player_ids):
+        if not report.is_separate_match:
+            raise RefusalError(errors.POSSIBLE_DUPLICATE, {"matchId": row.match_id})
+        return replace(entry, tournament_match_id=None)
+    check_report(row, player_ids, entry.game_type)
+    return replace(entry, club_id=entry.club_id or row.tournament.club_id)
+
+
 def lock_scheduled_match(report: ResultReport) -> Match | None:
     """Return the row to fill. A match that was cancelled meanwhile gets a new row."""
-    if report.scheduled_match_id is None:
+    if report.scheduled_match_id is None or report.tournament_match_id is not None:
         return None
     match = lock_row(Match, report.scheduled_match_id)
     if match.status is MatchStatus.SCHEDULED:
@@ -140,6 +158,8 @@ def check_no_duplicate(reporter: User, report: ResultReport, played_at: datetime
             Match.status.in_(statuses),
             Match.reporter_id != reporter.id,
             not_(is_confirmed_by_reporter),
+            # One pair can meet twice in a bracket, and each of those matches has its own row.
+            Match.tournament_match_id.is_(None) if report.tournament_match_id else true(),
         )
         .order_by(func.abs(func.extract("epoch", Match.played_at - played_at)))
         .limit(1)

@@ -15,6 +15,7 @@ from cueline.matches.scheduling import cancel_match, cancel_match_for_player
 from cueline.results import errors, notices
 from cueline.results.confirmation import apply_confirmation
 from cueline.results.locks import lock_match
+from cueline.tournaments.match_sync import sync_bracket
 
 
 def confirm_match(transaction: Transaction, user: User, match_id: UUID) -> Match:
@@ -39,6 +40,7 @@ def dispute_match(transaction: Transaction, user: User, match_id: UUID, reason: 
     match.dispute_reason = reason
     opponent = match.get_opponent(user.id)
     notices.notify_players(transaction, match, notices.RESULT_DISPUTED, [opponent])
+    sync_bracket(transaction, match)
     publish_match_change(transaction, match)
     return match
 
@@ -55,6 +57,7 @@ def withdraw_match(transaction: Transaction, user: User, match_id: UUID) -> Matc
     notices.notify_players(transaction, match, notices.RESULT_WITHDRAWN, [confirmer])
     if match.scheduled_at is None:
         cancel_match(transaction, match)
+        sync_bracket(transaction, match)
     else:
         # `reporter_id` and `client_request_id` stay, so that a late resend is still recognized.
         match.status = MatchStatus.SCHEDULED

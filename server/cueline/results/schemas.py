@@ -11,6 +11,7 @@ from cueline.results.details import MatchDetail
 from cueline.rules.eligibility import UnratedReason
 from cueline.rules.game_types import GameType
 from cueline.rules.scores import MAX_FRAMES
+from cueline.tournaments.schemas import TournamentSummarySchema
 
 
 class MatchReportRequestSchema(RequestSchema):
@@ -54,6 +55,7 @@ class MatchDetailSchema(MatchSchema):
     dispute_reason = fields.String(allow_none=True)
     void_reason = fields.String(allow_none=True)
     projection = fields.Nested(RatingProjectionSchema, allow_none=True)
+    tournament = fields.Nested(TournamentSummarySchema, allow_none=True)
 
     def get_attribute(self, obj: MatchDetail, attr: str, default: Any) -> Any:
         return getattr(obj if hasattr(obj, attr) else obj.match, attr)

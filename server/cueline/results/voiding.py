@@ -21,6 +21,7 @@ from cueline.ratings.reputation import add_reputation, reverse_incident_reputati
 from cueline.ratings.updates import add_rated_match, find_pair_unrated_reason, remove_rated_match
 from cueline.results import errors, notices
 from cueline.results.confirmation import apply_confirmation
+from cueline.tournaments.match_sync import sync_bracket
 
 VOIDABLE_STATUSES = (MatchStatus.PENDING_CONFIRMATION, MatchStatus.DISPUTED, MatchStatus.CONFIRMED)
 
@@ -98,5 +99,7 @@ def finish_replay(
             old=change.rating_before,
             new=change.rating_after,
         )
+    for match in matches:
+        sync_bracket(transaction, match)
     update_achievements(transaction, users.values())
     publish_change(transaction, user_ids, *RESULT_TAGS)

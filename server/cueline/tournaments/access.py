@@ -37,9 +37,13 @@ def lock_own_tournament(tournament_id: UUID, organizer: User) -> Tournament:
     return tournament
 
 
+def lock_parent_tournament(tournament_match_id: UUID) -> None:
+    lock_tournament(get_row(TournamentMatch, tournament_match_id).tournament_id)
+
+
 def lock_tournament_match(tournament_match_id: UUID) -> TournamentMatch:
     """Lock the tournament of the row and return the row as it is under that lock."""
-    lock_tournament(get_row(TournamentMatch, tournament_match_id).tournament_id)
+    lock_parent_tournament(tournament_match_id)
     return get_visible_row(tournament_match_id)
 
 

@@ -10,12 +10,18 @@ from cueline.rules.brackets.resolution import Outcome
 from cueline.rules.game_types import GameType
 from cueline.tournaments import errors
 from cueline.tournaments.events import publish_bracket_update
-from cueline.tournaments.models import TournamentMatch, TournamentStatus
+from cueline.tournaments.models import Tournament, TournamentMatch, TournamentStatus
 from cueline.tournaments.placings import set_title_validity
 from cueline.tournaments.progression import apply_outcome
 from cueline.tournaments.rows import get_seeds
 
 DISCARDED_STATUSES = (MatchStatus.VOIDED, MatchStatus.CANCELLED)
+
+
+def find_match_tournament(match: Match) -> Tournament | None:
+    if match.tournament_match_id is None:
+        return None
+    return get_row(TournamentMatch, match.tournament_match_id).tournament
 
 
 def has_players(row: TournamentMatch, player_ids: tuple[UUID, UUID]) -> bool:
