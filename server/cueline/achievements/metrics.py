@@ -1,8 +1,10 @@
 """Measurement of the numbers on which achievements depend."""
 
+from functools import cache
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import Select, bindparam, func, select
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 
 from cueline.achievements.definitions import GIANT_KILLER_RATING_GAP, WHITEWASH_MIN_FRAMES, Metric
@@ -20,9 +22,13 @@ WIN_METRIC_BY_GAME_TYPE = {
 }
 
 
-def measure_player(user_id: UUID) -> dict[Metric, int]:
-    """Measure every metric in one pass over the player's confirmed matches."""
-    match = select_player_matches(user_id, Match.status == MatchStatus.CONFIRMED).c
+@cache
+def select_metrics() -> tuple[list[Metric], Select[*tuple[Any, ...]]]:
+    """Select the outcomes and then the returned metrics of the bound `user_id`.
+
+    Cached because building the statement costs more than executing it.
+    """
+    match = select_player_matches(bindparam("user_id"), Match.status == MatchStatus.CONFIRMED).c
     is_win = match.frames_won > match.frames_lost
     aggregate_by_metric = {
         Metric.MATCH_COUNT: func.count(),
@@ -48,11 +54,14 @@ def measure_player(user_id: UUID) -> dict[Metric, int]:
     outcome_array = func.array_agg(
         aggregate_order_by(is_win, match.played_at, match.confirmation_sequence)
     )
-    outcomes, *values = db.session.execute(
-        select(outcome_array, *aggregate_by_metric.values())
-    ).one()
+    return list(aggregate_by_metric), select(outcome_array, *aggregate_by_metric.values())
 
-    value_by_metric = dict(zip(aggregate_by_metric, values, strict=True))
+
+def measure_player(user_id: UUID) -> dict[Metric, int]:
+    """Measure every metric in one pass over the player's confirmed matches."""
+    metrics, statement = select_metrics()
+    outcomes, *values = db.session.execute(statement, {"user_id": user_id}).one()
+    value_by_metric = dict(zip(metrics, values, strict=True))
     value_by_metric[Metric.BEST_WIN_STREAK] = calculate_best_win_streak(outcomes or [])
     value_by_metric[Metric.WON_GAME_TYPE_COUNT] = sum(
         value_by_metric[metric] > 0 for metric in WIN_METRIC_BY_GAME_TYPE.values()
