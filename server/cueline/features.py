@@ -24,6 +24,10 @@ from cueline.notifications import routes as notification_routes
 from cueline.notifications import tasks as notification_tasks
 from cueline.pages import routes as page_routes
 from cueline.players import routes as player_routes
+from cueline.privacy import routes as privacy_routes
+from cueline.privacy import tasks as privacy_tasks
+from cueline.public_pages import link_routes as public_link_routes
+from cueline.public_pages import page_routes as public_page_routes
 from cueline.ratings import commands as rating_commands
 from cueline.reports import routes as report_routes
 from cueline.results import routes as result_routes
@@ -40,6 +44,8 @@ API_BLUEPRINTS = [
     account_routes.account_blueprint,
     account_routes.city_blueprint,
     profile_routes.blueprint,
+    privacy_routes.blueprint,
+    public_link_routes.blueprint,
     club_routes.blueprint,
     notification_routes.inbox_blueprint,
     notification_routes.push_blueprint,
@@ -63,6 +69,7 @@ API_BLUEPRINTS = [
 # HTML pages, which are not part of the OpenAPI document.
 PAGE_BLUEPRINTS: list[Blueprint] = [
     page_routes.blueprint,
+    public_page_routes.blueprint,
 ]
 
 COMMANDS: list[click.Command] = [
@@ -75,6 +82,7 @@ INTERVAL_BY_PERIODIC_TASK: dict[Any, timedelta] = {
     account_tasks.delete_expired_credentials: timedelta(hours=1),
     invite_tasks.expire_overdue_invites: timedelta(minutes=5),
     league_tasks.close_due_seasons: timedelta(minutes=5),
+    privacy_tasks.purge_deleted_accounts: timedelta(hours=1),
     notification_tasks.delete_old_notifications: timedelta(hours=1),
     result_tasks.auto_confirm_matches: timedelta(minutes=1),
     result_tasks.expire_scheduled_matches: timedelta(hours=1),

@@ -9,9 +9,13 @@ LEAGUE_TAG = "leagues"
 CONSOLE_TAG = "league_console"
 
 
+def get_league_room(league_id: UUID) -> str:
+    return f"league:{league_id}"
+
+
 def publish_table_change(transaction: Transaction, league_ids: Iterable[UUID]) -> None:
     """Make the apps that have joined the rooms of `league_ids` refetch their league data."""
-    rooms = [f"league:{league_id}" for league_id in league_ids]
+    rooms = [get_league_room(league_id) for league_id in league_ids]
     publish_event(transaction, "data:changed", {"tags": [LEAGUE_TAG]}, *rooms)
 
 

@@ -1,0 +1,113 @@
+from dataclasses import replace
+from zoneinfo import ZoneInfo
+
+from cueline.core.game_names import GAME_TYPE_NAMES
+from cueline.notifications.service import LINK_PREFIX
+from cueline.public_pages.bracket_panels import build_bracket_panels
+from cueline.public_pages.content import (
+    MAX_LISTED_MATCH_COUNT,
+    MatchList,
+    PageContent,
+    StandingsPanel,
+    StandingsRow,
+    build_match_lists,
+    build_standings_panels,
+)
+from cueline.public_pages.labels import Labels
+from cueline.public_pages.match_cards import build_match_card, get_entry_name
+from cueline.tournaments.bracket_queries import load_bracket, load_display_rows, load_standings
+from cueline.tournaments.models import DECIDED_STATES, Tournament, TournamentMatch, TournamentStatus
+from cueline.tournaments.rows import select_rows
+from cueline.tournaments.schedule import load_schedule
+
+LAST_PODIUM_PLACE = 4
+
+
+def build_tournament_content(tournament: Tournament, labels: Labels) -> PageContent:
+    content = PageContent(
+        title=tournament.name,
+        details=list_details(tournament, labels),
+        status=labels[tournament.status],
+        is_live=tournament.status is TournamentStatus.LIVE,
+        game_type=tournament.game_type,
+        app_link=LINK_PREFIX + tournament.path,
+        match_lists=build_schedule_lists(tournament, labels),
+        podium=build_podium(tournament, labels),
+    )
+    if tournament.is_draft:
+        return replace(content, standings_panels=build_entrant_panels(tournament, labels))
+    if tournament.is_round_robin:
+        return replace(
+            content,
+            standings_panels=build_round_robin_panels(tournament, labels),
+            match_lists=[*content.match_lists, *build_result_lists(tournament, labels)],
+        )
+    bracket = load_bracket(tournament, viewer=None)
+    return replace(content, bracket_panels=build_bracket_panels(bracket, labels))
+
+
+def list_details(tournament: Tournament, labels: Labels) -> list[str]:
+    local_start = tournament.starts_at.astimezone(ZoneInfo(tournament.city.time_zone))
+    return [
+        GAME_TYPE_NAMES[tournament.game_type].render(labels.language),
+        labels[tournament.format],
+        labels.render("race_to", count=tournament.race_to),
+        tournament.club.name if tournament.club else tournament.city.name,
+        labels.render("day_and_time" if tournament.is_draft else "day", time=local_start),
+    ]
+
+
+def build_entrant_panels(tournament: Tournament, labels: Labels) -> list[StandingsPanel]:
+    """List entrants by registration time, because the order of seeds is part of the draft."""
+    entries = sorted(tournament.entries, key=lambda entry: (entry.registered_at, entry.id))
+    rows = [
+        StandingsRow(number, get_entry_name(entry, labels))
+        for number, entry in enumerate(entries, start=1)
+    ]
+    return build_standings_panels(labels["entrants"], [], rows, labels)
+
+
+def build_round_robin_panels(tournament: Tournament, labels: Labels) -> list[StandingsPanel]:
+    rows = []
+    for item in load_standings(tournament, viewer=None).items:
+        wins, losses = item.standing.wins, item.standing.losses
+        difference = item.standing.frame_difference
+        frames = f"{difference:+}".replace("-", "\N{MINUS SIGN}") if difference else 0
+        name = get_entry_name(item.entry, labels)
+        rows.append(StandingsRow(item.position, name, [wins + losses, losses, frames, wins]))
+    column_keys = ["played", "lost", "frames", "won"]
+    return build_standings_panels(labels["standings"], column_keys, rows, labels)
+
+
+def build_schedule_lists(tournament: Tournament, labels: Labels) -> list[MatchList]:
+    schedule = load_schedule(tournament)
+    playing_rows = sorted(schedule.playing, key=lambda row: row.table_number or 0)
+    playing_cards = [build_match_card(row, labels) for row in playing_rows]
+    next_cards = [build_match_card(row, labels) for row in schedule.next[:MAX_LISTED_MATCH_COUNT]]
+    return [
+        *build_match_lists(labels["playing_now"], playing_cards),
+        *build_match_lists(labels["up_next"], next_cards),
+    ]
+
+
+def build_result_lists(tournament: Tournament, labels: Labels) -> list[MatchList]:
+    latest_ids = (
+        select_rows(tournament, TournamentMatch.state.in_(DECIDED_STATES))
+        .with_only_columns(TournamentMatch.id)
+        .order_by(None)
+        .order_by(TournamentMatch.number.desc())
+        .limit(MAX_LISTED_MATCH_COUNT)
+        .correlate(None)
+    )
+    rows = load_display_rows(tournament, TournamentMatch.id.in_(latest_ids))
+    cards = [build_match_card(row, labels) for row in reversed(rows)]
+    return build_match_lists(labels["latest_results"], cards)
+
+
+def build_podium(tournament: Tournament, labels: Labels) -> list[StandingsRow]:
+    rows = [
+        StandingsRow(entry.final_place, get_entry_name(entry, labels))
+        for entry in tournament.entries
+        if entry.final_place is not None and entry.final_place <= LAST_PODIUM_PLACE
+    ]
+    return sorted(rows, key=lambda row: row.position)
