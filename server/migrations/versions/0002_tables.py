@@ -567,6 +567,25 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_prizes_tournament_id"), "prizes", ["tournament_id"], unique=False)
     op.create_table(
+        "public_pages",
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("tournament_id", sa.Uuid(), nullable=True),
+        sa.Column("league_group_id", sa.Uuid(), nullable=True),
+        sa.CheckConstraint(
+            "num_nonnulls(tournament_id, league_group_id) = 1",
+            name=op.f("ck_public_pages_one_event"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["league_group_id"], ["league_groups.id"], name=op.f("fk_public_pages_league_group_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["tournament_id"], ["tournaments.id"], name=op.f("fk_public_pages_tournament_id")
+        ),
+        sa.PrimaryKeyConstraint("token", name=op.f("pk_public_pages")),
+        sa.UniqueConstraint("league_group_id", name=op.f("uq_public_pages_league_group_id")),
+        sa.UniqueConstraint("tournament_id", name=op.f("uq_public_pages_tournament_id")),
+    )
+    op.create_table(
         "seasons",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("league_id", sa.Uuid(), nullable=False),
@@ -1052,6 +1071,7 @@ def downgrade() -> None:
     op.drop_table("matches")
     op.drop_table("tournament_entries")
     op.drop_table("seasons")
+    op.drop_table("public_pages")
     op.drop_table("prizes")
     op.drop_table("tournaments")
     op.drop_table("leagues")
