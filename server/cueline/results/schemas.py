@@ -49,6 +49,11 @@ class RatingProjectionSchema(ResponseSchema):
     rating_delta_b = fields.Integer(allow_none=True)
 
 
+class MatchLeagueSchema(ResponseSchema):
+    id = fields.UUID()
+    name = fields.String(attribute="group.name")
+
+
 class MatchDetailSchema(MatchSchema):
     """Dumps a `MatchDetail` as the fields of its match followed by its own."""
 
@@ -56,6 +61,7 @@ class MatchDetailSchema(MatchSchema):
     void_reason = fields.String(allow_none=True)
     projection = fields.Nested(RatingProjectionSchema, allow_none=True)
     tournament = fields.Nested(TournamentSummarySchema, allow_none=True)
+    league = fields.Nested(MatchLeagueSchema, allow_none=True)
 
     def get_attribute(self, obj: MatchDetail, attr: str, default: Any) -> Any:
         return getattr(obj if hasattr(obj, attr) else obj.match, attr)
