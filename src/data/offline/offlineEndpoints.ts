@@ -1,5 +1,8 @@
+import {GAME_TYPES} from '@/utils/gameTypes';
+
 import {api} from '../api';
 import {CITY_CLUBS, clubsApi} from '../clubs/clubsApi';
+import {RECENT_MATCHES_ARG} from '../matches/matchQueries';
 import {
   prefetchQuery,
   retainQuery,
@@ -12,6 +15,16 @@ import {
  */
 export const offlineEndpoints: OfflineEndpoint[] = [
   prefetchQuery(api.endpoints.getAccount, [undefined]),
+  prefetchQuery(api.endpoints.getHome, [undefined]),
+  prefetchQuery(
+    api.endpoints.getStats,
+    GAME_TYPES.map(gameType => ({gameType})),
+  ),
+  prefetchQuery(api.endpoints.listAchievements, [undefined]),
+  prefetchQuery(api.endpoints.listMatches, [RECENT_MATCHES_ARG]),
+  prefetchQuery(api.endpoints.listKnownOpponents, [undefined]),
+  prefetchQuery(api.endpoints.listOwnLeagueSeasons, [undefined]),
+  prefetchQuery(api.endpoints.listPlayableMatches, [undefined]),
   prefetchQuery(clubsApi.endpoints.clubPages, [CITY_CLUBS]),
   retainQuery(api.endpoints.getClub),
   retainQuery(api.endpoints.getNotificationSettings),

@@ -1,6 +1,7 @@
 import {useCallback, useState} from 'react';
 
 import type {Account, SignIn} from '../api';
+import {selectQueuedMatches} from '../offlineQueue/offlineQueueSlice';
 import {useAppDispatch, useAppSelector} from '../store/hooks';
 import {useAsyncSubmit} from '../useSubmit';
 import {
@@ -52,6 +53,6 @@ export function useSignOut() {
   return {
     signOut: () => submit(undefined),
     isSigningOut: isSubmitting,
-    unsentMatchCount: 0,
+    unsentMatchCount: useAppSelector(selectQueuedMatches).length,
   };
 }

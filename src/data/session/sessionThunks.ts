@@ -57,11 +57,15 @@ export function startSession({
 
 /** Revokes the session if the server is reachable, then erases the account's local data. */
 export function signOut(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, {tokenManager}) => {
+  return async (dispatch, getState, {tokenManager, queueStorage}) => {
+    const account = selectAccount(getState());
     if (!selectIsOffline(getState())) {
       await dispatch(api.endpoints.signOut.initiate());
     }
     await tokenManager.closeSession();
+    if (account) {
+      await queueStorage.eraseQueue(account.id);
+    }
     await dispatch(eraseAccountState());
   };
 }

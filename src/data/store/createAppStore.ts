@@ -6,8 +6,11 @@ import type {Services} from '@/services';
 
 import {api} from '../api';
 import {addConnectivityListeners} from '../connectivity/connectivityListeners';
+import {addRunningScoreListeners} from '../liveScore/runningScoreListeners';
 import {addPrefetchListeners} from '../offline/prefetchListeners';
 import {retainOfflineEntries} from '../offline/retainOfflineEntries';
+import {addQueueListeners} from '../offlineQueue/queueListeners';
+import {createQueueStorage} from '../offlineQueue/queueStorage';
 import {applyLanguage} from '../preferences/applyLanguage';
 import {addSessionListeners} from '../session/sessionListeners';
 import {sessionExpired} from '../session/sessionSlice';
@@ -26,6 +29,8 @@ function createListeners(extra: StoreDependencies) {
   addConnectivityListeners(listeners.startListening);
   addSessionListeners(listeners.startListening);
   addPrefetchListeners(listeners.startListening);
+  addQueueListeners(listeners.startListening);
+  addRunningScoreListeners(listeners.startListening);
   return listeners;
 }
 
@@ -41,6 +46,7 @@ export function createAppStore(services: Services, httpClient: AxiosInstance) {
         store.dispatch(sessionExpired());
       },
     }),
+    queueStorage: createQueueStorage(services.storage),
     async flushPersistedState() {
       await persistor?.flush();
     },

@@ -4,6 +4,8 @@ import type {KeyValueStorage} from '@/services';
 
 import {api} from '../api';
 import {connectivitySlice} from '../connectivity/connectivitySlice';
+import {liveScoreSlice} from '../liveScore/liveScoreSlice';
+import {offlineQueueSlice} from '../offlineQueue/offlineQueueSlice';
 import {preferencesSlice} from '../preferences/preferencesSlice';
 import {sessionSlice} from '../session/sessionSlice';
 import {persistCache, persistSlice} from './persistence';
@@ -12,6 +14,8 @@ export function createRootReducer(storage: KeyValueStorage) {
   return combineReducers({
     api: persistCache(api.reducer, storage),
     connectivity: connectivitySlice.reducer,
+    liveScore: persistSlice(liveScoreSlice, storage),
+    offlineQueue: offlineQueueSlice.reducer,
     preferences: persistSlice(preferencesSlice, storage),
     session: persistSlice(sessionSlice, storage, ['account']),
   });

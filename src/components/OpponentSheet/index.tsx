@@ -1,0 +1,108 @@
+import {View} from 'react-native';
+
+import type {GameType, PlayerCard} from '@/data/api';
+import type {OpponentPicker} from '@/data/matches/useOpponentPicker';
+import {translateMessage} from '@/i18n';
+
+import {Banner} from '../Banner';
+import {Column} from '../Column';
+import {EmptyState} from '../EmptyState';
+import {ListGroup} from '../ListGroup';
+import {PlayerRow} from '../PlayerRow';
+import {SearchField} from '../SearchField';
+import {Sheet} from '../Sheet';
+import {ListSkeleton} from '../Skeleton';
+import {Text} from '../Text';
+import {useStyles} from './styles';
+
+interface OpponentSheetProps {
+  picker: OpponentPicker;
+  /** The game type whose ratings the rows show. */
+  gameType: GameType;
+  onChoose: (player: PlayerCard) => void;
+}
+
+const MAXIMUM_SEARCH_LENGTH = 60;
+
+export function OpponentSheet({
+  picker,
+  gameType,
+  onChoose,
+}: OpponentSheetProps) {
+  const styles = useStyles();
+  const {knownPlayers, otherPlayers, isSearching} = picker;
+  const isEmpty = knownPlayers.length + otherPlayers.length === 0;
+
+  function renderSection(title: string, players: PlayerCard[]) {
+    return (
+      players.length > 0 && (
+        <Column gap="sm">
+          <Text role="heading" variant="smallStrong" tone="mutedText">
+            {title}
+          </Text>
+          <ListGroup>
+            {players.map(player => (
+              <PlayerRow
+                key={player.id}
+                player={player}
+                subtitle={player.cityName}
+                trailing={
+                  <Text variant="bodyStrong" tone="mutedText">
+                    {
+                      player.ratings.find(
+                        rating => rating.gameType === gameType,
+                      )?.value
+                    }
+                  </Text>
+                }
+                onPress={() => {
+                  onChoose(player);
+                  picker.close();
+                }}
+              />
+            ))}
+          </ListGroup>
+        </Column>
+      )
+    );
+  }
+
+  return (
+    <Sheet
+      isVisible={picker.isOpen}
+      title={translateMessage('common.choosePlayer')}
+      onClose={picker.close}>
+      <SearchField
+        label={translateMessage('matches.picker.search')}
+        maxLength={MAXIMUM_SEARCH_LENGTH}
+        value={picker.searchText}
+        onChangeText={picker.setSearchText}
+      />
+      <View style={styles.results}>
+        {picker.isSearchUnavailable && (
+          <Banner
+            tone="warning"
+            icon="cloud-off-outline"
+            message={translateMessage('matches.picker.offline')}
+          />
+        )}
+        {renderSection(translateMessage('matches.picker.known'), knownPlayers)}
+        {renderSection(translateMessage('matches.picker.others'), otherPlayers)}
+        {isSearching && <ListSkeleton rowCount={2} />}
+        {isEmpty && !isSearching && (
+          <EmptyState
+            isCompact
+            illustration="search"
+            title={translateMessage('matches.picker.noResults')}
+            message={translateMessage('matches.picker.noResultsMessage')}
+          />
+        )}
+        {picker.isTruncated && (
+          <Text variant="small" tone="mutedText" align="center">
+            {translateMessage('matches.picker.narrow')}
+          </Text>
+        )}
+      </View>
+    </Sheet>
+  );
+}
