@@ -1,6 +1,11 @@
 import type {ComponentType} from 'react';
 
+import {ConfirmResultScene} from '@/scenes/confirmResult';
+import {LiveScoreScene} from '@/scenes/liveScore';
+import {MatchDetailScene} from '@/scenes/matchDetail';
+import {MatchHistoryScene} from '@/scenes/matchHistory';
 import {ProfileScene} from '@/scenes/profile';
+import {RecordMatchScene} from '@/scenes/recordMatch';
 
 import type {SceneParamList, SceneProps, TabParamList} from './types';
 
@@ -10,4 +15,10 @@ export const TAB_SCENES: {[Name in keyof TabParamList]?: ComponentType} = {
 
 export const STACK_SCENES: {
   [Name in keyof SceneParamList]?: ComponentType<SceneProps<Name>>;
-} = {};
+} = {
+  ConfirmResult: ConfirmResultScene,
+  LiveScore: LiveScoreScene,
+  MatchDetail: MatchDetailScene,
+  MatchHistory: MatchHistoryScene,
+  RecordMatch: RecordMatchScene,
+};

@@ -26,6 +26,8 @@ export type SceneParamList = {
         framesWon?: number;
         framesLost?: number;
         queuedMatchId?: string;
+        /** Takes the opponent and the score from the scoreboard. */
+        isFromLiveScore?: boolean;
       }
     | undefined;
   ConfirmResult: {matchId: string};

@@ -1,0 +1,14 @@
+import type {matchHistory as source} from '../en/matchHistory';
+import type {Translation} from '../types';
+
+export const matchHistory: Translation<typeof source> = {
+  title: 'История матчей',
+  allGames: 'Все игры',
+  status: 'Статус',
+  anyStatus: 'Любой статус',
+  empty: 'Матчей пока нет.',
+  recordFirst: 'Записать первый матч',
+  noResults: 'Таких матчей нет.',
+  clearFilters: 'Сбросить фильтры',
+  olderNeedConnection: 'Более ранние матчи загрузятся, когда появится связь.',
+};

@@ -1,0 +1,106 @@
+import {View} from 'react-native';
+
+import {Avatar, type AvatarPlayer} from '@/components/Avatar';
+import {Column} from '@/components/Column';
+import {Tag} from '@/components/Tag';
+import {Text} from '@/components/Text';
+import {Touchable} from '@/components/Touchable';
+import {
+  countFrames,
+  getBreaker,
+  getMatchWinner,
+  type Scoreboard,
+  type Side,
+} from '@/data/liveScore/scoreboard';
+import {translateMessage} from '@/i18n';
+import {useMeasuredWidth} from '@/utils/useMeasuredWidth';
+
+import {useStyles} from './styles';
+
+interface ScorePanelProps {
+  scoreboard: Scoreboard;
+  side: Side;
+  player: AvatarPlayer;
+  onPress: () => void;
+}
+
+const MAX_MARKER_COUNT = 15;
+const MAX_FONT_SIZE = 160;
+
+/** The whole panel is one button, so that a frame can be scored without looking closely. */
+export function ScorePanel({
+  scoreboard,
+  side,
+  player,
+  onPress,
+}: ScorePanelProps) {
+  const styles = useStyles();
+  const {width, onLayout} = useMeasuredWidth();
+  const {raceTo} = scoreboard.rules;
+  const score = countFrames(scoreboard, side);
+  const winner = getMatchWinner(scoreboard);
+  const isBreaker = !winner && getBreaker(scoreboard) === side;
+  const fontSize = Math.min(width * (raceTo > 9 ? 0.66 : 0.9), MAX_FONT_SIZE);
+  const label = translateMessage('liveScore.frameTo', {
+    name: player.displayName,
+    score,
+  });
+  return (
+    <Touchable
+      aria-label={
+        isBreaker ? `${label}. ${translateMessage('liveScore.toBreak')}` : label
+      }
+      disabled={winner !== undefined}
+      onLayout={onLayout}
+      onPress={onPress}
+      style={[
+        styles.panel,
+        (isBreaker || winner === side) && styles.activePanel,
+      ]}>
+      <Column gap="xs" align="center" style={styles.identity}>
+        <Avatar player={player} size={52} />
+        <Text
+          variant="heading"
+          align="center"
+          numberOfLines={1}
+          style={styles.name}>
+          {player.displayName}
+        </Text>
+      </Column>
+      <Text
+        variant="score"
+        tone={winner && winner !== side ? 'mutedText' : 'text'}
+        style={width > 0 && {fontSize, lineHeight: fontSize * 1.15}}>
+        {score}
+      </Text>
+      <Column gap="sm" align="center">
+        {raceTo <= MAX_MARKER_COUNT && (
+          <View style={styles.markers}>
+            {Array.from({length: raceTo}, (_, index) => (
+              <View
+                key={index}
+                style={[styles.marker, index < score && styles.wonMarker]}
+              />
+            ))}
+          </View>
+        )}
+        <View style={styles.tag}>
+          {isBreaker && (
+            <Tag
+              icon="billiards-rack"
+              tone="link"
+              label={translateMessage('liveScore.toBreak')}
+            />
+          )}
+          {winner === side && (
+            <Tag
+              icon="trophy"
+              tone="gold"
+              label={translateMessage('matches.winner')}
+            />
+          )}
+        </View>
+      </Column>
+    </Touchable>
+  );
+}

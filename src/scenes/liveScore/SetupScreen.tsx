@@ -1,0 +1,107 @@
+import {useState} from 'react';
+
+import {Button} from '@/components/Button';
+import {GameTypeSelector} from '@/components/GameTypeSelector';
+import {ListGroup} from '@/components/ListGroup';
+import {ListRow} from '@/components/ListRow';
+import {Avatar} from '@/components/Avatar';
+import {Card} from '@/components/Card';
+import {OpponentSheet} from '@/components/OpponentSheet';
+import {Screen} from '@/components/Screen';
+import {matchStarted, selectLastRules} from '@/data/liveScore/liveScoreSlice';
+import type {MatchRules} from '@/data/liveScore/scoreboard';
+import {getLinkId} from '@/data/matches/fixtures';
+import {useOpponentPicker} from '@/data/matches/useOpponentPicker';
+import {
+  type Pairing,
+  type PairingParams,
+  toPlayerSummary,
+  usePairing,
+} from '@/data/matches/usePairing';
+import {useAppDispatch, useAppSelector} from '@/data/store/hooks';
+import {translateMessage} from '@/i18n';
+
+import {RulesForm} from './RulesForm';
+
+export function SetupScreen({
+  params,
+}: {
+  params: PairingParams & {raceTo?: number};
+}) {
+  const dispatch = useAppDispatch();
+  const picker = useOpponentPicker();
+  const lastRules = useAppSelector(selectLastRules);
+  const {pairing, fixture} = usePairing(params);
+  const [pairingEdits, setPairingEdits] = useState<Partial<Pairing>>({});
+  const [ruleEdits, setRuleEdits] = useState<Partial<MatchRules>>({});
+  const {opponent, gameType, link} = {...pairing, ...pairingEdits};
+  const isPairingFixed = opponent !== null && getLinkId(link) !== null;
+  const raceTo =
+    fixture?.tournament?.raceTo ?? (params.raceTo || lastRules.raceTo);
+  const rules = {...lastRules, raceTo, ...ruleEdits};
+
+  function startMatch(): void {
+    if (opponent) {
+      dispatch(
+        matchStarted({
+          opponent: toPlayerSummary(opponent),
+          gameType,
+          link,
+          tournament: fixture?.tournament,
+          rules,
+        }),
+      );
+    } else {
+      picker.open();
+    }
+  }
+
+  return (
+    <Screen
+      title={translateMessage('liveScore.title')}
+      footer={
+        <Button
+          requiresWriteAccess
+          variant="gradient"
+          icon="play"
+          label={translateMessage('liveScore.start')}
+          onPress={startMatch}
+        />
+      }>
+      <GameTypeSelector
+        isDisabled={isPairingFixed}
+        value={gameType}
+        onChange={value => setPairingEdits({...pairingEdits, gameType: value})}
+      />
+      <ListGroup>
+        <ListRow
+          leading={<Avatar player={opponent} size={44} />}
+          title={
+            opponent?.displayName ?? translateMessage('common.choosePlayer')
+          }
+          tone={opponent ? 'text' : 'link'}
+          subtitle={
+            fixture
+              ? `${fixture.description} · ${fixture.title}`
+              : opponent && translateMessage('liveScore.opponent')
+          }
+          onPress={isPairingFixed ? undefined : picker.open}
+        />
+      </ListGroup>
+      <Card>
+        <RulesForm
+          rules={rules}
+          opponentName={opponent?.displayName}
+          onChange={change => setRuleEdits({...ruleEdits, ...change})}
+        />
+      </Card>
+      <OpponentSheet
+        picker={picker}
+        gameType={gameType}
+        onChoose={player =>
+          setPairingEdits({...pairingEdits, opponent: player, link: {}})
+        }
+      />
+    </Screen>
+  );
+}

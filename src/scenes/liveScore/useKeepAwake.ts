@@ -1,0 +1,15 @@
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback} from 'react';
+
+import {useServices} from '@/services';
+
+/** Keeps the display on while the screen is focused. */
+export function useKeepAwake(): void {
+  const {keepAwake} = useServices();
+  useFocusEffect(
+    useCallback(() => {
+      keepAwake.activate();
+      return () => keepAwake.deactivate();
+    }, [keepAwake]),
+  );
+}

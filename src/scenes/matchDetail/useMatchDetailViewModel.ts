@@ -1,0 +1,56 @@
+import {useState} from 'react';
+
+import {
+  type MatchDetail,
+  useCancelMatchMutation,
+  useWithdrawMatchMutation,
+} from '@/data/api';
+import {useMatch} from '@/data/matches/useMatch';
+import {useMatchUpdate} from '@/data/matches/useMatchUpdate';
+import {useResultResponse} from '@/data/matches/useResultResponse';
+import {useAccount} from '@/data/session/hooks';
+import {useSubmit} from '@/data/useSubmit';
+import {translateMessage} from '@/i18n';
+import type {SceneProps} from '@/navigation/types';
+
+export type Cancellation = 'withdraw' | 'cancel';
+
+export function useMatchDetailViewModel({
+  navigation,
+  route,
+}: SceneProps<'MatchDetail'>) {
+  const {matchId} = route.params;
+  const accountId = useAccount().id;
+  const query = useMatch(matchId);
+  const updateMatch = useMatchUpdate();
+  const [cancellation, setCancellation] = useState<Cancellation>();
+
+  function onSuccess(match: MatchDetail): void {
+    updateMatch(match);
+    setCancellation(undefined);
+  }
+
+  const submissions = {
+    withdraw: useSubmit(useWithdrawMatchMutation(), {
+      successMessage: translateMessage('matchDetail.withdraw.toast'),
+      onSuccess,
+    }),
+    cancel: useSubmit(useCancelMatchMutation(), {
+      successMessage: translateMessage('matchDetail.cancel.toast'),
+      onSuccess,
+    }),
+  };
+  const submission = cancellation && submissions[cancellation];
+
+  return {
+    query,
+    accountId,
+    response: useResultResponse(),
+    cancellation,
+    setCancellation,
+    isCancelling: submission?.isSubmitting ?? false,
+    submitCancellation: () => submission?.submit({matchId}),
+    openPlayer: (playerId: string) =>
+      navigation.navigate('PlayerProfile', {playerId}),
+  };
+}
