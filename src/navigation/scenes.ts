@@ -1,5 +1,6 @@
 import type {ComponentType} from 'react';
 
+import {AchievementsScene} from '@/scenes/achievements';
 import {ConfirmResultScene} from '@/scenes/confirmResult';
 import {LiveScoreScene} from '@/scenes/liveScore';
 import {MatchDetailScene} from '@/scenes/matchDetail';
@@ -16,6 +17,7 @@ export const TAB_SCENES: {[Name in keyof TabParamList]?: ComponentType} = {
 export const STACK_SCENES: {
   [Name in keyof SceneParamList]?: ComponentType<SceneProps<Name>>;
 } = {
+  Achievements: AchievementsScene,
   ConfirmResult: ConfirmResultScene,
   LiveScore: LiveScoreScene,
   MatchDetail: MatchDetailScene,

@@ -1,9 +1,11 @@
+export {achievements} from './achievements';
 export {city} from './city';
 export {clubs} from './clubs';
 export {common} from './common';
 export {confirmResult} from './confirmResult';
 export {device} from './device';
 export {gameTypes} from './gameTypes';
+export {home} from './home';
 export {liveScore} from './liveScore';
 export {matchDetail} from './matchDetail';
 export {matchHistory} from './matchHistory';
@@ -14,4 +16,5 @@ export {recordMatch} from './recordMatch';
 export {requestErrors} from './requestErrors';
 export {settings} from './settings';
 export {signIn} from './signIn';
+export {stats} from './stats';
 export {tabs} from './tabs';

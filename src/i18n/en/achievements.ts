@@ -1,0 +1,15 @@
+export const achievements = {
+  title: 'Achievements',
+  summary: 'Badges earned',
+  progress: '{{progress}} of {{target}}',
+  earned: 'Earned',
+  locked: 'Still to earn',
+  lockedTag: 'Locked',
+  newTag: 'New',
+  revealTitle: 'New badge',
+  revealNext: 'Next badge',
+  revealDone: 'Nice',
+  emptyTitle: 'No badges yet',
+  emptyMessage: 'Win a match to earn your first one.',
+  recordMatch: 'Record a match',
+};
