@@ -2,21 +2,25 @@ import type {ComponentType} from 'react';
 
 import {AchievementsScene} from '@/scenes/achievements';
 import {ConfirmResultScene} from '@/scenes/confirmResult';
+import {HomeScene} from '@/scenes/home';
 import {LiveScoreScene} from '@/scenes/liveScore';
 import {MatchDetailScene} from '@/scenes/matchDetail';
 import {MatchHistoryScene} from '@/scenes/matchHistory';
 import {ProfileScene} from '@/scenes/profile';
 import {RecordMatchScene} from '@/scenes/recordMatch';
+import {StatsScene} from '@/scenes/stats';
 
 import type {SceneParamList, SceneProps, TabParamList} from './types';
 
 export const TAB_SCENES: {[Name in keyof TabParamList]?: ComponentType} = {
+  Home: HomeScene,
   Profile: ProfileScene,
 };
 
 export const STACK_SCENES: {
   [Name in keyof SceneParamList]?: ComponentType<SceneProps<Name>>;
 } = {
+  Stats: StatsScene,
   Achievements: AchievementsScene,
   ConfirmResult: ConfirmResultScene,
   LiveScore: LiveScoreScene,

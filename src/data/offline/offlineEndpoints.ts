@@ -1,7 +1,5 @@
 import {GAME_TYPES} from '@/utils/gameTypes';
 
-import {GAME_TYPES} from '@/utils/gameTypes';
-
 import {api} from '../api';
 import {CITY_CLUBS, clubsApi} from '../clubs/clubsApi';
 import {RECENT_MATCHES_ARG} from '../matches/matchQueries';
@@ -17,12 +15,6 @@ import {
  */
 export const offlineEndpoints: OfflineEndpoint[] = [
   prefetchQuery(api.endpoints.getAccount, [undefined]),
-  prefetchQuery(api.endpoints.getHome, [undefined]),
-  prefetchQuery(
-    api.endpoints.getStats,
-    GAME_TYPES.map(gameType => ({gameType})),
-  ),
-  prefetchQuery(api.endpoints.listAchievements, [undefined]),
   prefetchQuery(api.endpoints.getHome, [undefined]),
   prefetchQuery(
     api.endpoints.getStats,

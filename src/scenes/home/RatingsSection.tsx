@@ -1,0 +1,111 @@
+import {AnimatedNumber} from '@/components/AnimatedNumber';
+import {Card} from '@/components/Card';
+import {Column} from '@/components/Column';
+import {GameBall} from '@/components/GameBall';
+import {RatingDelta} from '@/components/RatingDelta';
+import {Row} from '@/components/Row';
+import {Sparkline} from '@/components/Sparkline';
+import {Text} from '@/components/Text';
+import type {HomeRating} from '@/data/api';
+import {translateMessage} from '@/i18n';
+
+import {selectMainRating} from './selectMainRating';
+import {useStyles} from './styles';
+import type {HomeSectionProps} from './useHomeViewModel';
+
+interface RatingCardProps {
+  rating: HomeRating;
+  onPress: () => void;
+}
+
+function MainRatingCard({
+  rating,
+  city,
+  onPress,
+}: RatingCardProps & {city: string}) {
+  const styles = useStyles();
+  const {gameType, value, ratedMatches, monthChange, cityPosition} = rating;
+  return (
+    <Card isGlowing onPress={onPress} style={styles.mainRating}>
+      <Row gap="lg" align="flex-end">
+        <Column>
+          <Row gap="sm">
+            <GameBall gameType={gameType} />
+            <Text variant="bodyStrong">
+              {translateMessage(`gameTypes.${gameType}`)}
+            </Text>
+          </Row>
+          <AnimatedNumber variant="hero" value={value} />
+        </Column>
+        <Column isFlexible>
+          <Sparkline values={rating.trend} height={78} />
+        </Column>
+      </Row>
+      <Text variant="small" tone="mutedText">
+        {ratedMatches === 0 ? (
+          translateMessage('home.startingRating')
+        ) : (
+          <>
+            <RatingDelta value={monthChange} />{' '}
+            {translateMessage('home.thisMonth')}
+          </>
+        )}
+        {cityPosition !== null && (
+          <>
+            {' · '}
+            <Text variant="smallStrong" tone="gold">
+              {translateMessage('home.cityPosition', {
+                position: cityPosition,
+                city,
+              })}
+            </Text>
+          </>
+        )}
+      </Text>
+    </Card>
+  );
+}
+
+function RatingTile({rating, onPress}: RatingCardProps) {
+  const styles = useStyles();
+  return (
+    <Card onPress={onPress} style={styles.ratingTile}>
+      <GameBall gameType={rating.gameType} size={28} />
+      <Column>
+        <Text variant="small" tone="mutedText">
+          {translateMessage(`gameTypes.${rating.gameType}`)}
+        </Text>
+        <Row gap="xs" align="baseline">
+          <AnimatedNumber value={rating.value} />
+          {rating.monthChange !== 0 && (
+            <RatingDelta value={rating.monthChange} />
+          )}
+        </Row>
+      </Column>
+    </Card>
+  );
+}
+
+export function RatingsSection({home, account, openStats}: HomeSectionProps) {
+  const mainRating = selectMainRating(home.ratings);
+  return (
+    <>
+      <MainRatingCard
+        rating={mainRating}
+        city={account.city.name}
+        onPress={() => openStats(mainRating.gameType)}
+      />
+      <Row isWrapping align="stretch">
+        {home.ratings
+          .filter(rating => rating !== mainRating)
+          .map(rating => (
+            <RatingTile
+              key={rating.gameType}
+              rating={rating}
+              onPress={() => openStats(rating.gameType)}
+            />
+          ))}
+      </Row>
+    </>
+  );
+}
