@@ -13,6 +13,7 @@ interface CityFieldProps {
   suggestions: readonly City[];
   onChange: (value: CityChoice) => void;
   error?: string;
+  hint?: string;
 }
 
 const MAXIMUM_SUGGESTION_COUNT = 4;
@@ -23,6 +24,7 @@ export function CityField({
   suggestions,
   onChange,
   error,
+  hint = translateMessage('city.hint'),
 }: CityFieldProps) {
   const typedName = value.name.trim().toLowerCase();
   const isChosen = value.id !== undefined;
@@ -35,7 +37,7 @@ export function CityField({
       <TextField
         icon="map-marker-outline"
         label={translateMessage('city.label')}
-        hint={translateMessage(isNewCity ? 'city.newHint' : 'city.hint')}
+        hint={isNewCity ? translateMessage('city.newHint') : hint}
         error={error}
         value={value.name}
         maxLength={MAXIMUM_NAME_LENGTH}

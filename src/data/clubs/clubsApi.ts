@@ -1,4 +1,9 @@
-import {api, type Club, type NearbyClubsRequest} from '../api';
+import {
+  api,
+  type Club,
+  type NearbyClubsRequest,
+  type TournamentListItem,
+} from '../api';
 import {buildPagedQuery} from '../api/pagination';
 
 // The first page is the offline copy, so it has to hold a whole city.
@@ -20,8 +25,19 @@ export const clubsApi = api.injectEndpoints({
       'clubs',
       body => ({url: '/clubs/nearby', method: 'POST', body}),
     ),
+    clubTournamentPages: buildPagedQuery<{clubId: string}, TournamentListItem>(
+      build,
+      'tournaments',
+      ({clubId, cursor}) => ({
+        url: `/clubs/${encodeURIComponent(clubId)}/tournaments`,
+        params: {cursor},
+      }),
+    ),
   }),
 });
 
-export const {useClubPagesInfiniteQuery, useNearbyClubPagesInfiniteQuery} =
-  clubsApi;
+export const {
+  useClubPagesInfiniteQuery,
+  useClubTournamentPagesInfiniteQuery,
+  useNearbyClubPagesInfiniteQuery,
+} = clubsApi;

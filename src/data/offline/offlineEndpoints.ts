@@ -27,5 +27,6 @@ export const offlineEndpoints: OfflineEndpoint[] = [
   prefetchQuery(api.endpoints.listPlayableMatches, [undefined]),
   prefetchQuery(clubsApi.endpoints.clubPages, [CITY_CLUBS]),
   retainQuery(api.endpoints.getClub),
+  retainQuery(clubsApi.endpoints.clubTournamentPages),
   retainQuery(api.endpoints.getNotificationSettings),
 ];

@@ -26,8 +26,7 @@ export const clubs = {
   },
   detail: {
     title: 'Club',
-    tables: 'Tables',
-    upcomingCount: 'Events ahead',
+    players: {one: '{{count}} player', other: '{{count}} players'},
     upcoming: 'Upcoming events',
     live: 'Live',
     noEventsTitle: 'Nothing planned yet',
@@ -41,6 +40,7 @@ export const clubs = {
     introduction:
       'A moderator checks each club before other players can see it.',
     name: 'Club name',
+    cityHint: 'Players of this city will see the club in their list.',
     address: 'Address (optional)',
     tables: 'Number of tables (optional)',
     tablesRange: 'Enter a whole number from {{minimum}} to {{maximum}}.',

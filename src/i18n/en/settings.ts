@@ -1,5 +1,6 @@
 export const settings = {
   title: 'Settings',
+  profileHint: 'Edit your name, photo and city',
   appearance: {
     title: 'Appearance',
     theme: 'Theme',

@@ -33,8 +33,11 @@ export const clubs: Translation<typeof source> = {
   },
   detail: {
     title: 'Клуб',
-    tables: 'Столы',
-    upcomingCount: 'Турниров впереди',
+    players: {
+      one: '{{count}} игрок',
+      few: '{{count}} игрока',
+      many: '{{count}} игроков',
+    },
     upcoming: 'Ближайшие турниры',
     live: 'Идёт',
     noEventsTitle: 'Пока ничего не запланировано',
@@ -48,6 +51,7 @@ export const clubs: Translation<typeof source> = {
     introduction:
       'Модератор проверяет каждый клуб, прежде чем его увидят другие игроки.',
     name: 'Название клуба',
+    cityHint: 'Игроки этого города увидят клуб в своём списке.',
     address: 'Адрес (необязательно)',
     tables: 'Количество столов (необязательно)',
     tablesRange: 'Введите целое число от {{minimum}} до {{maximum}}.',

@@ -12,6 +12,7 @@ export {matchHistory} from './matchHistory';
 export {matches} from './matches';
 export {offlineQueue} from './offlineQueue';
 export {profile} from './profile';
+export {publicLink} from './publicLink';
 export {recordMatch} from './recordMatch';
 export {requestErrors} from './requestErrors';
 export {settings} from './settings';

@@ -3,6 +3,7 @@ import type {Translation} from '../types';
 
 export const settings: Translation<typeof source> = {
   title: 'Настройки',
+  profileHint: 'Изменить имя, фото и город',
   appearance: {
     title: 'Оформление',
     theme: 'Тема',

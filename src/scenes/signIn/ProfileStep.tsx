@@ -10,7 +10,10 @@ import {Row} from '@/components/Row';
 import {Screen} from '@/components/Screen';
 import {Text} from '@/components/Text';
 import {TextField} from '@/components/TextField';
-import {schemaLimits} from '@/data/api/generated/limits';
+import {
+  DISPLAY_NAME_LIMITS,
+  validateDisplayName,
+} from '@/data/account/displayName';
 import {useCitySuggestions, validateCityChoice} from '@/data/cities/cityChoice';
 import {useLegalPages} from '@/data/useLegalPages';
 import {translateMessage} from '@/i18n';
@@ -18,7 +21,6 @@ import {translateMessage} from '@/i18n';
 import {useStyles} from './styles';
 import type {SignInViewModel} from './useSignInViewModel';
 
-const NAME_LIMITS = schemaLimits.VerifyRequest.displayName;
 const EARLIEST_BIRTH_DATE = new Date(1900, 0, 1);
 const INITIAL_PICKER_AGE = 25;
 
@@ -33,11 +35,7 @@ export function ProfileStep({
   const name = useController({
     control,
     name: 'displayName',
-    rules: {
-      validate: text =>
-        text.trim().length >= NAME_LIMITS.minLength ||
-        translateMessage('signIn.profile.nameLength', NAME_LIMITS),
-    },
+    rules: {validate: validateDisplayName},
   });
   const city = useController({
     control,
@@ -83,7 +81,7 @@ export function ProfileStep({
           hint={translateMessage('signIn.profile.nameHint')}
           error={name.fieldState.error?.message}
           value={name.field.value}
-          maxLength={NAME_LIMITS.maxLength}
+          maxLength={DISPLAY_NAME_LIMITS.maxLength}
           autoComplete="name"
           autoCapitalize="words"
           onChangeText={name.field.onChange}

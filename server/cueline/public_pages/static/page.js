@@ -8,7 +8,9 @@ const ROTATION_INTERVAL_MS = 12000;
 const content = document.getElementById('content');
 const connectionWarning = document.getElementById('connection-warning');
 // Must equal the media query in layout.css.
-const tvLayout = window.matchMedia('(min-width: 900px) and (min-height: 500px)');
+const tvLayout = window.matchMedia(
+  '(min-width: 900px) and (min-height: 500px)',
+);
 const pagerStates = {
   main: {pageIndex: 0, isPinned: false},
   aside: {pageIndex: 0, isPinned: false},
@@ -35,7 +37,10 @@ function createPageButton(pager, pageIndex) {
   const state = pagerStates[pager.dataset.pager];
   const isCurrent = state.pageIndex === pageIndex;
   const button = document.createElement('button');
-  button.setAttribute('aria-label', `${content.dataset.pageLabel} ${pageIndex + 1}`);
+  button.setAttribute(
+    'aria-label',
+    `${content.dataset.pageLabel} ${pageIndex + 1}`,
+  );
   button.setAttribute('aria-current', String(isCurrent));
   button.setAttribute('aria-pressed', String(isCurrent && state.isPinned));
   button.addEventListener('click', () => {
@@ -59,9 +64,13 @@ function layOutPager(pager) {
   }
   const pages = groupPanels(panels, container.clientHeight);
   state.pageIndex %= pages.length;
-  panels.forEach(panel => (panel.hidden = !pages[state.pageIndex].includes(panel)));
+  panels.forEach(
+    panel => (panel.hidden = !pages[state.pageIndex].includes(panel)),
+  );
   if (pages.length > 1) {
-    buttonBar.append(...pages.map((_page, index) => createPageButton(pager, index)));
+    buttonBar.append(
+      ...pages.map((_page, index) => createPageButton(pager, index)),
+    );
   }
   return pages;
 }
@@ -80,12 +89,18 @@ function rotatePager(pager) {
     .map((page, index) => ({page, index}))
     .filter(({page}) => page.some(panel => !panel.classList.contains('idle')))
     .map(({index}) => index);
-  state.pageIndex = activeIndexes.find(index => index > state.pageIndex) || activeIndexes[0] || 0;
+  state.pageIndex =
+    activeIndexes.find(index => index > state.pageIndex) ||
+    activeIndexes[0] ||
+    0;
   layOutPager(pager);
 }
 
 function replaceContent(html) {
-  const scrollOffsets = Array.from(content.querySelectorAll('.bracket'), item => item.scrollLeft);
+  const scrollOffsets = Array.from(
+    content.querySelectorAll('.bracket'),
+    item => item.scrollLeft,
+  );
   // The server has escaped all user text, and the content security policy blocks inline scripts.
   content.innerHTML = html;
   content.querySelectorAll('.bracket').forEach((bracket, index) => {
@@ -99,7 +114,9 @@ async function refreshContent() {
   const controller = new AbortController();
   const timeoutId = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
   try {
-    const response = await fetch(content.dataset.url, {signal: controller.signal});
+    const response = await fetch(content.dataset.url, {
+      signal: controller.signal,
+    });
     const html = await response.text();
     if (response.status === 404) {
       window.location.reload();
