@@ -1,5 +1,6 @@
 """Routes of a league's organizer. A `league_id` may be that of any division of the group."""
 
+from typing import Any
 from uuid import UUID
 
 from cueline.accounts.authentication import get_current_user
@@ -9,7 +10,7 @@ from cueline.core.blueprint import Blueprint
 from cueline.core.database import get_row
 from cueline.core.pagination import Page, PageQuerySchema, build_page_schema
 from cueline.core.transaction import open_transaction
-from cueline.league_management import schemas, service
+from cueline.league_management import results, schemas, service
 from cueline.league_management.console import Console, build_console
 from cueline.leagues import groups, listing, seasons
 from cueline.leagues.changes import CONSOLE_TAG
@@ -18,6 +19,8 @@ from cueline.leagues.locks import check_organizer, lock_organized_group, lock_or
 from cueline.leagues.models import League, Season
 from cueline.leagues.schemas import LeagueSchema, LeagueSummarySchema, SeasonSchema
 from cueline.leagues.seasons import SeasonSettings
+from cueline.matches.models import Match
+from cueline.matches.schemas import MatchSchema
 from cueline.rules.game_types import GameType
 
 blueprint = Blueprint(CONSOLE_TAG, __name__)
@@ -131,3 +134,21 @@ def close_season(season_id: UUID) -> Season:
         season = lock_organized_season(season_id, get_current_user())
         service.close_season(transaction, season)
         return season
+
+
+@blueprint.post("/seasons/<uuid:season_id>/results")
+@blueprint.body(schemas.LeagueResultSchema)
+@blueprint.response(200, MatchSchema)
+def enter_league_result(season_id: UUID, **result_fields: Any) -> Match:
+    """Enter a result, which waits for the loser's confirmation."""
+    result = results.LeagueResult(**result_fields)
+    with open_transaction() as transaction:
+        return results.enter_league_result(transaction, get_current_user(), season_id, result)
+
+
+@blueprint.post("/seasons/<uuid:season_id>/results/<uuid:match_id>/approve")
+@blueprint.response(200, MatchSchema)
+def approve_league_result(season_id: UUID, match_id: UUID) -> Match:
+    """Confirm a pending result that the organizer neither played nor entered."""
+    with open_transaction() as transaction:
+        return results.approve_league_result(transaction, get_current_user(), season_id, match_id)

@@ -58,7 +58,7 @@ def list_past_seasons(league_id: UUID, cursor: str | None, limit: int) -> Page[d
 @blueprint.query(PageQuerySchema)
 @blueprint.response(200, build_page_schema(MatchSchema))
 def list_season_matches(season_id: UUID, cursor: str | None, limit: int) -> Page[Match]:
-    """List a season's results and the caller's scheduled matches, newest first."""
+    """List a season's confirmed results and the caller's undecided matches, newest first."""
     return details.fetch_season_matches(
         get_row(Season, season_id), get_current_user(), cursor, limit
     )

@@ -4,12 +4,13 @@ from typing import Any
 from marshmallow import fields, post_load, validate
 
 from cueline.accounts.schemas import validate_name
-from cueline.core.schemas import BoundedInteger, RequestSchema, ResponseSchema, Text
+from cueline.core.schemas import BoundedInteger, RequestSchema, ResponseSchema, Text, Timestamp
 from cueline.leagues.schemas import LeagueGroupSchema, SeasonSchema, TableRowSchema
 from cueline.leagues.seasons import SeasonSettings
 from cueline.matches.schemas import MatchSchema
 from cueline.rules.game_types import GameType
 from cueline.rules.leagues import DEFAULT_MOVEMENT_COUNT
+from cueline.rules.scores import MAX_FRAMES
 
 MAX_DIVISION_COUNT = 10
 MAX_MOVEMENT_COUNT = 20
@@ -49,6 +50,15 @@ class LeagueCreationSchema(LeagueUpdateSchema, SeasonSettingsSchema):
 
 class EntrantAssignmentSchema(RequestSchema):
     division = BoundedInteger(1, MAX_DIVISION_COUNT, required=True)
+
+
+class LeagueResultSchema(RequestSchema):
+    id = fields.UUID(required=True)
+    player_a_id = fields.UUID(required=True)
+    player_b_id = fields.UUID(required=True)
+    frames_a = BoundedInteger(0, MAX_FRAMES, required=True)
+    frames_b = BoundedInteger(0, MAX_FRAMES, required=True)
+    played_at = Timestamp()
 
 
 class UnresolvedLeagueResultSchema(ResponseSchema):

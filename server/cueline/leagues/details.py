@@ -76,10 +76,10 @@ def list_viewable_divisions(league: League, season: Season) -> list[League]:
 def fetch_season_matches(
     season: Season, viewer: User, cursor: str | None, limit: int
 ) -> Page[Match]:
-    """Fetch the season's results, newest first. Only its two players see a scheduled match."""
+    """Fetch the season's confirmed results and the viewer's undecided matches, newest first."""
+    is_undecided = Match.status.in_([MatchStatus.SCHEDULED, *UNRESOLVED_STATUSES])
     is_visible = or_(
-        Match.status.in_([MatchStatus.CONFIRMED, *UNRESOLVED_STATUSES]),
-        and_(Match.status == MatchStatus.SCHEDULED, build_player_condition(viewer.id)),
+        Match.status == MatchStatus.CONFIRMED, and_(is_undecided, build_player_condition(viewer.id))
     )
     statement = (
         select(Match)

@@ -1,5 +1,8 @@
 """Which results count for a season, and the points that follow from them."""
 
+from datetime import datetime
+from uuid import UUID
+
 from sqlalchemy import func, select
 
 from cueline.core.database import db, get_row
@@ -16,52 +19,46 @@ from cueline.rules.leagues import POINTS_PER_WIN, FriendlyReason, is_within_seas
 COUNTED_STATUSES = (MatchStatus.PENDING_CONFIRMATION, MatchStatus.DISPUTED, MatchStatus.CONFIRMED)
 
 
-def attach_result_to_season(match: Match, season: Season, *, is_challenge: bool) -> None:
-    """Make `match` a result of `season`, which the caller has locked, or a friendly with a reason.
+def find_friendly_reason(
+    season: Season, player_ids: tuple[UUID, UUID], played_at: datetime, *, is_challenge: bool
+) -> FriendlyReason | None:
+    """Return why a new result cannot count for the locked `season`, or None if it counts.
 
     `is_challenge` is True if the result fills a challenge that was accepted in `season`.
     """
-    match.friendly_reason = find_friendly_reason(match, season, is_challenge=is_challenge)
-    match.league_season_id = season.id if match.friendly_reason is None else None
-
-
-def find_friendly_reason(
-    match: Match, season: Season, *, is_challenge: bool
-) -> FriendlyReason | None:
     if not season.is_running:
         return FriendlyReason.SEASON_NOT_RUNNING
     time_zone = season.group.city.time_zone
-    if not is_within_season(match.played_at, season.start_date, season.end_date, time_zone):
+    if not is_within_season(played_at, season.start_date, season.end_date, time_zone):
         return FriendlyReason.OUTSIDE_SEASON
     table = build_table(season)
-    if not table.are_entrants(*match.player_ids):
+    if not table.are_entrants(*player_ids):
         return FriendlyReason.NOT_ENTRANTS
-    if not is_challenge and not table.is_pair_in_range(*match.player_ids):
+    if not is_challenge and not table.is_pair_in_range(*player_ids):
         return FriendlyReason.OUT_OF_RANGE
-    return FriendlyReason.POINTS_LIMIT if exceeds_points_limit(match) else None
+    return FriendlyReason.POINTS_LIMIT if exceeds_points_limit(player_ids, played_at) else None
 
 
-def exceeds_points_limit(match: Match) -> bool:
-    """Apply the pair limit to the pair's league results. An unresolved one holds its slot."""
+def exceeds_points_limit(player_ids: tuple[UUID, UUID], played_at: datetime) -> bool:
+    """Apply the pair limit to the pair's league results, of which unresolved ones count too."""
     other_played_times = db.session.scalars(
         select(Match.played_at).where(
-            build_pair_condition(*match.player_ids),
-            Match.played_at.between(match.played_at - PAIR_WINDOW, match.played_at + PAIR_WINDOW),
+            build_pair_condition(*player_ids),
+            Match.played_at.between(played_at - PAIR_WINDOW, played_at + PAIR_WINDOW),
             Match.league_season_id.is_not(None),
             Match.status.in_(COUNTED_STATUSES),
-            Match.id != match.id,
         )
     )
-    return exceeds_pair_limit(match.played_at, other_played_times)
+    return exceeds_pair_limit(played_at, other_played_times)
 
 
-def restore_season_points(transaction: Transaction, match: Match) -> None:
-    """Count a restored match again, or make it a friendly if the pair's limit has since filled."""
-    season_id = match.league_season_id
-    if season_id and get_row(Season, season_id).is_running and exceeds_points_limit(match):
+def recheck_points_limit(match: Match) -> None:
+    """Before the voided `match` is restored, make it a friendly if the limit has since filled."""
+    if match.league_season_id is None or not get_row(Season, match.league_season_id).is_running:
+        return
+    if exceeds_points_limit(match.player_ids, match.played_at):
         match.league_season_id = None
         match.friendly_reason = FriendlyReason.POINTS_LIMIT
-    update_season_points(transaction, match)
 
 
 def update_season_points(transaction: Transaction, match: Match) -> None:

@@ -7,6 +7,7 @@ from cueline.core.clock import get_current_time
 from cueline.core.database import db
 from cueline.core.realtime import publish_change
 from cueline.core.transaction import Transaction
+from cueline.leagues.points import update_season_points
 from cueline.matches.changes import RESULT_TAGS, publish_match_change
 from cueline.matches.models import CONFIRMATION_SEQUENCE, ConfirmationMethod, Match, MatchStatus
 from cueline.ratings.models import ReputationReason
@@ -28,6 +29,7 @@ def apply_confirmation(transaction: Transaction, match: Match, method: Confirmat
     mark_match_confirmed(match, method, sequence)
     update_ratings(match, sequence)
     add_reputation(match.player_ids, ReputationReason.MATCH_PLAYED, match.id)
+    update_season_points(transaction, match)
     notify_match_confirmed(transaction, match, method)
     sync_bracket(transaction, match)
     update_achievements(transaction, match.players)

@@ -12,10 +12,12 @@ from cueline.core.clock import get_current_time
 from cueline.core.database import db
 from cueline.core.errors import RefusalError
 from cueline.core.transaction import Transaction
+from cueline.leagues.points import publish_season_match_change
 from cueline.matches.changes import publish_match_change
 from cueline.matches.models import Match, MatchStatus
 from cueline.results import errors, notices
 from cueline.rules.game_types import GameType
+from cueline.rules.leagues import FriendlyReason
 
 MAX_CLOCK_SKEW = timedelta(minutes=5)
 
@@ -30,6 +32,7 @@ class ResultEntry:
     played_at: datetime | None = None
     club_id: UUID | None = None
     league_season_id: UUID | None = None
+    friendly_reason: FriendlyReason | None = None
     tournament_match_id: UUID | None = None
     client_request_id: UUID | None = None
 
@@ -81,6 +84,7 @@ def store_entry(entry: ResultEntry, reporter: User, scheduled_match: Match | Non
     match.played_at = played_at
     match.club_id = entry.club_id or match.club_id
     match.league_season_id = entry.league_season_id
+    match.friendly_reason = entry.friendly_reason
     match.tournament_match_id = entry.tournament_match_id
     match.client_request_id = entry.client_request_id
     match.reporter_id = reporter.id
@@ -101,3 +105,4 @@ def request_confirmation(transaction: Transaction, match: Match) -> None:
     confirmer = notices.get_confirmer(match)
     notices.notify_players(transaction, match, notices.RESULT_REPORTED, [confirmer], "/confirm")
     publish_match_change(transaction, match)
+    publish_season_match_change(transaction, match)

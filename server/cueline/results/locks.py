@@ -11,8 +11,9 @@ from uuid import UUID
 from sqlalchemy import func, select
 
 from cueline.accounts.models import User
-from cueline.core.database import db
+from cueline.core.database import db, lock_row
 from cueline.core.errors import NOT_FOUND, RefusalError
+from cueline.leagues.models import Season
 from cueline.matches.models import Match
 from cueline.tournaments.access import lock_parent_tournament
 
@@ -31,6 +32,8 @@ def lock_results(*, is_replay: bool = False) -> None:
 
 def lock_event(league_season_id: UUID | None, tournament_match_id: UUID | None) -> None:
     """Lock the season or the tournament that a match belongs to, if any."""
+    if league_season_id is not None:
+        lock_row(Season, league_season_id)
     if tournament_match_id is not None:
         lock_parent_tournament(tournament_match_id)
 

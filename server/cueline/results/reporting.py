@@ -22,6 +22,7 @@ from cueline.results.entries import (
     resolve_played_at,
     store_entry,
 )
+from cueline.results.league_results import apply_league_rules
 from cueline.results.locks import lock_event, lock_results, lock_users
 from cueline.rules.game_types import GameType
 from cueline.tournaments.match_sync import check_report, has_players, sync_bracket
@@ -64,7 +65,7 @@ def report_match(transaction: Transaction, reporter: User, report: ResultReport)
 
     check_entry(entry, users)
     entry = resolve_tournament_entry(entry, report)
-    scheduled_match = lock_scheduled_match(report)
+    entry, scheduled_match = apply_league_rules(entry, lock_scheduled_match(report))
     if not report.is_separate_match:
         check_no_duplicate(reporter, report, played_at)
     is_friendly = entry.league_season_id is None and entry.tournament_match_id is None

@@ -9,11 +9,13 @@ from cueline.accounts.models import User
 from cueline.core.clock import get_current_time
 from cueline.core.errors import FORBIDDEN, RefusalError
 from cueline.core.transaction import Transaction
+from cueline.leagues.points import publish_season_match_change
 from cueline.matches.changes import publish_match_change
 from cueline.matches.models import ConfirmationMethod, Match, MatchStatus
 from cueline.matches.scheduling import cancel_match, cancel_match_for_player
 from cueline.results import errors, notices
 from cueline.results.confirmation import apply_confirmation
+from cueline.results.league_results import find_challenge_season_id
 from cueline.results.locks import lock_match
 from cueline.tournaments.match_sync import sync_bracket
 
@@ -42,6 +44,7 @@ def dispute_match(transaction: Transaction, user: User, match_id: UUID, reason: 
     notices.notify_players(transaction, match, notices.RESULT_DISPUTED, [opponent])
     sync_bracket(transaction, match)
     publish_match_change(transaction, match)
+    publish_season_match_change(transaction, match)
     return match
 
 
@@ -55,6 +58,7 @@ def withdraw_match(transaction: Transaction, user: User, match_id: UUID) -> Matc
     check_pending(match)
     confirmer = notices.get_confirmer(match)
     notices.notify_players(transaction, match, notices.RESULT_WITHDRAWN, [confirmer])
+    publish_season_match_change(transaction, match)
     if match.scheduled_at is None:
         cancel_match(transaction, match)
         sync_bracket(transaction, match)
@@ -62,6 +66,8 @@ def withdraw_match(transaction: Transaction, user: User, match_id: UUID) -> Matc
         # `reporter_id` and `client_request_id` stay, so that a late resend is still recognized.
         match.status = MatchStatus.SCHEDULED
         match.played_at = match.scheduled_at
+        match.league_season_id = find_challenge_season_id(match)
+        match.friendly_reason = None
         match.frames_a = match.frames_b = match.confirmer_id = None
         match.reported_at = match.opened_at = match.reminded_at = None
         publish_match_change(transaction, match)

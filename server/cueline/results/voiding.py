@@ -12,6 +12,7 @@ from cueline.core.errors import RefusalError
 from cueline.core.game_names import GAME_TYPE_NAMES
 from cueline.core.realtime import publish_change
 from cueline.core.transaction import Transaction
+from cueline.leagues.points import recheck_points_limit, update_season_points
 from cueline.matches.changes import RESULT_TAGS
 from cueline.matches.models import ConfirmationMethod, Match, MatchStatus
 from cueline.notifications.service import notify_user
@@ -53,6 +54,7 @@ def restore_match(transaction: Transaction, match: Match) -> None:
     if match.status is not MatchStatus.VOIDED:
         raise RefusalError(errors.MATCH_NOT_VOIDED)
     match.restored_at = get_current_time()
+    recheck_points_limit(match)
     reverse_incident_reputation(ReputationReason.DISPUTE_UPHELD, [match.id])
     if match.confirmation_sequence is None:
         apply_confirmation(transaction, match, ConfirmationMethod.MODERATOR)
@@ -101,5 +103,6 @@ def finish_replay(
         )
     for match in matches:
         sync_bracket(transaction, match)
+        update_season_points(transaction, match)
     update_achievements(transaction, users.values())
     publish_change(transaction, user_ids, *RESULT_TAGS)
