@@ -1,0 +1,54 @@
+import {Avatar} from '@/components/Avatar';
+import {Banner} from '@/components/Banner';
+import {Column} from '@/components/Column';
+import {ListGroup} from '@/components/ListGroup';
+import {ListRow} from '@/components/ListRow';
+import {Row} from '@/components/Row';
+import {Tag} from '@/components/Tag';
+import {Text} from '@/components/Text';
+import {formatDateTime, formatMonthAndYear, translateMessage} from '@/i18n';
+
+import {useStyles} from './styles';
+import type {ProfileSectionProps} from './usePlayerProfileViewModel';
+
+export function IdentitySection({player, viewModel}: ProfileSectionProps) {
+  const styles = useStyles();
+  const {openInvites} = viewModel;
+  return (
+    <>
+      <Row gap="lg" style={styles.identity}>
+        <Avatar player={player} size={80} />
+        <Column isFlexible gap="xs">
+          <Column>
+            <Text role="heading" aria-level={2} variant="title">{player.displayName}</Text>
+            <Text variant="small" tone="mutedText">
+              {translateMessage('players.profile.joined', {city: player.cityName, date: formatMonthAndYear(player.createdAt)})}
+            </Text>
+          </Column>
+          <Row isWrapping gap="xs">
+            <Tag
+              icon="shield-star-outline"
+              tone={player.reputation < 0 ? 'negative' : 'gold'}
+              label={translateMessage('players.profile.reputation', {value: player.reputation})}
+            />
+            <Tag icon="account-multiple-outline" label={translateMessage('players.profile.followerCount', {count: player.followerCount})} />
+          </Row>
+        </Column>
+      </Row>
+      {!player.isActive && !viewModel.isOwn && <Banner tone="warning" message={translateMessage('players.profile.inactive')} />}
+      {openInvites.length > 0 && (
+        <ListGroup>
+          {openInvites.map(invite => (
+            <ListRow
+              key={invite.id}
+              icon="email-outline"
+              title={translateMessage('players.profile.openInvite', {game: translateMessage(`gameTypes.${invite.gameType}`)})}
+              subtitle={formatDateTime(invite.proposedAt)}
+              onPress={() => viewModel.openInvite(invite.id)}
+            />
+          ))}
+        </ListGroup>
+      )}
+    </>
+  );
+}

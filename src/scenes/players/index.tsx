@@ -1,0 +1,77 @@
+import {Chip} from '@/components/Chip';
+import {GameTypeSelector} from '@/components/GameTypeSelector';
+import {PagedList} from '@/components/PagedList';
+import {PlayerCardRow} from '@/components/PlayerCardRow';
+import {Row} from '@/components/Row';
+import {Screen} from '@/components/Screen';
+import {SearchField} from '@/components/SearchField';
+import {SectionHeader} from '@/components/SectionHeader';
+import {translateMessage} from '@/i18n';
+
+import {EmptyPlayers} from './EmptyPlayers';
+import {RankingsCard} from './RankingsCard';
+import {useStyles} from './styles';
+import {SuggestedOpponents} from './SuggestedOpponents';
+import {usePlayersViewModel} from './usePlayersViewModel';
+
+const MAXIMUM_SEARCH_LENGTH = 60;
+
+export function PlayersScene() {
+  const styles = useStyles();
+  const viewModel = usePlayersViewModel();
+  const {gameType, cityName, isFiltered} = viewModel;
+
+  const header = (
+    <>
+      <GameTypeSelector value={gameType} onChange={viewModel.setGameType} />
+      <Row isWrapping style={styles.filters}>
+        <Chip
+          icon="scale-balance"
+          label={translateMessage('players.similarRating')}
+          isSelected={viewModel.isSimilarOnly}
+          onPress={viewModel.toggleSimilarOnly}
+        />
+        <Chip
+          icon="account-check"
+          label={translateMessage('players.following')}
+          isSelected={viewModel.isFollowedOnly}
+          onPress={viewModel.toggleFollowedOnly}
+        />
+      </Row>
+      {!isFiltered && (
+        <>
+          <RankingsCard cityName={cityName} standing={viewModel.standing} onPress={viewModel.openRankings} />
+          <SuggestedOpponents viewModel={viewModel} />
+          <SectionHeader title={translateMessage('players.inCity', {city: cityName})} />
+        </>
+      )}
+    </>
+  );
+
+  return (
+    <Screen isTabRoot isScrollable={false} title={translateMessage('tabs.Players')}>
+      <SearchField
+        label={translateMessage('players.search')}
+        maxLength={MAXIMUM_SEARCH_LENGTH}
+        value={viewModel.searchText}
+        onChangeText={viewModel.setSearchText}
+      />
+      <PagedList
+        query={viewModel.query}
+        items={viewModel.players}
+        getKey={player => player.id}
+        header={header}
+        empty={<EmptyPlayers viewModel={viewModel} />}
+        renderItem={player => (
+          <PlayerCardRow
+            player={player}
+            gameType={gameType}
+            follows={viewModel.follows}
+            hasCityName={viewModel.isSearching || viewModel.isFollowedOnly}
+            onPress={() => viewModel.openProfile(player.id)}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
