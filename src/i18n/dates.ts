@@ -45,12 +45,24 @@ export function formatTime(value: DateInput): string {
   return localizeDate(value).format('HH:mm');
 }
 
-/** "Yesterday", "Today", "Tomorrow" or "8 Jan". */
-export function formatDay(value: DateInput): string {
+function formatAdjacentDay(value: DateInput): string | undefined {
   const adjacentDay = ADJACENT_DAY_KEYS.find(([dayOffset]) =>
     dayjs().add(dayOffset, 'day').isSame(value, 'day'),
   );
-  return adjacentDay ? translateMessage(adjacentDay[1]) : formatDate(value);
+  return adjacentDay && translateMessage(adjacentDay[1]);
+}
+
+/** "Yesterday", "Today", "Tomorrow" or "8 Jan". */
+export function formatDay(value: DateInput): string {
+  return formatAdjacentDay(value) ?? formatDate(value);
+}
+
+/** "Yesterday", "Today", "Tomorrow" or "Fri 8 Jan". */
+export function formatWeekday(value: DateInput): string {
+  return (
+    formatAdjacentDay(value) ??
+    `${localizeDate(value).format('ddd')} ${formatDate(value)}`
+  );
 }
 
 /** "Tomorrow, 19:30". */

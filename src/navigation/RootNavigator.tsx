@@ -6,6 +6,7 @@ import {useSessionStatus} from '@/data/session/hooks';
 import {SignInScene} from '@/scenes/signIn';
 
 import {linking} from './linking';
+import {PushHandler} from './PushHandler';
 import {renderSceneLayout} from './SceneLayout';
 import {STACK_SCENES} from './scenes';
 import {TabNavigator} from './TabNavigator';
@@ -50,6 +51,7 @@ export function RootNavigator() {
           />
         )}
       </Stack.Navigator>
+      {isSignedIn && <PushHandler />}
     </NavigationContainer>
   );
 }

@@ -1,5 +1,6 @@
 import type {LinkingOptions} from '@react-navigation/native';
 
+import {DEEP_LINK_PREFIX} from '@/utils/deepLinks';
 import {GAME_TYPES} from '@/utils/gameTypes';
 
 import type {StackParamList} from './types';
@@ -24,7 +25,7 @@ const parse = {
 };
 
 export const linking: LinkingOptions<StackParamList> = {
-  prefixes: ['cueline://'],
+  prefixes: [DEEP_LINK_PREFIX],
   config: {
     initialRouteName: 'Tabs',
     screens: {

@@ -6,11 +6,19 @@ interface GameRating {
 }
 
 /** Returns the game type with the most rated matches; the first of `ratings` on a tie. */
-export function getMostPlayedGameType(ratings: readonly GameRating[]): GameType {
+export function getMostPlayedGameType(
+  ratings: readonly GameRating[],
+): GameType {
   const highestCount = Math.max(...ratings.map(rating => rating.ratedMatches));
-  return ratings.find(rating => rating.ratedMatches === highestCount)?.gameType ?? 'pool';
+  return (
+    ratings.find(rating => rating.ratedMatches === highestCount)?.gameType ??
+    'pool'
+  );
 }
 
-export function findRating<Rating extends GameRating>(ratings: readonly Rating[], gameType: GameType): Rating | undefined {
+export function findRating<Rating extends GameRating>(
+  ratings: readonly Rating[],
+  gameType: GameType,
+): Rating | undefined {
   return ratings.find(rating => rating.gameType === gameType);
 }

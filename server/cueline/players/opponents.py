@@ -1,12 +1,14 @@
 """The players that the app stores for opponent search while offline."""
 
-from sqlalchemy import or_
+from sqlalchemy import or_, union
 
 from cueline.accounts.models import User
 from cueline.core.database import db
+from cueline.leagues import queries as league_queries
 from cueline.matches.queries import list_recent_opponents
 from cueline.players.cards import PlayerCard, build_player_cards, select_other_players
 from cueline.players.follows import select_followee_ids
+from cueline.tournaments import queries as tournament_queries
 
 RECENT_OPPONENT_COUNT = 50
 MAX_KNOWN_OPPONENT_COUNT = 500
@@ -19,9 +21,16 @@ def list_known_opponents(viewer: User) -> list[PlayerCard]:
         for index, opponent in enumerate(list_recent_opponents(viewer.id, RECENT_OPPONENT_COUNT))
     }
     is_recent = User.id.in_(index_by_recent_id)
+    other_ids = db.session.scalars(
+        union(
+            select_followee_ids(viewer.id),
+            league_queries.select_fellow_entrant_ids(viewer.id),
+            tournament_queries.select_fellow_entrant_ids(viewer),
+        )
+    ).all()
     players = db.session.scalars(
         select_other_players(viewer)
-        .where(or_(is_recent, User.id.in_(select_followee_ids(viewer.id))))
+        .where(or_(is_recent, User.id.in_(other_ids)))
         .order_by(is_recent.desc(), User.search_name, User.id)
         .limit(MAX_KNOWN_OPPONENT_COUNT)
     )

@@ -11,13 +11,26 @@ interface FollowButtonProps {
   appearance?: 'icon' | 'button';
 }
 
-export function FollowButton({player, follows, appearance = 'icon'}: FollowButtonProps) {
+export function FollowButton({
+  player,
+  follows,
+  appearance = 'icon',
+}: FollowButtonProps) {
   const isFollowed = follows.isFollowed(player);
   const icon = isFollowed ? 'account-check' : 'account-plus-outline';
-  const label = translateMessage(isFollowed ? 'players.unfollowName' : 'players.followName', {name: player.displayName});
+  const label = translateMessage(
+    isFollowed ? 'players.unfollowName' : 'players.followName',
+    {name: player.displayName},
+  );
   const toggleFollow = () => follows.toggleFollow(player);
   return appearance === 'icon' ? (
-    <IconButton requiresWriteAccess icon={icon} tone={isFollowed ? 'positive' : 'mutedText'} label={label} onPress={toggleFollow} />
+    <IconButton
+      requiresWriteAccess
+      icon={icon}
+      tone={isFollowed ? 'positive' : 'mutedText'}
+      label={label}
+      onPress={toggleFollow}
+    />
   ) : (
     <Button
       requiresWriteAccess
@@ -25,7 +38,9 @@ export function FollowButton({player, follows, appearance = 'icon'}: FollowButto
       variant="outline"
       size="large"
       icon={icon}
-      label={translateMessage(isFollowed ? 'players.following' : 'players.follow')}
+      label={translateMessage(
+        isFollowed ? 'players.following' : 'players.follow',
+      )}
       accessibilityLabel={label}
       onPress={toggleFollow}
     />

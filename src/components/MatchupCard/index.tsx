@@ -15,22 +15,42 @@ interface MatchupCardProps {
 }
 
 /** The signed-in player's chance of winning and record against one opponent. */
-export function MatchupCard({winProbability, headToHead: {wins, losses}, ownRating, opponentRating}: MatchupCardProps) {
+export function MatchupCard({
+  winProbability,
+  headToHead: {wins, losses},
+  ownRating,
+  opponentRating,
+}: MatchupCardProps) {
   const chanceLabel = translateMessage('players.matchup.chance');
   return (
     <Card>
       <Row align="flex-end">
         <Column accessible isFlexible>
-          <Text variant="small" tone="mutedText">{chanceLabel}</Text>
+          <Text variant="small" tone="mutedText">
+            {chanceLabel}
+          </Text>
           <Text variant="number">{formatPercent(winProbability)}</Text>
         </Column>
         <Column accessible isFlexible align="flex-end">
-          <Text variant="small" tone="mutedText" align="right">{translateMessage('players.matchup.headToHead')}</Text>
-          <Text variant="number" tone={wins + losses > 0 ? 'text' : 'mutedText'}>{formatScore(wins, losses)}</Text>
+          <Text variant="small" tone="mutedText" align="right">
+            {translateMessage('players.matchup.headToHead')}
+          </Text>
+          <Text
+            variant="number"
+            tone={wins + losses > 0 ? 'text' : 'mutedText'}>
+            {formatScore(wins, losses)}
+          </Text>
         </Column>
       </Row>
-      <ProgressBar label={chanceLabel} value={Math.round(winProbability * 100)} maximum={100} tone={winProbability >= 0.5 ? 'positive' : 'gold'} />
-      <Text variant="small" tone="mutedText">{translateMessage('players.matchup.basis', {ownRating, opponentRating})}</Text>
+      <ProgressBar
+        label={chanceLabel}
+        value={Math.round(winProbability * 100)}
+        maximum={100}
+        tone={winProbability >= 0.5 ? 'positive' : 'gold'}
+      />
+      <Text variant="small" tone="mutedText">
+        {translateMessage('players.matchup.basis', {ownRating, opponentRating})}
+      </Text>
     </Card>
   );
 }

@@ -23,11 +23,21 @@ interface PlayerCardRowProps {
   isOwn?: boolean;
 }
 
-export function PlayerCardRow({player, gameType, follows, hasCityName = false, isOwn = false, ...row}: PlayerCardRowProps) {
+export function PlayerCardRow({
+  player,
+  gameType,
+  follows,
+  hasCityName = false,
+  isOwn = false,
+  ...row
+}: PlayerCardRowProps) {
   const styles = useStyles();
   const rating = findRating(player.ratings, gameType);
   const matchCount = rating?.ratedMatches ?? 0;
-  const experience = matchCount > 0 ? translateMessage('players.matchCount', {count: matchCount}) : translateMessage('players.noMatches');
+  const experience =
+    matchCount > 0
+      ? translateMessage('players.matchCount', {count: matchCount})
+      : translateMessage('players.noMatches');
   return (
     <PlayerRow
       {...row}
@@ -42,7 +52,9 @@ export function PlayerCardRow({player, gameType, follows, hasCityName = false, i
       action={
         <View style={styles.action}>
           {isOwn ? (
-            <Text variant="caption" tone="link">{translateMessage('common.you')}</Text>
+            <Text variant="caption" tone="link">
+              {translateMessage('common.you')}
+            </Text>
           ) : (
             <FollowButton player={player} follows={follows} />
           )}

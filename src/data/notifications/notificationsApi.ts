@@ -3,7 +3,11 @@ import {buildPagedQuery} from '../api/pagination';
 
 export const notificationsApi = api.injectEndpoints({
   endpoints: build => ({
-    notificationPages: buildPagedQuery<object, Notification>(build, 'notifications', params => ({url: '/notifications', params})),
+    notificationPages: buildPagedQuery<object, Notification>(
+      build,
+      'notifications',
+      params => ({url: '/notifications', params}),
+    ),
   }),
 });
 

@@ -5,7 +5,10 @@ import type {KeyValueStorage} from '@/services';
 
 import {api} from '../api';
 import {isTransientError} from '../api/errors';
-import {appForegrounded, connectionRestored} from '../connectivity/connectivitySlice';
+import {
+  appForegrounded,
+  connectionRestored,
+} from '../connectivity/connectivitySlice';
 import {sessionEnded, sessionStarted} from '../session/sessionSlice';
 import type {AppStartListening} from '../store/types';
 import {permissionRead} from './permissionSlice';
@@ -44,7 +47,9 @@ export function addPushListeners(startListening: AppStartListening): void {
       await push.register(token);
       // The server refuses every write of a suspended account.
       while (account.status === 'active') {
-        const {error} = await listener.dispatch(api.endpoints.registerPushToken.initiate({pushTokenRequest: {token}}));
+        const {error} = await listener.dispatch(
+          api.endpoints.registerPushToken.initiate({pushTokenRequest: {token}}),
+        );
         if (!error || !isTransientError(error)) {
           return;
         }
@@ -61,7 +66,11 @@ export function addPushListeners(startListening: AppStartListening): void {
   startListening({
     matcher: isAnyOf(sessionStarted, appForegrounded),
     async effect(_action, {dispatch, extra}) {
-      dispatch(permissionRead(await extra.services.notifications.getPermissionStatus()));
+      dispatch(
+        permissionRead(
+          await extra.services.notifications.getPermissionStatus(),
+        ),
+      );
     },
   });
 

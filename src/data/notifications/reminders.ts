@@ -20,8 +20,19 @@ export function isReminderId(id: string): boolean {
   return id.startsWith(REMINDER_ID_PREFIX);
 }
 
-function buildReminder({id, opponentName, gameType, startsAt, club, path}: UpcomingMatch): Reminder {
-  const details = [translateMessage(`gameTypes.${gameType}`), formatTime(startsAt), club?.name];
+function buildReminder({
+  id,
+  opponentName,
+  gameType,
+  startsAt,
+  club,
+  path,
+}: UpcomingMatch): Reminder {
+  const details = [
+    translateMessage(`gameTypes.${gameType}`),
+    formatTime(startsAt),
+    club?.name,
+  ];
   return {
     id: REMINDER_ID_PREFIX + id,
     title: translateMessage('inbox.reminder', {name: opponentName}),
@@ -31,11 +42,17 @@ function buildReminder({id, opponentName, gameType, startsAt, club, path}: Upcom
   };
 }
 
-export function buildMatchReminders(matches: Home['upcomingMatches'], accountId: string): Reminder[] {
+export function buildMatchReminders(
+  matches: Home['upcomingMatches'],
+  accountId: string,
+): Reminder[] {
   return matches.map(match =>
     buildReminder({
       ...match,
-      opponentName: (match.playerAId === accountId ? match.playerB : match.playerA).displayName,
+      opponentName: (match.playerAId === accountId
+        ? match.playerB
+        : match.playerA
+      ).displayName,
       startsAt: match.playedAt,
       path: `matches/${match.id}`,
     }),
@@ -43,7 +60,9 @@ export function buildMatchReminders(matches: Home['upcomingMatches'], accountId:
 }
 
 /** Tournament matches without a time get no reminder. */
-export function buildTournamentReminders(matches: Home['tournamentMatches']): Reminder[] {
+export function buildTournamentReminders(
+  matches: Home['tournamentMatches'],
+): Reminder[] {
   return matches.flatMap(({tournament, match, opponent}) =>
     match.scheduledAt === null
       ? []
@@ -58,9 +77,14 @@ export function buildTournamentReminders(matches: Home['tournamentMatches']): Re
 }
 
 /** Makes `reminders` the only ones that are scheduled on the device. */
-export async function replaceReminders(notifications: LocalNotifications, reminders: readonly Reminder[]): Promise<void> {
+export async function replaceReminders(
+  notifications: LocalNotifications,
+  reminders: readonly Reminder[],
+): Promise<void> {
   const scheduledIds = await notifications.listReminderIds();
-  const obsoleteIds = scheduledIds.filter(id => !reminders.some(reminder => reminder.id === id));
+  const obsoleteIds = scheduledIds.filter(
+    id => !reminders.some(reminder => reminder.id === id),
+  );
   await Promise.all([
     ...obsoleteIds.map(id => notifications.cancelReminder(id)),
     ...reminders.map(reminder => notifications.scheduleReminder(reminder)),

@@ -5,7 +5,11 @@ import {useServices} from '@/services';
 
 import {api, useGetNotificationSettingsQuery} from '../api';
 import {useAccount} from '../session/hooks';
-import {buildMatchReminders, buildTournamentReminders, replaceReminders} from './reminders';
+import {
+  buildMatchReminders,
+  buildTournamentReminders,
+  replaceReminders,
+} from './reminders';
 import {useNotificationPermission} from './useNotificationPermission';
 
 /** Keeps one local reminder per upcoming match whose notification category is enabled. */
@@ -15,16 +19,35 @@ export function useMatchReminders(): void {
   const language = useLanguage();
   const {status} = useNotificationPermission();
   const settings = useGetNotificationSettingsQuery().data;
-  const {upcomingMatches, tournamentMatches} = api.endpoints.getHome.useQueryState().data ?? {};
+  const {upcomingMatches, tournamentMatches} =
+    api.endpoints.getHome.useQueryState().data ?? {};
 
   useEffect(() => {
     // Until both queries have data, the reminders of an earlier launch stay.
-    if (status !== 'granted' || !settings || !upcomingMatches || !tournamentMatches) {
+    if (
+      status !== 'granted' ||
+      !settings ||
+      !upcomingMatches ||
+      !tournamentMatches
+    ) {
       return;
     }
     replaceReminders(notifications, [
-      ...(settings.invites ? buildMatchReminders(upcomingMatches, accountId) : []),
-      ...(settings.tournaments ? buildTournamentReminders(tournamentMatches) : []),
+      ...(settings.invites
+        ? buildMatchReminders(upcomingMatches, accountId)
+        : []),
+      ...(settings.tournaments
+        ? buildTournamentReminders(tournamentMatches)
+        : []),
     ]).catch(error => crashReporter.reportError(error));
-  }, [accountId, crashReporter, language, notifications, settings, status, tournamentMatches, upcomingMatches]);
+  }, [
+    accountId,
+    crashReporter,
+    language,
+    notifications,
+    settings,
+    status,
+    tournamentMatches,
+    upcomingMatches,
+  ]);
 }

@@ -14,7 +14,12 @@ export function usePushMessages(openLink: (link: string) => void): void {
   const {isSuspended} = useSuspension();
   const [markNotificationsRead] = useMarkNotificationsReadMutation();
 
-  async function displayMessage({id, title, body, link}: PushMessage): Promise<void> {
+  async function displayMessage({
+    id,
+    title,
+    body,
+    link,
+  }: PushMessage): Promise<void> {
     if ((await notifications.getPermissionStatus()) === 'granted') {
       await notifications.display({id, title, body, link});
     } else {

@@ -3,6 +3,8 @@ import {GAME_TYPES} from '@/utils/gameTypes';
 import {api} from '../api';
 import {CITY_CLUBS, clubsApi} from '../clubs/clubsApi';
 import {RECENT_MATCHES_ARG} from '../matches/matchQueries';
+import {notificationsApi} from '../notifications/notificationsApi';
+import {playersApi} from '../players/playersApi';
 import {
   prefetchQuery,
   retainQuery,
@@ -29,4 +31,9 @@ export const offlineEndpoints: OfflineEndpoint[] = [
   retainQuery(api.endpoints.getClub),
   retainQuery(clubsApi.endpoints.clubTournamentPages),
   retainQuery(api.endpoints.getNotificationSettings),
+  retainQuery(api.endpoints.getPlayer),
+  retainQuery(api.endpoints.getInvite),
+  retainQuery(api.endpoints.getRankingStanding),
+  retainQuery(playersApi.endpoints.rankingPages),
+  retainQuery(notificationsApi.endpoints.notificationPages),
 ];

@@ -2,7 +2,11 @@ import {useState} from 'react';
 
 import {showErrorToast} from '@/services/toasts';
 
-import {type PlayerCard, useFollowPlayerMutation, useUnfollowPlayerMutation} from '../api';
+import {
+  type PlayerCard,
+  useFollowPlayerMutation,
+  useUnfollowPlayerMutation,
+} from '../api';
 import {getErrorMessage} from '../api/errors';
 import {invalidateTags} from '../api/tags';
 import {useAppDispatch} from '../store/hooks';

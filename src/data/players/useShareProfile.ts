@@ -8,11 +8,14 @@ import {useAsyncSubmit} from '../useSubmit';
 /** Returns a function that opens the system's share sheet with a link to a profile. */
 export function useShareProfile() {
   const {shareSheet} = useServices();
-  return useAsyncSubmit(({id, displayName}: Pick<PlayerSummary, 'id' | 'displayName'>) =>
-    shareSheet.share({
-      title: displayName,
-      message: translateMessage('players.profile.shareMessage', {name: displayName}),
-      url: buildDeepLink(`players/${id}`),
-    }),
+  return useAsyncSubmit(
+    ({id, displayName}: Pick<PlayerSummary, 'id' | 'displayName'>) =>
+      shareSheet.share({
+        title: displayName,
+        message: translateMessage('players.profile.shareMessage', {
+          name: displayName,
+        }),
+        url: buildDeepLink(`players/${id}`),
+      }),
   ).submit;
 }

@@ -15,7 +15,10 @@ export interface ReportForm {
 }
 
 /** The state of a `ReportSheet` about one player or match. */
-export function useReportForm(targetType: ReportTargetType, targetId: string): ReportForm {
+export function useReportForm(
+  targetType: ReportTargetType,
+  targetId: string,
+): ReportForm {
   const [isVisible, setIsVisible] = useState(false);
   const {submit, isSubmitting} = useSubmit(useCreateReportMutation(), {
     successMessage: translateMessage('report.sent'),

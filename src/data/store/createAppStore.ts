@@ -7,6 +7,7 @@ import type {Services} from '@/services';
 import {api} from '../api';
 import {addConnectivityListeners} from '../connectivity/connectivityListeners';
 import {addRunningScoreListeners} from '../liveScore/runningScoreListeners';
+import {addPushListeners} from '../notifications/pushListeners';
 import {addPrefetchListeners} from '../offline/prefetchListeners';
 import {retainOfflineEntries} from '../offline/retainOfflineEntries';
 import {addQueueListeners} from '../offlineQueue/queueListeners';
@@ -31,6 +32,7 @@ function createListeners(extra: StoreDependencies) {
   addPrefetchListeners(listeners.startListening);
   addQueueListeners(listeners.startListening);
   addRunningScoreListeners(listeners.startListening);
+  addPushListeners(listeners.startListening);
   return listeners;
 }
 

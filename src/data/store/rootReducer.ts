@@ -5,6 +5,7 @@ import type {KeyValueStorage} from '@/services';
 import {api} from '../api';
 import {connectivitySlice} from '../connectivity/connectivitySlice';
 import {liveScoreSlice} from '../liveScore/liveScoreSlice';
+import {permissionSlice} from '../notifications/permissionSlice';
 import {offlineQueueSlice} from '../offlineQueue/offlineQueueSlice';
 import {preferencesSlice} from '../preferences/preferencesSlice';
 import {sessionSlice} from '../session/sessionSlice';
@@ -15,6 +16,7 @@ export function createRootReducer(storage: KeyValueStorage) {
     api: persistCache(api.reducer, storage),
     connectivity: connectivitySlice.reducer,
     liveScore: persistSlice(liveScoreSlice, storage),
+    notificationPermission: permissionSlice.reducer,
     offlineQueue: offlineQueueSlice.reducer,
     preferences: persistSlice(preferencesSlice, storage),
     session: persistSlice(sessionSlice, storage, ['account']),

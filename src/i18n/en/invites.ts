@@ -43,8 +43,10 @@ export const invites = {
   club: 'Club',
   noClub: 'No club chosen',
   earlierOffer: 'Earlier offer',
-  timePassedReceived: 'The proposed time has passed. Suggest another one, or decline.',
-  timePassedSent: 'The proposed time has passed. They can still suggest another one.',
+  timePassedReceived:
+    'The proposed time has passed. Suggest another one, or decline.',
+  timePassedSent:
+    'The proposed time has passed. They can still suggest another one.',
   accept: 'Accept',
   decline: 'Decline',
   counter: 'Counter',
@@ -57,7 +59,8 @@ export const invites = {
   confirm: {
     decline: {
       title: 'Decline this invite?',
-      message: '{{name}} will be told. If only the time or club is wrong, counter instead.',
+      message:
+        '{{name}} will be told. If only the time or club is wrong, counter instead.',
       label: 'Decline invite',
     },
     cancel: {

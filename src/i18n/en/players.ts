@@ -32,7 +32,10 @@ export const players = {
     joined: '{{city}} · joined {{date}}',
     reputation: 'Reputation {{value}}',
     followerCount: {one: '{{count}} follower', other: '{{count}} followers'},
-    ratedMatchCount: {one: '{{count}} rated match', other: '{{count}} rated matches'},
+    ratedMatchCount: {
+      one: '{{count}} rated match',
+      other: '{{count}} rated matches',
+    },
     cityPosition: '#{{position}} in {{city}}',
     inactive: 'This player can’t play new matches at the moment.',
     openInvite: 'Open invite · {{game}}',
@@ -51,11 +54,13 @@ export const players = {
   },
   block: {
     title: 'Block {{name}}?',
-    message: 'You won’t see each other in search or rankings. Follows, friendly invites and scheduled friendlies between you end. League and tournament matches still go ahead. They won’t be told.',
+    message:
+      'You won’t see each other in search or rankings. Follows, friendly invites and scheduled friendlies between you end. League and tournament matches still go ahead. They won’t be told.',
     confirm: 'Block player',
     done: 'Blocked. You can undo this in Settings.',
     listTitle: 'Blocked players',
-    listNote: 'You and these players can’t find, follow or invite each other. League and tournament matches still go ahead.',
+    listNote:
+      'You and these players can’t find, follow or invite each other. League and tournament matches still go ahead.',
     unblock: 'Unblock',
     unblockName: 'Unblock {{name}}',
     unblocked: 'Player unblocked',

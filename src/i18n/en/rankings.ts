@@ -5,7 +5,8 @@ export const rankings = {
   ownPosition: 'You’re {{position}} of {{playerCount}}',
   notRanked: 'You’re not ranked yet',
   teaser: 'See who leads and follow them',
-  requirement: 'Play {{matchCount}} rated matches against {{opponentCount}} different opponents.',
+  requirement:
+    'Play {{matchCount}} rated matches against {{opponentCount}} different opponents.',
   matchProgress: 'Matches {{value}} of {{maximum}}',
   opponentProgress: 'Opponents {{value}} of {{maximum}}',
   podiumLabel: '{{position}}: {{name}}, {{rating}}',

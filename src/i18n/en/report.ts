@@ -8,7 +8,8 @@ export const report = {
     placeholder: 'A wrong score, a match that was never played…',
   },
   reason: 'What happened?',
-  anonymous: 'A moderator will read this. The players involved won’t be told who sent it.',
+  anonymous:
+    'A moderator will read this. The players involved won’t be told who sent it.',
   submit: 'Send report',
   sent: 'Thanks. A moderator will look into it.',
 };

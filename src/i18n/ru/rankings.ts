@@ -8,7 +8,8 @@ export const rankings: Translation<typeof source> = {
   ownPosition: 'У вас {{position}} место из {{playerCount}}',
   notRanked: 'Вас пока нет в рейтинге',
   teaser: 'Узнайте, кто впереди, и подпишитесь',
-  requirement: 'Сыграйте {{matchCount}} рейтинговых матчей с {{opponentCount}} разными соперниками.',
+  requirement:
+    'Сыграйте {{matchCount}} рейтинговых матчей с {{opponentCount}} разными соперниками.',
   matchProgress: 'Матчи: {{value}} из {{maximum}}',
   opponentProgress: 'Соперники: {{value}} из {{maximum}}',
   podiumLabel: '{{position}} место: {{name}}, {{rating}}',

@@ -5,9 +5,13 @@ import {useSubmit} from '@/data/useSubmit';
 import {translateMessage} from '@/i18n';
 import type {SceneProps} from '@/navigation/types';
 
-export function useBlockedPlayersViewModel({navigation}: SceneProps<'BlockedPlayers'>) {
+export function useBlockedPlayersViewModel({
+  navigation,
+}: SceneProps<'BlockedPlayers'>) {
   const query = useBlockedPlayerPagesInfiniteQuery({});
-  const unblock = useSubmit(useUnblockPlayerMutation(), {successMessage: translateMessage('players.block.unblocked')});
+  const unblock = useSubmit(useUnblockPlayerMutation(), {
+    successMessage: translateMessage('players.block.unblocked'),
+  });
   return {
     query,
     players: usePageItems(query),

@@ -26,7 +26,11 @@ interface NotificationRowProps {
   onPress: () => void;
 }
 
-export function NotificationRow({notification, isNew, onPress}: NotificationRowProps) {
+export function NotificationRow({
+  notification,
+  isNew,
+  onPress,
+}: NotificationRowProps) {
   const styles = useStyles();
   const {actor, category, title, body, createdAt} = notification;
   const icon = CATEGORY_ICONS[category];

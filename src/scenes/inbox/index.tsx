@@ -11,12 +11,16 @@ import {useInboxViewModel} from './useInboxViewModel';
 export function InboxScene(props: SceneProps<'Inbox'>) {
   const viewModel = useInboxViewModel(props);
   const {status, enableNotifications} = viewModel.permission;
-  const permissionBanner = (status === 'undetermined' || status === 'denied') && (
+  const permissionBanner = (status === 'undetermined' ||
+    status === 'denied') && (
     <Banner
       icon={status === 'denied' ? 'bell-off-outline' : 'bell-ring-outline'}
       title={translateMessage(`inbox.permission.${status}.title`)}
       message={translateMessage(`inbox.permission.${status}.message`)}
-      action={{label: translateMessage(`inbox.permission.${status}.action`), onPress: enableNotifications}}
+      action={{
+        label: translateMessage(`inbox.permission.${status}.action`),
+        onPress: enableNotifications,
+      }}
     />
   );
   return (
@@ -31,11 +35,18 @@ export function InboxScene(props: SceneProps<'Inbox'>) {
             illustration="bell"
             title={translateMessage('inbox.emptyTitle')}
             message={translateMessage('inbox.emptyMessage')}
-            action={{label: translateMessage('inbox.findOpponent'), onPress: viewModel.openPlayers}}
+            action={{
+              label: translateMessage('inbox.findOpponent'),
+              onPress: viewModel.openPlayers,
+            }}
           />
         }
         renderItem={notification => (
-          <NotificationRow notification={notification} isNew={viewModel.isNew(notification)} onPress={() => viewModel.openLink(notification.link)} />
+          <NotificationRow
+            notification={notification}
+            isNew={viewModel.isNew(notification)}
+            onPress={() => viewModel.openLink(notification.link)}
+          />
         )}
       />
     </Screen>

@@ -10,14 +10,18 @@ import {useSuspension} from '@/data/session/hooks';
 import type {SceneProps} from '@/navigation/types';
 
 /** Viewing the inbox clears the badge. The rows that were unread stay marked until it is left. */
-function useNewNotificationIds(notifications: Notification[] | undefined): string[] {
+function useNewNotificationIds(
+  notifications: Notification[] | undefined,
+): string[] {
   const isFocused = useIsFocused();
   const {isSuspended} = useSuspension();
   const [markNotificationsRead] = useMarkNotificationsReadMutation();
   const [newIds, setNewIds] = useState<string[]>([]);
 
   useEffect(() => {
-    const unreadIds = (notifications ?? []).filter(({id, readAt}) => readAt === null && !newIds.includes(id)).map(({id}) => id);
+    const unreadIds = (notifications ?? [])
+      .filter(({id, readAt}) => readAt === null && !newIds.includes(id))
+      .map(({id}) => id);
     if (!isFocused || unreadIds.length === 0) {
       return;
     }

@@ -43,19 +43,35 @@ export function InviteActions({viewModel}: InviteSectionProps) {
   const {matchId, counterOffer} = invite;
   if (state === 'sent') {
     return (
-      <Button requiresWriteAccess variant="danger" size="large" label={translateMessage('invites.cancel')} onPress={() => viewModel.setConfirmation('cancel')} />
+      <Button
+        requiresWriteAccess
+        variant="danger"
+        size="large"
+        label={translateMessage('invites.cancel')}
+        onPress={() => viewModel.setConfirmation('cancel')}
+      />
     );
   }
   if (invite.status === 'open') {
     return <RecipientActions viewModel={viewModel} />;
   }
   if (counterOffer) {
-    return <Button size="large" label={translateMessage('invites.viewCounterOffer')} onPress={() => viewModel.openInvite(counterOffer.id)} />;
+    return (
+      <Button
+        size="large"
+        label={translateMessage('invites.viewCounterOffer')}
+        onPress={() => viewModel.openInvite(counterOffer.id)}
+      />
+    );
   }
   if (matchId !== null && state !== 'matchCancelled') {
     return (
       <>
-        <Button variant="outline" label={translateMessage('invites.viewMatch')} onPress={() => viewModel.openMatch(matchId)} />
+        <Button
+          variant="outline"
+          label={translateMessage('invites.viewMatch')}
+          onPress={() => viewModel.openMatch(matchId)}
+        />
         {state === 'accepted' && (
           <Button
             requiresWriteAccess
@@ -69,6 +85,11 @@ export function InviteActions({viewModel}: InviteSectionProps) {
     );
   }
   return opponent.isDeleted ? null : (
-    <Button requiresWriteAccess size="large" label={translateMessage('invites.inviteAgain')} onPress={viewModel.openInviteForm} />
+    <Button
+      requiresWriteAccess
+      size="large"
+      label={translateMessage('invites.inviteAgain')}
+      onPress={viewModel.openInviteForm}
+    />
   );
 }

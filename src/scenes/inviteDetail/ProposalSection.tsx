@@ -15,13 +15,24 @@ export function ProposalSection({viewModel}: InviteSectionProps) {
   return (
     <>
       {invite.status === 'open' && invite.isTimePassed && (
-        <Banner tone="warning" message={translateMessage(isRecipient ? 'invites.timePassedReceived' : 'invites.timePassedSent')} />
+        <Banner
+          tone="warning"
+          message={translateMessage(
+            isRecipient
+              ? 'invites.timePassedReceived'
+              : 'invites.timePassedSent',
+          )}
+        />
       )}
       <ListGroup>
         <ListRow
           icon="calendar"
           title={formatProposedTime(invite.proposedAt)}
-          subtitle={translateMessage(invite.status === 'accepted' ? 'invites.agreedTime' : 'invites.proposedTime')}
+          subtitle={translateMessage(
+            invite.status === 'accepted'
+              ? 'invites.agreedTime'
+              : 'invites.proposedTime',
+          )}
         />
         <ListRow
           icon="map-marker-outline"
@@ -34,7 +45,12 @@ export function ProposalSection({viewModel}: InviteSectionProps) {
             icon="history"
             tone="mutedText"
             title={formatProposedTime(counteredInvite.proposedAt)}
-            subtitle={[translateMessage('invites.earlierOffer'), counteredInvite.club?.name].filter(Boolean).join(' · ')}
+            subtitle={[
+              translateMessage('invites.earlierOffer'),
+              counteredInvite.club?.name,
+            ]
+              .filter(Boolean)
+              .join(' · ')}
           />
         )}
       </ListGroup>

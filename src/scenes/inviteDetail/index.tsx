@@ -2,7 +2,10 @@ import {ConfirmSheet} from '@/components/ConfirmSheet';
 import {MatchupCard} from '@/components/MatchupCard';
 import {QueryBoundary} from '@/components/QueryBoundary';
 import {QueryFallback} from '@/components/QueryBoundary/QueryFallback';
-import {isRefused, type QueryStatus} from '@/components/QueryBoundary/queryStatus';
+import {
+  isRefused,
+  type QueryStatus,
+} from '@/components/QueryBoundary/queryStatus';
 import {Screen} from '@/components/Screen';
 import {CardSkeleton, ListSkeleton} from '@/components/Skeleton';
 import {type InviteDetail, useGetInviteQuery} from '@/data/api';
@@ -24,7 +27,11 @@ function LoadedInvite({invite, query, navigation}: LoadedInviteProps) {
   const {stakes, confirmation, opponent} = viewModel;
   return (
     <Screen
-      title={translateMessage(invite.leagueSeasonId === null ? 'invites.title' : 'invites.challengeTitle')}
+      title={translateMessage(
+        invite.leagueSeasonId === null
+          ? 'invites.title'
+          : 'invites.challengeTitle',
+      )}
       footer={<InviteActions viewModel={viewModel} />}
       onRefresh={query.refetch}>
       <QueryBoundary query={query} skeleton={null}>
@@ -43,8 +50,12 @@ function LoadedInvite({invite, query, navigation}: LoadedInviteProps) {
         <ConfirmSheet
           isVisible
           title={translateMessage(`invites.confirm.${confirmation}.title`)}
-          message={translateMessage(`invites.confirm.${confirmation}.message`, {name: opponent.displayName})}
-          confirmLabel={translateMessage(`invites.confirm.${confirmation}.label`)}
+          message={translateMessage(`invites.confirm.${confirmation}.message`, {
+            name: opponent.displayName,
+          })}
+          confirmLabel={translateMessage(
+            `invites.confirm.${confirmation}.label`,
+          )}
           cancelLabel={translateMessage('invites.confirm.keep')}
           isLoading={viewModel.isClosing}
           onConfirm={viewModel.closeInvite}
@@ -59,7 +70,9 @@ export function InviteDetailScene(props: SceneProps<'InviteDetail'>) {
   const query = useGetInviteQuery({inviteId: props.route.params.inviteId});
   const invite = query.currentData;
   if (invite && !isRefused(query)) {
-    return <LoadedInvite {...props} key={invite.id} invite={invite} query={query} />;
+    return (
+      <LoadedInvite {...props} key={invite.id} invite={invite} query={query} />
+    );
   }
   const skeleton = (
     <>

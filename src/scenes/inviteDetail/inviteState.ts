@@ -29,7 +29,10 @@ function getAcceptedState({match}: InviteDetail): InviteState {
   return match?.status === 'scheduled' ? 'accepted' : 'played';
 }
 
-export function getInviteState(invite: InviteDetail, isRecipient: boolean): InviteState {
+export function getInviteState(
+  invite: InviteDetail,
+  isRecipient: boolean,
+): InviteState {
   switch (invite.status) {
     case 'open':
       return isRecipient ? getReceivedState(invite) : 'sent';

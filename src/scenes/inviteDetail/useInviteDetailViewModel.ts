@@ -16,9 +16,14 @@ import {getInviteState} from './inviteState';
 
 type Confirmation = 'decline' | 'cancel';
 
-export function useInviteDetailViewModel(invite: InviteDetail, navigation: SceneProps<'InviteDetail'>['navigation']) {
+export function useInviteDetailViewModel(
+  invite: InviteDetail,
+  navigation: SceneProps<'InviteDetail'>['navigation'],
+) {
   const isRecipient = useAccount().id === invite.toId;
-  const [ownPlayer, opponent] = isRecipient ? [invite.recipient, invite.sender] : [invite.sender, invite.recipient];
+  const [ownPlayer, opponent] = isRecipient
+    ? [invite.recipient, invite.sender]
+    : [invite.sender, invite.recipient];
   const state = getInviteState(invite, isRecipient);
   const {id: inviteId, gameType} = invite;
   const pairing = {opponentId: opponent.id, gameType};
@@ -28,9 +33,15 @@ export function useInviteDetailViewModel(invite: InviteDetail, navigation: Scene
 
   const [confirmation, setConfirmation] = useState<Confirmation | null>(null);
   const closeConfirmation = () => setConfirmation(null);
-  const accept = useSubmit(useAcceptInviteMutation(), {successMessage: translateMessage('invites.acceptedToast')});
-  const decline = useSubmit(useDeclineInviteMutation(), {onSuccess: closeConfirmation});
-  const cancel = useSubmit(useCancelInviteMutation(), {onSuccess: closeConfirmation});
+  const accept = useSubmit(useAcceptInviteMutation(), {
+    successMessage: translateMessage('invites.acceptedToast'),
+  });
+  const decline = useSubmit(useDeclineInviteMutation(), {
+    onSuccess: closeConfirmation,
+  });
+  const cancel = useSubmit(useCancelInviteMutation(), {
+    onSuccess: closeConfirmation,
+  });
 
   return {
     invite,
@@ -46,13 +57,22 @@ export function useInviteDetailViewModel(invite: InviteDetail, navigation: Scene
     closeConfirmation,
     isClosing: decline.isSubmitting || cancel.isSubmitting,
     closeInvite: () => (isRecipient ? decline : cancel).submit({inviteId}),
-    openCounterForm: () => navigation.push('InviteForm', {...pairing, counteredInviteId: inviteId}),
-    openInviteForm: () => navigation.replace('InviteForm', {...pairing, leagueSeasonId}),
-    openRecordMatch: (scheduledMatchId: string) => navigation.push('RecordMatch', {...pairing, leagueSeasonId, scheduledMatchId}),
-    openInvite: (otherInviteId: string) => navigation.setParams({inviteId: otherInviteId}),
+    openCounterForm: () =>
+      navigation.push('InviteForm', {...pairing, counteredInviteId: inviteId}),
+    openInviteForm: () =>
+      navigation.replace('InviteForm', {...pairing, leagueSeasonId}),
+    openRecordMatch: (scheduledMatchId: string) =>
+      navigation.push('RecordMatch', {
+        ...pairing,
+        leagueSeasonId,
+        scheduledMatchId,
+      }),
+    openInvite: (otherInviteId: string) =>
+      navigation.setParams({inviteId: otherInviteId}),
     openMatch: (matchId: string) => navigation.push('MatchDetail', {matchId}),
     openClub: (clubId: string) => navigation.push('ClubDetail', {clubId}),
-    openProfile: () => navigation.push('PlayerProfile', {playerId: opponent.id}),
+    openProfile: () =>
+      navigation.push('PlayerProfile', {playerId: opponent.id}),
   };
 }
 

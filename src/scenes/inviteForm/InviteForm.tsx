@@ -13,14 +13,21 @@ import {translateMessage} from '@/i18n';
 import {OpponentCard} from './OpponentCard';
 import {getLatestTime} from './proposedTimes';
 import {TimeOptions} from './TimeOptions';
-import {type InviteFormProps, useInviteFormViewModel} from './useInviteFormViewModel';
+import {
+  type InviteFormProps,
+  useInviteFormViewModel,
+} from './useInviteFormViewModel';
 
 interface LabelProps {
   title: string;
   submitLabel: string;
 }
 
-export function InviteForm({title, submitLabel, ...props}: InviteFormProps & LabelProps) {
+export function InviteForm({
+  title,
+  submitLabel,
+  ...props
+}: InviteFormProps & LabelProps) {
   const viewModel = useInviteFormViewModel(props);
   const {subject} = props;
   const {gameType, conflictingInviteId} = viewModel;
@@ -37,13 +44,18 @@ export function InviteForm({title, submitLabel, ...props}: InviteFormProps & Lab
   );
   return (
     <Screen title={title} footer={footer}>
-      {!subject.fixedGameType && <GameTypeSelector value={gameType} onChange={viewModel.setGameType} />}
+      {!subject.fixedGameType && (
+        <GameTypeSelector value={gameType} onChange={viewModel.setGameType} />
+      )}
       <OpponentCard subject={subject} gameType={gameType} />
       {conflictingInviteId && (
         <Banner
           tone="warning"
           message={translateMessage('invites.form.alreadyOpen')}
-          action={{label: translateMessage('invites.form.viewOpen'), onPress: () => viewModel.openInvite(conflictingInviteId)}}
+          action={{
+            label: translateMessage('invites.form.viewOpen'),
+            onPress: () => viewModel.openInvite(conflictingInviteId),
+          }}
         />
       )}
       <SectionHeader title={translateMessage('invites.form.when')} />
@@ -59,9 +71,16 @@ export function InviteForm({title, submitLabel, ...props}: InviteFormProps & Lab
           maximumDate={getLatestTime(currentTime)}
           onChange={viewModel.setTime}
         />
-        <ClubField appearance="row" picker={viewModel.clubPicker} value={viewModel.club} onChange={viewModel.setClub} />
+        <ClubField
+          appearance="row"
+          picker={viewModel.clubPicker}
+          value={viewModel.club}
+          onChange={viewModel.setClub}
+        />
       </ListGroup>
-      <Text variant="small" tone="mutedText">{translateMessage('invites.form.expiryNote')}</Text>
+      <Text variant="small" tone="mutedText">
+        {translateMessage('invites.form.expiryNote')}
+      </Text>
       <DiscardGuard isActive={viewModel.hasUnsentChanges} />
     </Screen>
   );

@@ -9,9 +9,14 @@ import type {GameType} from '@/utils/gameTypes';
 
 import type {InviteSubject} from './useInviteSubject';
 
-function describeSubject({league, counteredInvite: invite}: InviteSubject): string {
+function describeSubject({
+  league,
+  counteredInvite: invite,
+}: InviteSubject): string {
   if (invite) {
-    const offer = [formatDateTime(invite.proposedAt), invite.club?.name].filter(Boolean).join(' · ');
+    const offer = [formatDateTime(invite.proposedAt), invite.club?.name]
+      .filter(Boolean)
+      .join(' · ');
     return translateMessage('invites.form.theirOffer', {offer});
   }
   return league?.name ?? translateMessage('invites.friendly');
@@ -29,11 +34,15 @@ export function OpponentCard({subject, gameType}: OpponentCardProps) {
         <Avatar player={subject.opponent} size={52} />
         <Column isFlexible>
           <Text variant="heading">{subject.opponent.displayName}</Text>
-          <Text variant="small" tone="mutedText">{describeSubject(subject)}</Text>
+          <Text variant="small" tone="mutedText">
+            {describeSubject(subject)}
+          </Text>
         </Column>
         <Column align="center" gap="xs">
           <GameBall gameType={gameType} size={30} />
-          <Text variant="caption" tone="mutedText">{translateMessage(`gameTypes.${gameType}`)}</Text>
+          <Text variant="caption" tone="mutedText">
+            {translateMessage(`gameTypes.${gameType}`)}
+          </Text>
         </Column>
       </Row>
     </Card>

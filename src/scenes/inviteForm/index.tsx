@@ -8,7 +8,10 @@ import type {SceneParamList, SceneProps} from '@/navigation/types';
 import {InviteForm} from './InviteForm';
 import {useInviteSubject} from './useInviteSubject';
 
-function getLabelKeys({counteredInviteId, leagueSeasonId}: SceneParamList['InviteForm']) {
+function getLabelKeys({
+  counteredInviteId,
+  leagueSeasonId,
+}: SceneParamList['InviteForm']) {
   if (counteredInviteId) {
     return ['invites.form.counterTitle', 'invites.form.sendCounter'] as const;
   }
@@ -19,12 +22,23 @@ function getLabelKeys({counteredInviteId, leagueSeasonId}: SceneParamList['Invit
 
 export function InviteFormScene(props: SceneProps<'InviteForm'>) {
   // A link may lack every parameter.
-  const params = {opponentId: '', ...(props.route.params as Partial<SceneParamList['InviteForm']>)};
+  const params = {
+    opponentId: '',
+    ...(props.route.params as Partial<SceneParamList['InviteForm']>),
+  };
   const {query, subject} = useInviteSubject(params);
   const [titleKey, submitKey] = getLabelKeys(params);
   const title = translateMessage(titleKey);
   if (subject) {
-    return <InviteForm {...props} key={subject.opponent.id} subject={subject} title={title} submitLabel={translateMessage(submitKey)} />;
+    return (
+      <InviteForm
+        {...props}
+        key={subject.opponent.id}
+        subject={subject}
+        title={title}
+        submitLabel={translateMessage(submitKey)}
+      />
+    );
   }
   const skeleton = (
     <>
@@ -40,7 +54,11 @@ export function InviteFormScene(props: SceneProps<'InviteForm'>) {
           illustration="search"
           title={translateMessage('invites.form.unavailableTitle')}
           message={translateMessage('invites.form.unavailableMessage')}
-          action={{label: translateMessage('common.back'), variant: 'outline', onPress: props.navigation.goBack}}
+          action={{
+            label: translateMessage('common.back'),
+            variant: 'outline',
+            onPress: props.navigation.goBack,
+          }}
         />
       </QueryBoundary>
     </Screen>

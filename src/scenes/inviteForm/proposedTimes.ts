@@ -9,7 +9,8 @@ const MAXIMUM_LEAD_DAYS = 90;
 /** Returns the next 19:00 that leaves the opponent an hour to answer. */
 export function getDefaultTime(currentTime: Date): Date {
   const evening = dayjs(currentTime).hour(DEFAULT_HOUR).startOf('hour');
-  const hasNotice = evening.diff(currentTime, 'minute') >= MINIMUM_NOTICE_MINUTES;
+  const hasNotice =
+    evening.diff(currentTime, 'minute') >= MINIMUM_NOTICE_MINUTES;
   return (hasNotice ? evening : evening.add(1, 'day')).toDate();
 }
 
@@ -19,11 +20,18 @@ export function getLatestTime(currentTime: Date): Date {
 
 /** Returns the time of day of `time` on each day of the week that starts at `currentTime`. */
 export function listDayOptions(time: Date, currentTime: Date): Date[] {
-  const timeToday = dayjs(currentTime).hour(time.getHours()).minute(time.getMinutes()).startOf('minute');
-  return Array.from({length: SUGGESTED_DAY_COUNT}, (_item, index) => timeToday.add(index, 'day').toDate());
+  const timeToday = dayjs(currentTime)
+    .hour(time.getHours())
+    .minute(time.getMinutes())
+    .startOf('minute');
+  return Array.from({length: SUGGESTED_DAY_COUNT}, (_item, index) =>
+    timeToday.add(index, 'day').toDate(),
+  );
 }
 
 /** Returns the usual playing hours on the day of `time` that are after `currentTime`. */
 export function listHourOptions(time: Date, currentTime: Date): Date[] {
-  return SUGGESTED_HOURS.map(hour => dayjs(time).hour(hour).startOf('hour').toDate()).filter(option => option > currentTime);
+  return SUGGESTED_HOURS.map(hour =>
+    dayjs(time).hour(hour).startOf('hour').toDate(),
+  ).filter(option => option > currentTime);
 }

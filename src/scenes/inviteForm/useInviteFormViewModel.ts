@@ -1,6 +1,12 @@
 import {useEffect, useState} from 'react';
 
-import {type ClubSummary, type InviteDetail, useCounterInviteMutation, useCreateInviteMutation, useListOpenInvitesQuery} from '@/data/api';
+import {
+  type ClubSummary,
+  type InviteDetail,
+  useCounterInviteMutation,
+  useCreateInviteMutation,
+  useListOpenInvitesQuery,
+} from '@/data/api';
 import {useClubPicker} from '@/data/clubs/useClubPicker';
 import {useGameTypeChoice} from '@/data/players/useGameTypeChoice';
 import {useSubmit} from '@/data/useSubmit';
@@ -19,24 +25,41 @@ interface Proposal {
   club: ClubSummary | null;
 }
 
-function getInitialProposal({counteredInvite: invite}: InviteSubject): Proposal {
+function getInitialProposal({
+  counteredInvite: invite,
+}: InviteSubject): Proposal {
   return {
-    time: invite && !invite.isTimePassed ? new Date(invite.proposedAt) : getDefaultTime(new Date()),
+    time:
+      invite && !invite.isTimePassed
+        ? new Date(invite.proposedAt)
+        : getDefaultTime(new Date()),
     club: invite?.club ?? null,
   };
 }
 
-function validateProposal({time, club}: Proposal, {counteredInvite: invite}: InviteSubject): string | undefined {
+function validateProposal(
+  {time, club}: Proposal,
+  {counteredInvite: invite}: InviteSubject,
+): string | undefined {
   if (time.getTime() <= Date.now()) {
     return translateMessage('invites.form.timePassed');
   }
-  const isUnchanged = invite && time.getTime() === Date.parse(invite.proposedAt) && club?.id === invite.club?.id;
+  const isUnchanged =
+    invite &&
+    time.getTime() === Date.parse(invite.proposedAt) &&
+    club?.id === invite.club?.id;
   return isUnchanged ? translateMessage('invites.form.unchanged') : undefined;
 }
 
-export function useInviteFormViewModel({navigation, route, subject}: InviteFormProps) {
+export function useInviteFormViewModel({
+  navigation,
+  route,
+  subject,
+}: InviteFormProps) {
   const {opponent, fixedGameType, league, counteredInvite} = subject;
-  const [gameType, setGameType] = useGameTypeChoice(fixedGameType ?? route.params.gameType);
+  const [gameType, setGameType] = useGameTypeChoice(
+    fixedGameType ?? route.params.gameType,
+  );
   const [initialProposal] = useState(() => getInitialProposal(subject));
   const [proposal, setProposal] = useState(initialProposal);
   const [hasSubmitted, setHasSubmitted] = useState(false);
@@ -44,12 +67,15 @@ export function useInviteFormViewModel({navigation, route, subject}: InviteFormP
   const openInvites = useListOpenInvitesQuery().data?.items;
 
   const submitOptions = {
-    successMessage: translateMessage('invites.form.sent', {name: opponent.displayName}),
+    successMessage: translateMessage('invites.form.sent', {
+      name: opponent.displayName,
+    }),
     onSuccess: (invite: InviteDetail) => setSentInviteId(invite.id),
   };
   const create = useSubmit(useCreateInviteMutation(), submitOptions);
   const counter = useSubmit(useCounterInviteMutation(), submitOptions);
-  const isSubmitting = create.isSubmitting || counter.isSubmitting || sentInviteId !== undefined;
+  const isSubmitting =
+    create.isSubmitting || counter.isSubmitting || sentInviteId !== undefined;
 
   // In an effect, so that the discard guard is inactive before the screen is removed.
   useEffect(() => {
@@ -68,16 +94,29 @@ export function useInviteFormViewModel({navigation, route, subject}: InviteFormP
     if (validateProposal(proposal, subject)) {
       return;
     }
-    const proposalRequest = {proposedAt: proposal.time.toISOString(), clubId: proposal.club?.id};
+    const proposalRequest = {
+      proposedAt: proposal.time.toISOString(),
+      clubId: proposal.club?.id,
+    };
     if (counteredInvite) {
       void counter.submit({inviteId: counteredInvite.id, proposalRequest});
     } else {
-      void create.submit({inviteRequest: {...proposalRequest, toId: opponent.id, gameType, leagueSeasonId: league?.seasonId}});
+      void create.submit({
+        inviteRequest: {
+          ...proposalRequest,
+          toId: opponent.id,
+          gameType,
+          leagueSeasonId: league?.seasonId,
+        },
+      });
     }
   }
 
   const conflictingInvite = openInvites?.find(
-    invite => invite.id !== counteredInvite?.id && invite.gameType === gameType && [invite.fromId, invite.toId].includes(opponent.id),
+    invite =>
+      invite.id !== counteredInvite?.id &&
+      invite.gameType === gameType &&
+      [invite.fromId, invite.toId].includes(opponent.id),
   );
 
   return {
@@ -92,6 +131,7 @@ export function useInviteFormViewModel({navigation, route, subject}: InviteFormP
     hasUnsentChanges: proposal !== initialProposal && !isSubmitting,
     isSubmitting,
     sendInvite,
-    openInvite: (inviteId: string) => navigation.push('InviteDetail', {inviteId}),
+    openInvite: (inviteId: string) =>
+      navigation.push('InviteDetail', {inviteId}),
   };
 }

@@ -1,7 +1,13 @@
 import {skipToken} from '@reduxjs/toolkit/query';
 
 import type {QueryStatus} from '@/components/QueryBoundary/queryStatus';
-import {type Invite, type PlayerSummary, useGetInviteQuery, useGetPlayerQuery, useListOwnLeagueSeasonsQuery} from '@/data/api';
+import {
+  type Invite,
+  type PlayerSummary,
+  useGetInviteQuery,
+  useGetPlayerQuery,
+  useListOwnLeagueSeasonsQuery,
+} from '@/data/api';
 import type {SceneParamList} from '@/navigation/types';
 import type {GameType} from '@/utils/gameTypes';
 
@@ -20,19 +26,48 @@ interface SubjectResult {
 }
 
 /** A challenge names its opponent through the season, because a block hides only the profile. */
-export function useInviteSubject({opponentId, leagueSeasonId, counteredInviteId}: SceneParamList['InviteForm']): SubjectResult {
-  const inviteQuery = useGetInviteQuery(counteredInviteId ? {inviteId: counteredInviteId} : skipToken);
-  const seasonQuery = useListOwnLeagueSeasonsQuery(undefined, {skip: !leagueSeasonId});
-  const playerQuery = useGetPlayerQuery({playerId: opponentId}, {skip: Boolean(counteredInviteId ?? leagueSeasonId)});
+export function useInviteSubject({
+  opponentId,
+  leagueSeasonId,
+  counteredInviteId,
+}: SceneParamList['InviteForm']): SubjectResult {
+  const inviteQuery = useGetInviteQuery(
+    counteredInviteId ? {inviteId: counteredInviteId} : skipToken,
+  );
+  const seasonQuery = useListOwnLeagueSeasonsQuery(undefined, {
+    skip: !leagueSeasonId,
+  });
+  const playerQuery = useGetPlayerQuery(
+    {playerId: opponentId},
+    {skip: Boolean(counteredInviteId ?? leagueSeasonId)},
+  );
 
   if (counteredInviteId) {
     const invite = inviteQuery.currentData;
-    return {query: inviteQuery, subject: invite && {opponent: invite.sender, fixedGameType: invite.gameType, counteredInvite: invite}};
+    return {
+      query: inviteQuery,
+      subject: invite && {
+        opponent: invite.sender,
+        fixedGameType: invite.gameType,
+        counteredInvite: invite,
+      },
+    };
   }
   if (leagueSeasonId) {
-    const season = seasonQuery.currentData?.items.find(({seasonId}) => seasonId === leagueSeasonId);
-    const opponent = season?.opponents.find(({player}) => player.id === opponentId)?.player;
-    return {query: seasonQuery, subject: opponent && {opponent, fixedGameType: season.gameType, league: season}};
+    const season = seasonQuery.currentData?.items.find(
+      ({seasonId}) => seasonId === leagueSeasonId,
+    );
+    const opponent = season?.opponents.find(
+      ({player}) => player.id === opponentId,
+    )?.player;
+    return {
+      query: seasonQuery,
+      subject: opponent && {
+        opponent,
+        fixedGameType: season.gameType,
+        league: season,
+      },
+    };
   }
   const opponent = playerQuery.currentData;
   return {query: playerQuery, subject: opponent && {opponent}};

@@ -1,10 +1,12 @@
 import {Banner} from '@/components/Banner';
 import {ConfirmSheet} from '@/components/ConfirmSheet';
+import {IconButton} from '@/components/IconButton';
 import {MatchFacts} from '@/components/MatchFacts';
 import {MatchScoreCard} from '@/components/MatchScoreCard';
 import {MatchSkeleton} from '@/components/MatchSkeleton';
 import {ProjectionCard} from '@/components/ProjectionCard';
 import {QueryBoundary} from '@/components/QueryBoundary';
+import {ReportSheet} from '@/components/ReportSheet';
 import {Screen} from '@/components/Screen';
 import {translateMessage} from '@/i18n';
 import type {SceneProps} from '@/navigation/types';
@@ -20,6 +22,16 @@ export function MatchDetailScene(props: SceneProps<'MatchDetail'>) {
   return (
     <Screen
       title={translateMessage('matchDetail.title')}
+      actions={
+        viewModel.isReportable && (
+          <IconButton
+            requiresWriteAccess
+            icon="flag-outline"
+            label={translateMessage('report.match.title')}
+            onPress={viewModel.reportForm.open}
+          />
+        )
+      }
       onRefresh={query.refetch}>
       <QueryBoundary query={query} skeleton={<MatchSkeleton />}>
         {match => (
@@ -64,6 +76,7 @@ export function MatchDetailScene(props: SceneProps<'MatchDetail'>) {
           onClose={() => setCancellation(undefined)}
         />
       )}
+      <ReportSheet form={viewModel.reportForm} />
     </Screen>
   );
 }

@@ -8,10 +8,13 @@ import {
 import {useMatch} from '@/data/matches/useMatch';
 import {useMatchUpdate} from '@/data/matches/useMatchUpdate';
 import {useResultResponse} from '@/data/matches/useResultResponse';
+import {useReportForm} from '@/data/reports/useReportForm';
 import {useAccount} from '@/data/session/hooks';
 import {useSubmit} from '@/data/useSubmit';
 import {translateMessage} from '@/i18n';
 import type {SceneProps} from '@/navigation/types';
+
+const REPORTABLE_STATUSES = ['pending_confirmation', 'confirmed'] as const;
 
 export type Cancellation = 'withdraw' | 'cancel';
 
@@ -43,6 +46,10 @@ export function useMatchDetailViewModel({
   const submission = cancellation && submissions[cancellation];
 
   return {
+    reportForm: useReportForm('match', matchId),
+    isReportable: REPORTABLE_STATUSES.some(
+      status => status === query.currentData?.status,
+    ),
     query,
     accountId,
     response: useResultResponse(),

@@ -12,7 +12,11 @@ import {formatLongDate, translateMessage} from '@/i18n';
 
 import {useStyles} from './styles';
 
-export function AchievementSection({achievements}: {achievements: EarnedAchievement[]}) {
+export function AchievementSection({
+  achievements,
+}: {
+  achievements: EarnedAchievement[];
+}) {
   const styles = useStyles();
   const [selected, setSelected] = useState<EarnedAchievement | null>(null);
   if (achievements.length === 0) {
@@ -21,20 +25,34 @@ export function AchievementSection({achievements}: {achievements: EarnedAchievem
   return (
     <>
       <SectionHeader title={translateMessage('players.profile.achievements')} />
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.carousel} contentContainerStyle={styles.carouselContent}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.carousel}
+        contentContainerStyle={styles.carouselContent}>
         {achievements.map(achievement => (
-          <Touchable key={achievement.code} onPress={() => setSelected(achievement)} style={styles.achievement}>
+          <Touchable
+            key={achievement.code}
+            onPress={() => setSelected(achievement)}
+            style={styles.achievement}>
             <AchievementBadge code={achievement.code} size={64} />
-            <Text variant="caption" align="center">{achievement.title}</Text>
+            <Text variant="caption" align="center">
+              {achievement.title}
+            </Text>
           </Touchable>
         ))}
       </ScrollView>
       {selected && (
-        <Sheet isVisible title={selected.title} onClose={() => setSelected(null)}>
+        <Sheet
+          isVisible
+          title={selected.title}
+          onClose={() => setSelected(null)}>
           <Column align="center" gap="sm">
             <AchievementBadge code={selected.code} size={112} />
             <Text align="center">{selected.condition}</Text>
-            <Text variant="small" tone="mutedText">{formatLongDate(selected.earnedAt)}</Text>
+            <Text variant="small" tone="mutedText">
+              {formatLongDate(selected.earnedAt)}
+            </Text>
           </Column>
         </Sheet>
       )}

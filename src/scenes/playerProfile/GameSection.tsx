@@ -23,14 +23,23 @@ function RatingCard({game, cityName}: {game: GameProfile; cityName: string}) {
     <Card isGlowing>
       <Row isWrapping>
         <Column accessible style={styles.ratingSummary}>
-          <Text variant="hero" tone={isRated ? 'text' : 'mutedText'}>{game.rating}</Text>
+          <Text variant="hero" tone={isRated ? 'text' : 'mutedText'}>
+            {game.rating}
+          </Text>
           {game.cityPosition !== null && (
             <Text variant="smallStrong" tone="gold">
-              {translateMessage('players.profile.cityPosition', {position: game.cityPosition, city: cityName})}
+              {translateMessage('players.profile.cityPosition', {
+                position: game.cityPosition,
+                city: cityName,
+              })}
             </Text>
           )}
           <Text variant="small" tone="mutedText">
-            {isRated ? translateMessage('players.profile.ratedMatchCount', {count: game.ratedMatches}) : translateMessage('players.noMatches')}
+            {isRated
+              ? translateMessage('players.profile.ratedMatchCount', {
+                  count: game.ratedMatches,
+                })
+              : translateMessage('players.noMatches')}
           </Text>
         </Column>
         {isRated && (
@@ -47,11 +56,18 @@ export function GameSection({player, viewModel}: ProfileSectionProps) {
   const game = findRating(player.games, viewModel.gameType);
   return (
     <>
-      <GameTypeSelector value={viewModel.gameType} onChange={viewModel.setGameType} />
+      <GameTypeSelector
+        value={viewModel.gameType}
+        onChange={viewModel.setGameType}
+      />
       {game && <RatingCard game={game} cityName={player.cityName} />}
       {game?.matchup && (
         <>
-          <SectionHeader title={translateMessage('players.profile.versus', {name: getFirstName(player.displayName)})} />
+          <SectionHeader
+            title={translateMessage('players.profile.versus', {
+              name: getFirstName(player.displayName),
+            })}
+          />
           <MatchupCard
             winProbability={game.matchup.winProbability}
             headToHead={game.matchup.headToHead}

@@ -8,12 +8,17 @@ import {Tag} from '@/components/Tag';
 import {Text} from '@/components/Text';
 import {formatDate, formatOrdinal, translateMessage} from '@/i18n';
 
-import type {PlayerProfileViewModel, ProfileSectionProps} from './usePlayerProfileViewModel';
+import type {
+  PlayerProfileViewModel,
+  ProfileSectionProps,
+} from './usePlayerProfileViewModel';
 
 export function MatchSection({player, viewModel}: ProfileSectionProps) {
   return (
     <>
-      <SectionHeader title={translateMessage('players.profile.recentMatches')} />
+      <SectionHeader
+        title={translateMessage('players.profile.recentMatches')}
+      />
       {player.recentMatches.length === 0 ? (
         <EmptyState
           isCompact
@@ -24,7 +29,12 @@ export function MatchSection({player, viewModel}: ProfileSectionProps) {
       ) : (
         <ListGroup>
           {player.recentMatches.map(match => (
-            <MatchRow key={match.id} match={match} playerId={player.id} onPress={() => viewModel.openMatch(match.id)} />
+            <MatchRow
+              key={match.id}
+              match={match}
+              playerId={player.id}
+              onPress={() => viewModel.openMatch(match.id)}
+            />
           ))}
         </ListGroup>
       )}
@@ -34,13 +44,21 @@ export function MatchSection({player, viewModel}: ProfileSectionProps) {
 
 function FinalPlace({finalPlace}: {finalPlace: number}) {
   return finalPlace === 1 ? (
-    <Tag icon="trophy" tone="gold" label={translateMessage('players.profile.champion')} />
+    <Tag
+      icon="trophy"
+      tone="gold"
+      label={translateMessage('players.profile.champion')}
+    />
   ) : (
     <Text variant="heading">{formatOrdinal(finalPlace)}</Text>
   );
 }
 
-export function TournamentSection({viewModel}: {viewModel: PlayerProfileViewModel}) {
+export function TournamentSection({
+  viewModel,
+}: {
+  viewModel: PlayerProfileViewModel;
+}) {
   if (viewModel.tournaments.length === 0) {
     return null;
   }
@@ -53,8 +71,13 @@ export function TournamentSection({viewModel}: {viewModel: PlayerProfileViewMode
             key={tournament.id}
             leading={<GameBall gameType={tournament.gameType} size={32} />}
             title={tournament.name}
-            subtitle={[formatDate(tournament.startsAt), ...prizes.map(prize => prize.description)].join(' · ')}
-            trailing={finalPlace !== null && <FinalPlace finalPlace={finalPlace} />}
+            subtitle={[
+              formatDate(tournament.startsAt),
+              ...prizes.map(prize => prize.description),
+            ].join(' · ')}
+            trailing={
+              finalPlace !== null && <FinalPlace finalPlace={finalPlace} />
+            }
             onPress={() => viewModel.openTournament(tournament.id)}
           />
         ))}

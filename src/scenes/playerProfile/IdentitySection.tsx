@@ -20,29 +20,48 @@ export function IdentitySection({player, viewModel}: ProfileSectionProps) {
         <Avatar player={player} size={80} />
         <Column isFlexible gap="xs">
           <Column>
-            <Text role="heading" aria-level={2} variant="title">{player.displayName}</Text>
+            <Text role="heading" aria-level={2} variant="title">
+              {player.displayName}
+            </Text>
             <Text variant="small" tone="mutedText">
-              {translateMessage('players.profile.joined', {city: player.cityName, date: formatMonthAndYear(player.createdAt)})}
+              {translateMessage('players.profile.joined', {
+                city: player.cityName,
+                date: formatMonthAndYear(player.createdAt),
+              })}
             </Text>
           </Column>
           <Row isWrapping gap="xs">
             <Tag
               icon="shield-star-outline"
               tone={player.reputation < 0 ? 'negative' : 'gold'}
-              label={translateMessage('players.profile.reputation', {value: player.reputation})}
+              label={translateMessage('players.profile.reputation', {
+                value: player.reputation,
+              })}
             />
-            <Tag icon="account-multiple-outline" label={translateMessage('players.profile.followerCount', {count: player.followerCount})} />
+            <Tag
+              icon="account-multiple-outline"
+              label={translateMessage('players.profile.followerCount', {
+                count: player.followerCount,
+              })}
+            />
           </Row>
         </Column>
       </Row>
-      {!player.isActive && !viewModel.isOwn && <Banner tone="warning" message={translateMessage('players.profile.inactive')} />}
+      {!player.isActive && !viewModel.isOwn && (
+        <Banner
+          tone="warning"
+          message={translateMessage('players.profile.inactive')}
+        />
+      )}
       {openInvites.length > 0 && (
         <ListGroup>
           {openInvites.map(invite => (
             <ListRow
               key={invite.id}
               icon="email-outline"
-              title={translateMessage('players.profile.openInvite', {game: translateMessage(`gameTypes.${invite.gameType}`)})}
+              title={translateMessage('players.profile.openInvite', {
+                game: translateMessage(`gameTypes.${invite.gameType}`),
+              })}
               subtitle={formatDateTime(invite.proposedAt)}
               onPress={() => viewModel.openInvite(invite.id)}
             />

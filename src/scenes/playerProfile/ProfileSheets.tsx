@@ -45,7 +45,9 @@ export function ProfileSheets({player, viewModel}: ProfileSectionProps) {
       <ConfirmSheet
         isDestructive
         isVisible={viewModel.visibleSheet === 'block'}
-        title={translateMessage('players.block.title', {name: player.displayName})}
+        title={translateMessage('players.block.title', {
+          name: player.displayName,
+        })}
         message={translateMessage('players.block.message')}
         confirmLabel={translateMessage('players.block.confirm')}
         isLoading={viewModel.isBlocking}

@@ -22,11 +22,19 @@ export function PlayerProfileScene(props: SceneProps<'PlayerProfile'>) {
   const player = isRefused(query) ? undefined : query.currentData;
 
   const menuButton = player && (
-    <IconButton icon="dots-horizontal" label={translateMessage('common.more')} onPress={() => viewModel.setVisibleSheet('menu')} />
+    <IconButton
+      icon="dots-horizontal"
+      label={translateMessage('common.more')}
+      onPress={() => viewModel.setVisibleSheet('menu')}
+    />
   );
   const footer = player && !viewModel.isOwn && (
     <Row isWrapping gap="sm">
-      <FollowButton appearance="button" player={player} follows={viewModel.follows} />
+      <FollowButton
+        appearance="button"
+        player={player}
+        follows={viewModel.follows}
+      />
       <Button
         requiresWriteAccess
         isFlexible
@@ -48,7 +56,11 @@ export function PlayerProfileScene(props: SceneProps<'PlayerProfile'>) {
   );
 
   return (
-    <Screen title={translateMessage('players.profile.title')} actions={menuButton} footer={footer} onRefresh={viewModel.refresh}>
+    <Screen
+      title={translateMessage('players.profile.title')}
+      actions={menuButton}
+      footer={footer}
+      onRefresh={viewModel.refresh}>
       <QueryBoundary query={query} skeleton={skeleton}>
         {profile => (
           <>

@@ -6,5 +6,10 @@ export const useStyles = createStyles(() => ({
   trend: {flexGrow: 1, flexBasis: 96},
   carousel: {flexGrow: 0, marginHorizontal: -spacing.lg},
   carouselContent: {gap: spacing.sm, paddingHorizontal: spacing.lg},
-  achievement: {alignItems: 'center', gap: spacing.xs, minWidth: 72, maxWidth: 128},
+  achievement: {
+    alignItems: 'center',
+    gap: spacing.xs,
+    minWidth: 72,
+    maxWidth: 128,
+  },
 }));

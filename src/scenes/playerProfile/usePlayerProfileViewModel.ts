@@ -1,6 +1,12 @@
 import {useState} from 'react';
 
-import {type PlayerProfile, useBlockPlayerMutation, useGetPlayerQuery, useListOpenInvitesQuery, useListPastTournamentsQuery} from '@/data/api';
+import {
+  type PlayerProfile,
+  useBlockPlayerMutation,
+  useGetPlayerQuery,
+  useListOpenInvitesQuery,
+  useListPastTournamentsQuery,
+} from '@/data/api';
 import {useFollows} from '@/data/players/useFollows';
 import {useShareProfile} from '@/data/players/useShareProfile';
 import {useReportForm} from '@/data/reports/useReportForm';
@@ -13,15 +19,24 @@ import {getMostPlayedGameType} from '@/utils/ratings';
 
 const TOURNAMENT_COUNT = 5;
 
-export function usePlayerProfileViewModel({navigation, route}: SceneProps<'PlayerProfile'>) {
+export function usePlayerProfileViewModel({
+  navigation,
+  route,
+}: SceneProps<'PlayerProfile'>) {
   const {playerId} = route.params;
   const isOwn = useAccount().id === playerId;
   const query = useGetPlayerQuery({playerId});
-  const tournamentQuery = useListPastTournamentsQuery({playerId, limit: TOURNAMENT_COUNT});
+  const tournamentQuery = useListPastTournamentsQuery({
+    playerId,
+    limit: TOURNAMENT_COUNT,
+  });
   const inviteQuery = useListOpenInvitesQuery(undefined, {skip: isOwn});
   const [chosenGameType, setGameType] = useState<GameType>();
-  const [visibleSheet, setVisibleSheet] = useState<'menu' | 'block' | null>(null);
-  const gameType = chosenGameType ?? getMostPlayedGameType(query.currentData?.games ?? []);
+  const [visibleSheet, setVisibleSheet] = useState<'menu' | 'block' | null>(
+    null,
+  );
+  const gameType =
+    chosenGameType ?? getMostPlayedGameType(query.currentData?.games ?? []);
   const block = useSubmit(useBlockPlayerMutation(), {
     successMessage: translateMessage('players.block.done'),
     onSuccess() {
@@ -34,7 +49,10 @@ export function usePlayerProfileViewModel({navigation, route}: SceneProps<'Playe
     query,
     isOwn,
     tournaments: tournamentQuery.currentData?.items ?? [],
-    openInvites: inviteQuery.currentData?.items.filter(invite => [invite.fromId, invite.toId].includes(playerId)) ?? [],
+    openInvites:
+      inviteQuery.currentData?.items.filter(invite =>
+        [invite.fromId, invite.toId].includes(playerId),
+      ) ?? [],
     refresh: () => Promise.all([query.refetch(), tournamentQuery.refetch()]),
     gameType,
     setGameType,
@@ -45,15 +63,21 @@ export function usePlayerProfileViewModel({navigation, route}: SceneProps<'Playe
     setVisibleSheet,
     isBlocking: block.isSubmitting,
     blockPlayer: () => block.submit({playerId}),
-    openInviteForm: () => navigation.push('InviteForm', {opponentId: playerId, gameType}),
-    openRecordMatch: () => navigation.push('RecordMatch', {opponentId: playerId, gameType}),
-    openInvite: (inviteId: string) => navigation.push('InviteDetail', {inviteId}),
+    openInviteForm: () =>
+      navigation.push('InviteForm', {opponentId: playerId, gameType}),
+    openRecordMatch: () =>
+      navigation.push('RecordMatch', {opponentId: playerId, gameType}),
+    openInvite: (inviteId: string) =>
+      navigation.push('InviteDetail', {inviteId}),
     openMatch: (matchId: string) => navigation.push('MatchDetail', {matchId}),
-    openTournament: (tournamentId: string) => navigation.push('TournamentDetail', {tournamentId}),
+    openTournament: (tournamentId: string) =>
+      navigation.push('TournamentDetail', {tournamentId}),
   };
 }
 
-export type PlayerProfileViewModel = ReturnType<typeof usePlayerProfileViewModel>;
+export type PlayerProfileViewModel = ReturnType<
+  typeof usePlayerProfileViewModel
+>;
 
 export interface ProfileSectionProps {
   player: PlayerProfile;

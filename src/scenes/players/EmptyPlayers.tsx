@@ -15,9 +15,15 @@ export function EmptyPlayers({viewModel}: {viewModel: PlayersViewModel}) {
     return (
       <EmptyState
         illustration="players"
-        title={translateMessage('players.empty.cityTitle', {city: viewModel.cityName})}
+        title={translateMessage('players.empty.cityTitle', {
+          city: viewModel.cityName,
+        })}
         message={translateMessage('players.empty.cityMessage')}
-        action={{label: translateMessage('players.profile.share'), icon: 'share-variant', onPress: viewModel.shareOwnProfile}}
+        action={{
+          label: translateMessage('players.profile.share'),
+          icon: 'share-variant',
+          onPress: viewModel.shareOwnProfile,
+        }}
       />
     );
   }
@@ -27,7 +33,11 @@ export function EmptyPlayers({viewModel}: {viewModel: PlayersViewModel}) {
       illustration={cause === 'following' ? 'players' : 'search'}
       title={translateMessage(`players.empty.${cause}Title`)}
       message={translateMessage(`players.empty.${cause}Message`)}
-      action={{label: translateMessage('players.empty.showAll'), variant: 'outline', onPress: viewModel.clearFilters}}
+      action={{
+        label: translateMessage('players.empty.showAll'),
+        variant: 'outline',
+        onPress: viewModel.clearFilters,
+      }}
     />
   );
 }

@@ -25,13 +25,20 @@ export function RankingsCard({cityName, standing, onPress}: RankingsCardProps) {
           <Icon name="podium" size={26} tone="gold" />
         </View>
         <Column isFlexible>
-          <Text variant="heading">{translateMessage('rankings.areaTitle', {area: cityName})}</Text>
+          <Text variant="heading">
+            {translateMessage('rankings.areaTitle', {area: cityName})}
+          </Text>
           {standing?.position ? (
             <Text variant="smallStrong" tone="gold">
-              {translateMessage('rankings.ownPosition', {position: formatOrdinal(standing.position), playerCount: standing.rankedPlayerCount})}
+              {translateMessage('rankings.ownPosition', {
+                position: formatOrdinal(standing.position),
+                playerCount: standing.rankedPlayerCount,
+              })}
             </Text>
           ) : (
-            <Text variant="small" tone="mutedText">{translateMessage('rankings.teaser')}</Text>
+            <Text variant="small" tone="mutedText">
+              {translateMessage('rankings.teaser')}
+            </Text>
           )}
         </Column>
         <Icon name="chevron-right" tone="mutedText" />

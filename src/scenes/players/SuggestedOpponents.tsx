@@ -30,20 +30,32 @@ export function SuggestedOpponents({viewModel}: {viewModel: PlayersViewModel}) {
     <>
       <SectionHeader title={translateMessage('players.suggested')} />
       {players ? (
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.carousel} contentContainerStyle={styles.carouselContent}>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={styles.carousel}
+          contentContainerStyle={styles.carouselContent}>
           {players.map(player => (
             <Card key={player.id} style={[styles.suggestion, cardWidth]}>
-              <Touchable onPress={() => viewModel.openProfile(player.id)} style={styles.suggestedPlayer}>
+              <Touchable
+                onPress={() => viewModel.openProfile(player.id)}
+                style={styles.suggestedPlayer}>
                 <Avatar player={player} size={52} />
-                <Text variant="smallStrong" align="center" numberOfLines={1}>{player.displayName}</Text>
-                <Text variant="number">{findRating(player.ratings, gameType)?.value}</Text>
+                <Text variant="smallStrong" align="center" numberOfLines={1}>
+                  {player.displayName}
+                </Text>
+                <Text variant="number">
+                  {findRating(player.ratings, gameType)?.value}
+                </Text>
               </Touchable>
               <Button
                 requiresWriteAccess
                 variant="danger"
                 size="small"
                 label={translateMessage('players.invite')}
-                accessibilityLabel={translateMessage('players.inviteName', {name: player.displayName})}
+                accessibilityLabel={translateMessage('players.inviteName', {
+                  name: player.displayName,
+                })}
                 onPress={() => viewModel.openInviteForm(player.id)}
               />
             </Card>

@@ -40,16 +40,25 @@ export function PlayersScene() {
       </Row>
       {!isFiltered && (
         <>
-          <RankingsCard cityName={cityName} standing={viewModel.standing} onPress={viewModel.openRankings} />
+          <RankingsCard
+            cityName={cityName}
+            standing={viewModel.standing}
+            onPress={viewModel.openRankings}
+          />
           <SuggestedOpponents viewModel={viewModel} />
-          <SectionHeader title={translateMessage('players.inCity', {city: cityName})} />
+          <SectionHeader
+            title={translateMessage('players.inCity', {city: cityName})}
+          />
         </>
       )}
     </>
   );
 
   return (
-    <Screen isTabRoot isScrollable={false} title={translateMessage('tabs.Players')}>
+    <Screen
+      isTabRoot
+      isScrollable={false}
+      title={translateMessage('tabs.Players')}>
       <SearchField
         label={translateMessage('players.search')}
         maxLength={MAXIMUM_SEARCH_LENGTH}

@@ -1,7 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 
-import {useGetRankingStandingQuery, useListSuggestedOpponentsQuery} from '@/data/api';
+import {
+  useGetRankingStandingQuery,
+  useListSuggestedOpponentsQuery,
+} from '@/data/api';
 import {usePageItems} from '@/data/api/pagination';
 import {usePlayerPagesInfiniteQuery} from '@/data/players/playersApi';
 import {useFollows} from '@/data/players/useFollows';
@@ -27,7 +30,12 @@ export function usePlayersViewModel() {
   });
   const standingQuery = useGetRankingStandingQuery({gameType, scope: 'city'});
   const suggestionQuery = useListSuggestedOpponentsQuery({gameType});
-  const refetch = () => Promise.all([listQuery.refetch(), standingQuery.refetch(), suggestionQuery.refetch()]);
+  const refetch = () =>
+    Promise.all([
+      listQuery.refetch(),
+      standingQuery.refetch(),
+      suggestionQuery.refetch(),
+    ]);
 
   return {
     query: {...listQuery, refetch},
@@ -53,8 +61,10 @@ export function usePlayersViewModel() {
     },
     shareOwnProfile: () => shareProfile(account),
     openRankings: () => navigation.navigate('Rankings', {gameType}),
-    openProfile: (playerId: string) => navigation.navigate('PlayerProfile', {playerId}),
-    openInviteForm: (opponentId: string) => navigation.navigate('InviteForm', {opponentId, gameType}),
+    openProfile: (playerId: string) =>
+      navigation.navigate('PlayerProfile', {playerId}),
+    openInviteForm: (opponentId: string) =>
+      navigation.navigate('InviteForm', {opponentId, gameType}),
   };
 }
 

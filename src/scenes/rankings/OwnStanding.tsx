@@ -21,22 +21,43 @@ function Requirement({kind, count, maximum}: RequirementProps) {
   return (
     <Column isFlexible gap="xs">
       <Text variant="caption">{label}</Text>
-      <ProgressBar label={label} value={value} maximum={maximum} tone={value === maximum ? 'positive' : 'link'} />
+      <ProgressBar
+        label={label}
+        value={value}
+        maximum={maximum}
+        tone={value === maximum ? 'positive' : 'link'}
+      />
     </Column>
   );
 }
 
 function RankingProgress({standing}: {standing: RankingStanding}) {
-  const {requiredMatchCount: matchCount, requiredOpponentCount: opponentCount} = standing;
+  const {requiredMatchCount: matchCount, requiredOpponentCount: opponentCount} =
+    standing;
   return (
     <Card isGlowing>
       <Column>
-        <Text variant="bodyStrong">{translateMessage('rankings.notRanked')}</Text>
-        <Text variant="small" tone="mutedText">{translateMessage('rankings.requirement', {matchCount, opponentCount})}</Text>
+        <Text variant="bodyStrong">
+          {translateMessage('rankings.notRanked')}
+        </Text>
+        <Text variant="small" tone="mutedText">
+          {translateMessage('rankings.requirement', {
+            matchCount,
+            opponentCount,
+          })}
+        </Text>
       </Column>
       <Row align="flex-end">
-        <Requirement kind="match" count={standing.ratedMatchCount} maximum={matchCount} />
-        <Requirement kind="opponent" count={standing.ratedOpponentCount} maximum={opponentCount} />
+        <Requirement
+          kind="match"
+          count={standing.ratedMatchCount}
+          maximum={matchCount}
+        />
+        <Requirement
+          kind="opponent"
+          count={standing.ratedOpponentCount}
+          maximum={opponentCount}
+        />
       </Row>
     </Card>
   );
@@ -58,11 +79,18 @@ export function OwnStanding({account, standing}: OwnStandingProps) {
         <Avatar player={account} />
         <Column isFlexible>
           <Text variant="bodyStrong">
-            {translateMessage('rankings.ownPosition', {position: formatOrdinal(standing.position), playerCount: standing.rankedPlayerCount})}
+            {translateMessage('rankings.ownPosition', {
+              position: formatOrdinal(standing.position),
+              playerCount: standing.rankedPlayerCount,
+            })}
           </Text>
-          <Text variant="small" tone="mutedText">{standing.areaName}</Text>
+          <Text variant="small" tone="mutedText">
+            {standing.areaName}
+          </Text>
         </Column>
-        <Text variant="number" tone="gold">{standing.rating}</Text>
+        <Text variant="number" tone="gold">
+          {standing.rating}
+        </Text>
       </Row>
     </Card>
   );

@@ -34,22 +34,42 @@ function PodiumStep({entry: {position, player}, viewModel}: PodiumStepProps) {
   return (
     <>
       <Touchable
-        aria-label={translateMessage('rankings.podiumLabel', {position: formatOrdinal(position), name: player.displayName, rating})}
+        aria-label={translateMessage('rankings.podiumLabel', {
+          position: formatOrdinal(position),
+          name: player.displayName,
+          rating,
+        })}
         onPress={() => viewModel.openProfile(player.id)}
         style={styles.podiumPlayer}>
         {position === 1 && <Icon name="crown" size={24} tone="gold" />}
         <View style={[styles.avatarRing, {borderColor: step.color}]}>
           <Avatar player={player} size={step.avatarSize} />
         </View>
-        <Text variant="smallStrong" align="center" numberOfLines={2}>{player.displayName}</Text>
-        <Text variant="number" maxFontSizeMultiplier={1.5} tone={position === 1 ? 'gold' : 'text'}>{rating}</Text>
+        <Text variant="smallStrong" align="center" numberOfLines={2}>
+          {player.displayName}
+        </Text>
+        <Text
+          variant="number"
+          maxFontSizeMultiplier={1.5}
+          tone={position === 1 ? 'gold' : 'text'}>
+          {rating}
+        </Text>
       </Touchable>
-      <View style={[styles.step, isOwn && styles.ownStep, {minHeight: step.height}]}>
+      <View
+        style={[
+          styles.step,
+          isOwn && styles.ownStep,
+          {minHeight: step.height},
+        ]}>
         <View style={[styles.stepEdge, {backgroundColor: step.color}]} />
-        <Text aria-hidden variant={position === 1 ? 'display' : 'number'}>{position}</Text>
+        <Text aria-hidden variant={position === 1 ? 'display' : 'number'}>
+          {position}
+        </Text>
         <View style={styles.stepAction}>
           {isOwn ? (
-            <Text variant="caption" tone="link">{translateMessage('common.you')}</Text>
+            <Text variant="caption" tone="link">
+              {translateMessage('common.you')}
+            </Text>
           ) : (
             <FollowButton player={player} follows={viewModel.follows} />
           )}
@@ -67,7 +87,11 @@ export function Podium({viewModel}: {viewModel: RankingsViewModel}) {
         const entry = viewModel.podiumEntries[index];
         return (
           <View key={index} style={styles.podiumColumn}>
-            {entry ? <PodiumStep entry={entry} viewModel={viewModel} /> : <View style={[styles.step, styles.vacantStep]} />}
+            {entry ? (
+              <PodiumStep entry={entry} viewModel={viewModel} />
+            ) : (
+              <View style={[styles.step, styles.vacantStep]} />
+            )}
           </View>
         );
       })}

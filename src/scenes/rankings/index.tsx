@@ -43,7 +43,11 @@ export function RankingsScene(props: SceneProps<'Rankings'>) {
       illustration="trophy"
       title={translateMessage('rankings.emptyTitle')}
       message={translateMessage('rankings.emptyMessage')}
-      action={{label: translateMessage('rankings.record'), requiresWriteAccess: true, onPress: viewModel.openRecordMatch}}
+      action={{
+        label: translateMessage('rankings.record'),
+        requiresWriteAccess: true,
+        onPress: viewModel.openRecordMatch,
+      }}
     />
   );
 
@@ -51,7 +55,12 @@ export function RankingsScene(props: SceneProps<'Rankings'>) {
     <Screen
       isScrollable={false}
       title={translateMessage('rankings.title')}
-      footer={standing && account.status === 'active' && <OwnStanding account={account} standing={standing} />}>
+      footer={
+        standing &&
+        account.status === 'active' && (
+          <OwnStanding account={account} standing={standing} />
+        )
+      }>
       <PagedList
         query={viewModel.query}
         items={viewModel.listEntries}
@@ -71,7 +80,11 @@ export function RankingsScene(props: SceneProps<'Rankings'>) {
             follows={viewModel.follows}
             hasCityName={scope === 'region'}
             isOwn={player.id === account.id}
-            leading={<Text variant="bodyStrong" align="center" style={styles.position}>{position}</Text>}
+            leading={
+              <Text variant="bodyStrong" align="center" style={styles.position}>
+                {position}
+              </Text>
+            }
             onPress={() => viewModel.openProfile(player.id)}
           />
         )}

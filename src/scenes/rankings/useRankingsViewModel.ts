@@ -10,7 +10,10 @@ import type {SceneProps} from '@/navigation/types';
 
 const PODIUM_SIZE = 3;
 
-export function useRankingsViewModel({navigation, route}: SceneProps<'Rankings'>) {
+export function useRankingsViewModel({
+  navigation,
+  route,
+}: SceneProps<'Rankings'>) {
   const account = useAccount();
   const [gameType, setGameType] = useGameTypeChoice(route.params?.gameType);
   const [scope, setScope] = useState<RankingScope>('city');
@@ -20,7 +23,11 @@ export function useRankingsViewModel({navigation, route}: SceneProps<'Rankings'>
 
   return {
     account,
-    query: {...listQuery, refetch: () => Promise.all([listQuery.refetch(), standingQuery.refetch()])},
+    query: {
+      ...listQuery,
+      refetch: () =>
+        Promise.all([listQuery.refetch(), standingQuery.refetch()]),
+    },
     podiumEntries: entries?.slice(0, PODIUM_SIZE) ?? [],
     listEntries: entries?.slice(PODIUM_SIZE),
     standing: standingQuery.currentData,
@@ -29,7 +36,8 @@ export function useRankingsViewModel({navigation, route}: SceneProps<'Rankings'>
     setGameType,
     scope,
     setScope,
-    openProfile: (playerId: string) => navigation.push('PlayerProfile', {playerId}),
+    openProfile: (playerId: string) =>
+      navigation.push('PlayerProfile', {playerId}),
     openRecordMatch: () => navigation.navigate('RecordMatch', {gameType}),
   };
 }
