@@ -1,0 +1,46 @@
+import type {ClubPage} from '@/data/api';
+
+import {
+  createTestUser,
+  createUniqueName,
+  defineShots,
+  type TestUser,
+} from '../harness';
+
+const DENIED = {location: {status: 'denied'}} as const;
+
+function findClubPath(name: string) {
+  return async ({api}: TestUser) => {
+    const {items} = await api.get<ClubPage>(`/clubs?query=${name}`);
+    return `/clubs/${items[0].id}`;
+  };
+}
+
+defineShots('clubs', {
+  nearby: {path: '/clubs'},
+  denied: {path: '/clubs', device: DENIED},
+  empty: {
+    path: '/clubs',
+    device: DENIED,
+    user: () => createTestUser({city: createUniqueName('Town')}),
+  },
+  loading: {path: '/clubs', state: 'loading'},
+  error: {path: '/clubs', state: 'error'},
+  offline: {path: '/clubs', state: 'offline'},
+  detail: {path: findClubPath('Northern')},
+  detailWithoutEvents: {path: findClubPath('Morley')},
+  detailPending: {path: findClubPath('Corner')},
+  suggestion: {path: '/clubs/new'},
+  suggestionInvalid: {
+    path: '/clubs/new',
+    async prepare({page, messages: {clubs}}) {
+      await page.getByRole('textbox', {name: clubs.suggest.tables}).fill('500');
+      await page.getByRole('button', {name: clubs.suggest.submit}).click();
+    },
+  },
+  picker: {
+    path: '/record',
+    prepare: ({page, messages}) =>
+      page.getByRole('button', {name: messages.clubs.picker.title}).click(),
+  },
+});
