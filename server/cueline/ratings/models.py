@@ -51,3 +51,7 @@ class ReputationEntry(Base):
     incident_id: Mapped[UUID]
     """The id of the match concerned, or of the report if it concerns no match."""
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+    @property
+    def disputed_match_id(self) -> UUID | None:
+        return self.incident_id if self.reason is ReputationReason.DISPUTE_UPHELD else None

@@ -19,6 +19,7 @@ POINTS_BY_REASON = {
 }
 PENALTY_REASONS = (ReputationReason.DISPUTE_UPHELD, ReputationReason.REPORT_ACTIONED)
 LISTED_PENALTY_COUNT = 50
+INSERT_ENTRY_STATEMENT = insert(ReputationEntry).on_conflict_do_nothing().returning(ReputationEntry.user_id)
 
 
 @dataclass(frozen=True)
@@ -32,8 +33,9 @@ class ReputationTotal:
 def add_reputation(user_ids: Collection[UUID], reason: ReputationReason, incident_id: UUID) -> None:
     """Add one entry for each user who has none for this `reason` and `incident_id`."""
     points = POINTS_BY_REASON[reason]
-    credited_user_ids = db.session.scalars(
-        insert(ReputationEntry).on_conflict_do_nothing().returning(ReputationEntry.user_id),
+    # The session's connection skips the ORM's bulk insert, which is several times slower.
+    credited_user_ids = db.session.connection().scalars(
+        INSERT_ENTRY_STATEMENT,
         [
             {"user_id": user_id, "reason": reason, "points": points, "incident_id": incident_id}
             for user_id in user_ids

@@ -54,10 +54,16 @@ class Divergence(NamedTuple):
 
 @dataclass
 class ReplayResult:
-    """The matches whose stored values are wrong, corrected, and the players' final states."""
-
     changed_matches: list[RatedMatch] = field(default_factory=list)
+    """The corrected values of the matches whose stored values are wrong."""
+    stored_matches: list[RatedMatch] = field(default_factory=list)
+    """The stored values of `changed_matches`, in the same order."""
     final_states: dict[UUID, RatingState] = field(default_factory=dict)
+
+    def record_change(self, stored: RatedMatch, replayed: RatedMatch) -> None:
+        if replayed != stored:
+            self.stored_matches.append(stored)
+            self.changed_matches.append(replayed)
 
 
 # Yields one player's remaining rated matches after a sequence number, in sequence order.
@@ -74,8 +80,7 @@ def replay_all_ratings(matches: Iterable[RatedMatch]) -> ReplayResult:
             states.get(stored.player_b_id, INITIAL_STATE),
         )
         states.update(replayed.get_states_after())
-        if replayed != stored:
-            result.changed_matches.append(replayed)
+        result.record_change(stored, replayed)
     return result
 
 
@@ -94,11 +99,11 @@ def replay_ratings(divergences: Iterable[Divergence], iterate_matches: MatchSour
 class _IncrementalReplay:
     def __init__(self, iterate_matches: MatchSource) -> None:
         self._iterate_matches = iterate_matches
-        self._states: dict[UUID, RatingState] = {}
+        self._result = ReplayResult()
+        self._states = self._result.final_states
         self._iterators: dict[UUID, Iterator[RatedMatch]] = {}
         self._sequence_heap: list[int] = []
         self._queued_steps: dict[int, Divergence | RatedMatch] = {}
-        self._changed_matches: list[RatedMatch] = []
 
     def enqueue(self, step: Divergence | RatedMatch) -> None:
         # Both players of a match may be followed; the match is replayed once.
@@ -113,7 +118,7 @@ class _IncrementalReplay:
                 self._apply_divergence(step)
             else:
                 self._replay_match(step)
-        return ReplayResult(self._changed_matches, self._states)
+        return self._result
 
     def _apply_divergence(self, divergence: Divergence) -> None:
         for player_id, state in divergence.states.items():
@@ -126,8 +131,7 @@ class _IncrementalReplay:
             self._states.get(stored.player_a_id, stored.state_a),
             self._states.get(stored.player_b_id, stored.state_b),
         )
-        if replayed != stored:
-            self._changed_matches.append(replayed)
+        self._result.record_change(stored, replayed)
         stored_states = stored.get_states_after()
         for player_id, state in replayed.get_states_after().items():
             if state == stored_states[player_id]:

@@ -1,0 +1,117 @@
+"""The moderation queue. It is derived from the rows that need a decision, so it is never stale."""
+
+from dataclasses import dataclass
+from typing import Any
+
+from sqlalchemy import ColumnElement, Select, exists, func, literal, or_, select, tuple_, union_all
+from sqlalchemy.orm import Bundle, QueryableAttribute, aliased
+
+from cueline.accounts.models import User, UserStatus
+from cueline.clubs.models import Club
+from cueline.core.database import db
+from cueline.core.pagination import fetch_page
+from cueline.leagues.models import LeagueGroup
+from cueline.matches.models import Match, MatchStatus
+from cueline.moderation.cases import Case, load_cases
+from cueline.moderation.models import CaseKind
+from cueline.reports.models import Report, ReportStatus
+from cueline.tournaments.models import ACTIVE_STATUSES, Tournament
+
+
+@dataclass(frozen=True)
+class CaseCount:
+    kind: CaseKind
+    count: int
+
+
+@dataclass(frozen=True)
+class QueuePage:
+    items: list[Case]
+    next_cursor: str | None
+    counts: list[CaseCount]
+
+
+def select_case_keys(
+    kind: CaseKind,
+    case_id: QueryableAttribute[Any],
+    opened_at: QueryableAttribute[Any],
+    *conditions: ColumnElement[bool],
+) -> Select[*tuple[Any, ...]]:
+    return select(
+        literal(kind.value).label("kind"), case_id.label("id"), opened_at.label("opened_at")
+    ).where(*conditions)
+
+
+def build_first_report_condition() -> ColumnElement[bool]:
+    """Players' open reports about one target form one case, which the oldest represents."""
+    older = aliased(Report)
+    return ~exists().where(
+        older.target_id == Report.target_id,
+        older.status == ReportStatus.OPEN,
+        older.trigger.is_(None),
+        tuple_(older.created_at, older.id) < tuple_(Report.created_at, Report.id),
+    )
+
+
+def select_open_cases() -> list[Select[*tuple[Any, ...]]]:
+    is_open_report = Report.status == ReportStatus.OPEN
+    is_suspended = or_(User.suspension_reason.is_not(None), User.suspended_email_hash.is_not(None))
+    is_inactive = User.status != UserStatus.ACTIVE
+    return [
+        select_case_keys(
+            CaseKind.DISPUTE, Match.id, Match.disputed_at, Match.status == MatchStatus.DISPUTED
+        ),
+        select_case_keys(
+            CaseKind.REPORT,
+            Report.id,
+            Report.created_at,
+            is_open_report,
+            Report.trigger.is_(None),
+            build_first_report_condition(),
+        ),
+        select_case_keys(
+            CaseKind.SYSTEM_REPORT,
+            Report.id,
+            Report.created_at,
+            is_open_report,
+            Report.trigger.is_not(None),
+        ),
+        select_case_keys(
+            CaseKind.HELD_MATCH,
+            Match.id,
+            Match.reported_at,
+            Match.status == MatchStatus.PENDING_CONFIRMATION,
+            Match.player_a.has(is_suspended) | Match.player_b.has(is_suspended),
+        ),
+        select_case_keys(CaseKind.CLUB, Club.id, Club.created_at, ~Club.approved),
+        select_case_keys(
+            CaseKind.LEAGUE,
+            LeagueGroup.id,
+            LeagueGroup.created_at,
+            LeagueGroup.cancelled_at.is_(None),
+            LeagueGroup.organizer.has(is_inactive),
+        ),
+        select_case_keys(
+            CaseKind.TOURNAMENT,
+            Tournament.id,
+            Tournament.created_at,
+            Tournament.status.in_(ACTIVE_STATUSES),
+            Tournament.organizer.has(is_inactive),
+        ),
+    ]
+
+
+def fetch_queue(moderator: User, kind: CaseKind | None, cursor: str | None, limit: int) -> QueuePage:
+    """Fetch a page of open cases, oldest first, and the number of open cases of every kind."""
+    keys = union_all(*select_open_cases()).subquery().c
+    statement = select(Bundle[Any]("case_key", keys.kind, keys.id))
+    if kind is not None:
+        statement = statement.where(keys.kind == kind.value)
+    page = fetch_page(statement, [keys.opened_at, keys.id], cursor, limit)
+    counts = db.session.execute(select(keys.kind, func.count()).group_by(keys.kind))
+    count_by_kind = {row[0]: row[1] for row in counts}
+    return QueuePage(
+        load_cases(moderator, [(CaseKind(key.kind), key.id) for key in page.items]),
+        page.next_cursor,
+        [CaseCount(case_kind, count_by_kind.get(case_kind, 0)) for case_kind in CaseKind],
+    )
