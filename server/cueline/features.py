@@ -20,6 +20,7 @@ from cueline.invites import tasks as invite_tasks
 from cueline.league_management import console_routes as league_console_routes
 from cueline.league_management import routes as league_routes
 from cueline.league_management import tasks as league_tasks
+from cueline.moderation import routes as moderation_routes
 from cueline.notifications import routes as notification_routes
 from cueline.notifications import tasks as notification_tasks
 from cueline.pages import routes as page_routes
@@ -51,6 +52,8 @@ API_BLUEPRINTS = [
     notification_routes.push_blueprint,
     result_routes.blueprint,
     report_routes.blueprint,
+    moderation_routes.moderation_blueprint,
+    moderation_routes.reputation_blueprint,
     achievement_routes.blueprint,
     stats_routes.blueprint,
     home_routes.blueprint,

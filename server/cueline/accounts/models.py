@@ -3,7 +3,8 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
+from sqlalchemy import CheckConstraint, ColumnElement, ForeignKey, Index, UniqueConstraint
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from cueline.core.clock import get_current_time
@@ -67,6 +68,7 @@ class User(Base):
     role: Mapped[Role] = mapped_column(default=Role.PLAYER)
     reputation: Mapped[int] = mapped_column(default=0)
     status: Mapped[UserStatus] = mapped_column(default=UserStatus.ACTIVE)
+    status_changed_at: Mapped[datetime] = mapped_column(default=get_current_time)
     suspension_reason: Mapped[str | None]
     """Set exactly while the account is suspended; a deletion request keeps it."""
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
@@ -82,6 +84,16 @@ class User(Base):
     @property
     def is_deleted(self) -> bool:
         return self.status is UserStatus.DELETION_REQUESTED
+
+    @hybrid_property
+    def is_under_suspension(self) -> bool:
+        """Whether a suspension stands. Unlike `status`, this outlasts a deletion and its purge."""
+        return self.suspension_reason is not None or self.suspended_email_hash is not None
+
+    @is_under_suspension.inplace.expression
+    @classmethod
+    def _build_suspension_condition(cls) -> ColumnElement[bool]:
+        return cls.suspension_reason.is_not(None) | cls.suspended_email_hash.is_not(None)
 
     @property
     def is_moderator(self) -> bool:

@@ -1,4 +1,4 @@
-from collections.abc import Iterable
+from collections.abc import Collection, Iterable
 from dataclasses import dataclass
 from datetime import date, timedelta
 from uuid import UUID
@@ -46,6 +46,10 @@ def get_visible_user(user_id: UUID) -> User:
     if user.is_deleted:
         raise RefusalError(NOT_FOUND)
     return user
+
+
+def load_users(user_ids: Collection[UUID]) -> dict[UUID, User]:
+    return {user.id: user for user in db.session.scalars(select(User).where(User.id.in_(user_ids)))}
 
 
 def set_display_name(user: User, display_name: str) -> None:

@@ -1,10 +1,8 @@
-from collections.abc import Sequence
 from dataclasses import asdict, dataclass
 from typing import Any
 from uuid import UUID
 
 from sqlalchemy import func, select
-from sqlalchemy.orm import joinedload
 
 from cueline.accounts.models import City, User
 from cueline.clubs.models import Club
@@ -111,15 +109,6 @@ def suggest_club(user: User, city: City, details: ClubDetails) -> Club:
     if pending_count >= MAX_PENDING_SUGGESTIONS:
         raise RefusalError(TOO_MANY_SUGGESTIONS, count=MAX_PENDING_SUGGESTIONS)
     return create_club(city, details, suggested_by=user)
-
-
-def list_unapproved_clubs() -> Sequence[Club]:
-    return db.session.scalars(
-        select(Club)
-        .where(~Club.approved)
-        .options(joinedload(Club.city), joinedload(Club.suggested_by))
-        .order_by(Club.created_at)
-    ).all()
 
 
 def approve_club(transaction: Transaction, club: Club) -> None:

@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Select, func, or_, select
 from sqlalchemy.orm import joinedload, selectinload
 
-from cueline.accounts.models import User, UserStatus
+from cueline.accounts.models import User
 from cueline.core.database import db
 from cueline.core.pagination import Page, fetch_page
 from cueline.leagues.models import League, LeagueGroup, Season, SeasonEntry
@@ -72,15 +72,6 @@ def fetch_organized_groups(user: User, cursor: str | None, limit: int) -> Page[G
     sort_keys = [LeagueGroup.cancelled_at.is_not(None), LeagueGroup.name, LeagueGroup.id]
     page = fetch_page(select_groups(LeagueGroup.organizer_id == user.id), sort_keys, cursor, limit)
     return Page(summarize_groups(page.items, user), page.next_cursor)
-
-
-def list_orphaned_groups() -> Sequence[LeagueGroup]:
-    """Return the active groups whose organizer is suspended or deleted."""
-    has_inactive_organizer = LeagueGroup.organizer.has(User.status != UserStatus.ACTIVE)
-    statement = select_groups(IS_ACTIVE_GROUP, has_inactive_organizer).options(
-        joinedload(LeagueGroup.organizer, innerjoin=True)
-    )
-    return db.session.scalars(statement.order_by(LeagueGroup.created_at)).all()
 
 
 def summarize_groups(groups: Sequence[LeagueGroup], user: User) -> list[GroupSummary]:

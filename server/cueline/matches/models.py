@@ -177,9 +177,7 @@ class Match(Base):
     @property
     def is_under_review(self) -> bool:
         """Whether a moderator has to decide this pending match, because a player is suspended."""
-        return self.is_pending and any(
-            player.suspension_reason is not None for player in self.players
-        )
+        return self.is_pending and any(player.is_under_suspension for player in self.players)
 
     @property
     def auto_confirms_at(self) -> datetime | None:

@@ -6,7 +6,17 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Subquery, and_, func, or_, select, tuple_, union_all
+from sqlalchemy import (
+    BindParameter,
+    ColumnElement,
+    Subquery,
+    and_,
+    func,
+    or_,
+    select,
+    tuple_,
+    union_all,
+)
 from sqlalchemy.orm import InstrumentedAttribute, joinedload
 
 from cueline.accounts.blocks import select_hidden_user_ids
@@ -50,7 +60,7 @@ def build_pair_condition(player_id: UUID, opponent_id: UUID) -> ColumnElement[bo
 
 
 def select_player_matches(
-    player_id: UUID,
+    player_id: UUID | BindParameter[UUID],
     *conditions: ColumnElement[bool],
     newest_count: int | None = None,
     sort_keys: Sequence[InstrumentedAttribute[Any]] = HISTORY_SORT_KEYS,

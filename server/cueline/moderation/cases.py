@@ -94,7 +94,9 @@ def load_match_cases(kind: CaseKind, match_ids: Sequence[UUID]) -> Iterator[Case
 
 
 def load_report_cases(kind: CaseKind, report_ids: Sequence[UUID]) -> Iterator[Case]:
-    is_of_kind = Report.trigger.is_(None) if kind is CaseKind.REPORT else Report.trigger.is_not(None)
+    is_of_kind = (
+        Report.trigger.is_(None) if kind is CaseKind.REPORT else Report.trigger.is_not(None)
+    )
     reports = db.session.scalars(select(Report).where(Report.id.in_(report_ids), is_of_kind)).all()
     target_ids = [report.target_id for report in reports]
     matches = load_matches(target_ids)
@@ -154,7 +156,8 @@ def load_tournament_cases(kind: CaseKind, tournament_ids: Sequence[UUID]) -> Ite
 
 def build_event_case(kind: CaseKind, event: LeagueGroup | Tournament, *, is_active: bool) -> Case:
     is_open = is_active and not event.organizer.is_active
-    return Case(kind, event.id, event.created_at, is_open, [event.organizer_id], event=event)
+    opened_at = event.organizer.status_changed_at
+    return Case(kind, event.id, opened_at, is_open, [event.organizer_id], event=event)
 
 
 LOADER_BY_KIND: dict[CaseKind, Callable[[CaseKind, Sequence[UUID]], Iterator[Case]]] = {

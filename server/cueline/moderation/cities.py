@@ -49,7 +49,9 @@ def edit_city(context: ActionContext, city_id: UUID, choice: CityChoice) -> City
     city = lock_city(city_id)
     name_key, region_key = build_name_key(choice.name), build_name_key(choice.region or "")
     namesake_id = db.session.scalar(
-        select(City.id).filter_by(name_key=name_key, region_key=region_key).where(City.id != city.id)
+        select(City.id)
+        .filter_by(name_key=name_key, region_key=region_key)
+        .where(City.id != city.id)
     )
     if namesake_id is not None:
         raise RefusalError(errors.CITY_EXISTS, {"cityId": namesake_id})
@@ -72,7 +74,9 @@ def merge_city(context: ActionContext, city_id: UUID, target_city_id: UUID) -> C
         for foreign_key in table.foreign_keys:
             if foreign_key.column is City.__table__.c.id:
                 column = foreign_key.parent
-                db.session.execute(update(table).where(column == city.id).values({column: target.id}))
+                db.session.execute(
+                    update(table).where(column == city.id).values({column: target.id})
+                )
     db.session.delete(city)
     record_action(context, ModerationAction.MERGE_CITY, subject_name=f"{city.name} → {target.name}")
     publish_city_change(context, target)

@@ -117,7 +117,9 @@ def decide_reports(context: ActionContext, case: Case, decision: Decision) -> No
         return
     player_id = resolve_faulty_player_id(case, decision)
     if decision.action is Action.VOID_MATCH:
-        void_matches(context, lock_case_matches(context, case, decision), faulty_player_id=player_id)
+        void_matches(
+            context, lock_case_matches(context, case, decision), faulty_player_id=player_id
+        )
         if player_id is not None:
             notices.notify_player(context, decision.action, get_row(User, player_id))
     elif player_id is None:
@@ -130,7 +132,7 @@ def decide_reports(context: ActionContext, case: Case, decision: Decision) -> No
 
 
 def resolve_faulty_player_id(case: Case, decision: Decision) -> UUID | None:
-    """Return the named party. A sanction with one possible target needs no name; a void may omit it."""
+    """Return the named party; by default the only one for a sanction, and nobody for a void."""
     if decision.player_id is None:
         has_default = decision.action is not Action.VOID_MATCH and len(case.party_ids) == 1
         return case.party_ids[0] if has_default else None
@@ -185,7 +187,9 @@ def decide_club(context: ActionContext, club: Club, action: Action) -> None:
         )
 
 
-def decide_event(context: ActionContext, event: LeagueGroup | Tournament, decision: Decision) -> None:
+def decide_event(
+    context: ActionContext, event: LeagueGroup | Tournament, decision: Decision
+) -> None:
     transaction = context.transaction
     is_reassigned = decision.action is Action.REASSIGN_EVENT
     organizer = get_new_organizer(context, decision) if is_reassigned else None

@@ -1,4 +1,4 @@
-"""What a moderator's decision tells the players concerned. It never names who decided or reported."""
+"""What a decision tells the players concerned. It never names who decided or reported."""
 
 from cueline.accounts.models import User
 from cueline.core.localization import LocalizedText

@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, exists, func, literal, or_, select, tuple_, union_all
+from sqlalchemy import ColumnElement, Select, exists, func, literal, select, tuple_, union_all
 from sqlalchemy.orm import Bundle, QueryableAttribute, aliased
 
 from cueline.accounts.models import User, UserStatus
@@ -55,7 +55,7 @@ def build_first_report_condition() -> ColumnElement[bool]:
 
 def select_open_cases() -> list[Select[*tuple[Any, ...]]]:
     is_open_report = Report.status == ReportStatus.OPEN
-    is_suspended = or_(User.suspension_reason.is_not(None), User.suspended_email_hash.is_not(None))
+    is_suspended = User.is_under_suspension.is_(True)
     is_inactive = User.status != UserStatus.ACTIVE
     return [
         select_case_keys(
@@ -87,21 +87,25 @@ def select_open_cases() -> list[Select[*tuple[Any, ...]]]:
         select_case_keys(
             CaseKind.LEAGUE,
             LeagueGroup.id,
-            LeagueGroup.created_at,
+            User.status_changed_at,
             LeagueGroup.cancelled_at.is_(None),
-            LeagueGroup.organizer.has(is_inactive),
+            LeagueGroup.organizer_id == User.id,
+            is_inactive,
         ),
         select_case_keys(
             CaseKind.TOURNAMENT,
             Tournament.id,
-            Tournament.created_at,
+            User.status_changed_at,
             Tournament.status.in_(ACTIVE_STATUSES),
-            Tournament.organizer.has(is_inactive),
+            Tournament.organizer_id == User.id,
+            is_inactive,
         ),
     ]
 
 
-def fetch_queue(moderator: User, kind: CaseKind | None, cursor: str | None, limit: int) -> QueuePage:
+def fetch_queue(
+    moderator: User, kind: CaseKind | None, cursor: str | None, limit: int
+) -> QueuePage:
     """Fetch a page of open cases, oldest first, and the number of open cases of every kind."""
     keys = union_all(*select_open_cases()).subquery().c
     statement = select(Bundle[Any]("case_key", keys.kind, keys.id))

@@ -1,4 +1,4 @@
-"""The background that a moderator reads before deciding, and that a player reads about themselves."""
+"""The background that a moderator reads before deciding, and a player about themselves."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass

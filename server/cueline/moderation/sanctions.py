@@ -2,8 +2,11 @@
 
 from uuid import UUID
 
+from sqlalchemy import select
+
 from cueline.accounts.models import User, UserStatus
 from cueline.accounts.profiles import remove_photo, update_profile
+from cueline.core.clock import get_current_time
 from cueline.core.database import db, get_row, lock_row
 from cueline.core.errors import NOT_FOUND, RefusalError
 from cueline.core.localization import LocalizedText
@@ -22,7 +25,6 @@ from cueline.ratings.models import ReputationEntry
 from cueline.ratings.reputation import PENALTY_REASONS, reverse_reputation
 from cueline.results.locks import lock_results
 from cueline.tournaments.departures import forfeit_user_tournaments
-from sqlalchemy import select
 
 PLAYER_ACTIONS = (
     ModerationAction.WARN,
@@ -40,10 +42,10 @@ REPLACEMENT_NAME = LocalizedText(en="Player {number:04d}", ru="Игрок {numbe
 
 
 def list_player_actions(player: User) -> list[ModerationAction]:
-    """Return the actions that apply to `player`. A deletion request does not escape a suspension."""
+    """Return the actions that apply to `player`. Requesting deletion prevents no suspension."""
     if player.email is None:
         return []
-    is_suspended = player.suspension_reason is not None
+    is_suspended = player.is_under_suspension
     is_available_by_action = {
         ModerationAction.WARN: not player.is_deleted,
         ModerationAction.SUSPEND: not is_suspended,
@@ -65,7 +67,9 @@ def apply_player_action(
     player = get_row(User, player_id)
     db.session.refresh(player)
     if action not in list_player_actions(player):
-        raise RefusalError(errors.PLAYER_DELETED if player.is_deleted else REFUSAL_BY_ACTION[action])
+        raise RefusalError(
+            errors.PLAYER_DELETED if player.is_deleted else REFUSAL_BY_ACTION[action]
+        )
     if action is ModerationAction.SUSPEND:
         suspend_player(context, player)
     elif action is ModerationAction.UNSUSPEND:
@@ -96,6 +100,7 @@ def set_suspension(context: ActionContext, player: User, reason: str | None) -> 
     player.suspension_reason = reason
     if not player.is_deleted:
         player.status = UserStatus.ACTIVE if reason is None else UserStatus.SUSPENDED
+        player.status_changed_at = get_current_time()
     pending = select_player_matches(player.id, Match.status == MatchStatus.PENDING_CONFIRMATION)
     opponent_ids = db.session.scalars(select(pending.c.opponent_id))
     publish_change(context.transaction, {player.id, *opponent_ids}, *MATCH_TAGS)

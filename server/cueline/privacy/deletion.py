@@ -27,6 +27,7 @@ def request_deletion(transaction: Transaction, user: User) -> None:
     if lock_row(User, user.id).is_deleted:
         return
     user.status = UserStatus.DELETION_REQUESTED
+    user.status_changed_at = get_current_time()
     user.purge_at = get_current_time() + PURGE_DELAY
     cancel_user_invites(transaction, user)
     cancel_scheduled_matches(transaction, user.id)

@@ -20,6 +20,7 @@ from cueline.invites.models import Invite
 from cueline.leagues.models import SeasonEntry
 from cueline.matches.models import Match
 from cueline.matches.queries import build_player_condition
+from cueline.moderation.models import AuditEntry
 from cueline.notifications.models import MutedCategory, Notification
 from cueline.players.models import Follow
 from cueline.privacy.event_texts import erase_event_texts
@@ -79,6 +80,13 @@ def erase_reasons(user: User) -> None:
     own_match_ids = select(Match.id).where(is_own_match)
     is_about_user = (Report.target_id == user.id) | Report.target_id.in_(own_match_ids)
     db.session.execute(update(Report).where(is_about_user).values(reason=None))
+    is_own_entry = (AuditEntry.player_id == user.id) | (AuditEntry.moderator_id == user.id)
+    db.session.execute(
+        update(AuditEntry)
+        .where(is_own_entry | AuditEntry.match_id.in_(own_match_ids))
+        .values(reason=None)
+    )
+    db.session.execute(update(AuditEntry).filter_by(player_id=user.id).values(subject_name=None))
     db.session.execute(
         update(Report).filter_by(reporter_id=user.id).values(reason=None, reporter_id=None)
     )

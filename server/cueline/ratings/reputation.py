@@ -19,7 +19,9 @@ POINTS_BY_REASON = {
 }
 PENALTY_REASONS = (ReputationReason.DISPUTE_UPHELD, ReputationReason.REPORT_ACTIONED)
 LISTED_PENALTY_COUNT = 50
-INSERT_ENTRY_STATEMENT = insert(ReputationEntry).on_conflict_do_nothing().returning(ReputationEntry.user_id)
+INSERT_ENTRY_STATEMENT = (
+    insert(ReputationEntry).on_conflict_do_nothing().returning(ReputationEntry.user_id)
+)
 
 
 @dataclass(frozen=True)
@@ -34,13 +36,17 @@ def add_reputation(user_ids: Collection[UUID], reason: ReputationReason, inciden
     """Add one entry for each user who has none for this `reason` and `incident_id`."""
     points = POINTS_BY_REASON[reason]
     # The session's connection skips the ORM's bulk insert, which is several times slower.
-    credited_user_ids = db.session.connection().scalars(
-        INSERT_ENTRY_STATEMENT,
-        [
-            {"user_id": user_id, "reason": reason, "points": points, "incident_id": incident_id}
-            for user_id in user_ids
-        ],
-    ).all()
+    credited_user_ids = (
+        db.session.connection()
+        .scalars(
+            INSERT_ENTRY_STATEMENT,
+            [
+                {"user_id": user_id, "reason": reason, "points": points, "incident_id": incident_id}
+                for user_id in user_ids
+            ],
+        )
+        .all()
+    )
     change_reputation(credited_user_ids, points)
 
 

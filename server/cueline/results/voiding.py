@@ -2,12 +2,10 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import select
-
-from cueline.accounts.models import User
+from cueline.accounts.users import load_users
+from cueline.achievements.replays import find_crossing_user_ids
 from cueline.achievements.service import update_achievements
 from cueline.core.clock import get_current_time
-from cueline.core.database import db
 from cueline.core.errors import RefusalError
 from cueline.core.game_names import GAME_TYPE_NAMES
 from cueline.core.realtime import publish_change
@@ -84,14 +82,13 @@ def finish_replay(
     transaction: Transaction, matches: Sequence[Match], plans: Sequence[ReplayPlan]
 ) -> None:
     """Store `plans`, then update what depends on `matches` or on the affected users' ratings."""
-    user_ids = {player_id for match in matches for player_id in match.player_ids}
     for plan in plans:
         apply_plan(plan)
-        user_ids |= plan.affected_user_ids
-    users = {
-        user.id: user for user in db.session.scalars(select(User).where(User.id.in_(user_ids)))
-    }
-    for change in (change for plan in plans for change in plan.rating_changes):
+    player_ids = {player_id for match in matches for player_id in match.player_ids}
+    measured_ids = player_ids.union(*(find_crossing_user_ids(plan.result) for plan in plans))
+    changes = [change for plan in plans for change in plan.rating_changes]
+    users = load_users(measured_ids.union(change.user_id for change in changes))
+    for change in changes:
         notify_user(
             transaction,
             users[change.user_id],
@@ -104,5 +101,6 @@ def finish_replay(
     for match in matches:
         sync_bracket(transaction, match)
         update_season_points(transaction, match)
-    update_achievements(transaction, users.values())
-    publish_change(transaction, user_ids, *RESULT_TAGS)
+    update_achievements(transaction, [users[user_id] for user_id in measured_ids])
+    affected_ids = player_ids.union(*(plan.affected_user_ids for plan in plans))
+    publish_change(transaction, affected_ids, *RESULT_TAGS)
