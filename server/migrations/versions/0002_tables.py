@@ -84,6 +84,7 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("status_changed_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("suspension_reason", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("purge_at", sa.DateTime(timezone=True), nullable=True),
@@ -901,6 +902,67 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_season_entries_user_id"), "season_entries", ["user_id"], unique=False)
     op.create_table(
+        "audit_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("moderator_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "uphold_dispute",
+                "dismiss_dispute",
+                "dismiss_report",
+                "confirm_match",
+                "void_match",
+                "restore_match",
+                "warn",
+                "suspend",
+                "unsuspend",
+                "remove_photo",
+                "remove_name",
+                "reverse_penalty",
+                "approve_club",
+                "reject_club",
+                "reassign_event",
+                "cancel_event",
+                "edit_city",
+                "merge_city",
+                name="moderationaction",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column("player_id", sa.Uuid(), nullable=True),
+        sa.Column("new_organizer_id", sa.Uuid(), nullable=True),
+        sa.Column("match_id", sa.Uuid(), nullable=True),
+        sa.Column("subject_name", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["match_id"], ["matches.id"], name=op.f("fk_audit_entries_match_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["moderator_id"], ["users.id"], name=op.f("fk_audit_entries_moderator_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["new_organizer_id"], ["users.id"], name=op.f("fk_audit_entries_new_organizer_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["player_id"], ["users.id"], name=op.f("fk_audit_entries_player_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
+        sa.UniqueConstraint("sequence", name=op.f("uq_audit_entries_sequence")),
+    )
+    op.create_index(op.f("ix_audit_entries_match_id"), "audit_entries", ["match_id"], unique=False)
+    op.create_index(
+        op.f("ix_audit_entries_moderator_id"), "audit_entries", ["moderator_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_audit_entries_player_id"), "audit_entries", ["player_id"], unique=False
+    )
+    op.create_table(
         "invites",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("from_id", sa.Uuid(), nullable=False),
@@ -1067,6 +1129,7 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_table("tournament_matches")
     op.drop_table("invites")
+    op.drop_table("audit_entries")
     op.drop_table("season_entries")
     op.drop_table("matches")
     op.drop_table("tournament_entries")
