@@ -37,7 +37,7 @@ class StandingsRow:
 
 @dataclass(frozen=True)
 class Standings:
-    version: int
+    tournament: Tournament
     items: list[StandingsRow]
     round_count: int = 0
     current_round: int = 0
@@ -70,7 +70,7 @@ def load_bracket(
 def load_standings(tournament: Tournament, viewer: User | None) -> Standings:
     """Return the table of a round-robin. It is empty for other formats and for a hidden draft."""
     if not tournament.is_round_robin or not can_view_bracket(tournament, viewer):
-        return Standings(tournament.bracket_version, [])
+        return Standings(tournament, [])
     standings = compute_standings(
         tournament.entrant_count, list(load_outcomes(tournament).values())
     )
@@ -84,13 +84,13 @@ def load_standings(tournament: Tournament, viewer: User | None) -> Standings:
         .limit(1)
     )
     round_count = count_rounds(tournament)
-    return Standings(tournament.bracket_version, rows, round_count, first_open_round or round_count)
+    return Standings(tournament, rows, round_count, first_open_round or round_count)
 
 
 def load_display_rows(
     tournament: Tournament, *conditions: ColumnElement[bool], limit: int | None = None
 ) -> list[TournamentMatch]:
-    """Load visible rows so that serializing them needs no further query."""
+    """Load visible rows, which serialize with no further query while `tournament` is referenced."""
     if not tournament.entries:  # Loads the entries, which the rows then find in the session.
         return []
     statement = select_rows(tournament, TournamentMatch.state != MatchState.SKIPPED, *conditions)

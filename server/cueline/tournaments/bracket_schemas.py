@@ -85,7 +85,7 @@ class RoundRobinRowSchema(ResponseSchema):
 
 
 class RoundRobinStandingsSchema(ResponseSchema):
-    version = fields.Integer()
+    version = fields.Integer(attribute="tournament.bracket_version")
     round_count = fields.Integer()
     current_round = fields.Integer()
     items = fields.List(fields.Nested(RoundRobinRowSchema))
@@ -98,7 +98,7 @@ class TournamentTableSchema(ResponseSchema):
 
 
 class TournamentScheduleSchema(ResponseSchema):
-    version = fields.Integer()
+    version = fields.Integer(attribute="tournament.bracket_version")
     tables = fields.List(fields.Nested(TournamentTableSchema))
     playing = fields.List(fields.Nested(TournamentMatchSchema))
     reported = fields.List(fields.Nested(TournamentMatchSchema))

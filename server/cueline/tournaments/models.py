@@ -71,6 +71,7 @@ STATUS_BY_STATE = {
     MatchState.PLAYED: TournamentMatchStatus.FINISHED,
     MatchState.WALKOVER: TournamentMatchStatus.WALKOVER,
     MatchState.BYE: TournamentMatchStatus.BYE,
+    MatchState.SKIPPED: TournamentMatchStatus.WAITING,
 }
 
 

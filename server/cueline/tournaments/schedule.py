@@ -37,7 +37,7 @@ class Table:
 
 @dataclass(frozen=True)
 class Schedule:
-    version: int
+    tournament: Tournament
     tables: list[Table] = field(default_factory=list)
     playing: list[TournamentMatch] = field(default_factory=list)
     reported: list[TournamentMatch] = field(default_factory=list)
@@ -49,7 +49,7 @@ class Schedule:
 
 def load_schedule(tournament: Tournament) -> Schedule:
     if tournament.status is not TournamentStatus.LIVE:
-        return Schedule(tournament.bracket_version)
+        return Schedule(tournament)
     playing_rows = load_display_rows(tournament, IS_UNDER_WAY)
     reported_rows = load_display_rows(tournament, IS_REPORTED)
     next_rows = list_next_rows(tournament, playing_rows)
@@ -61,7 +61,7 @@ def load_schedule(tournament: Tournament) -> Schedule:
         limit=WAITING_ROW_LIMIT,
     )
     return Schedule(
-        version=tournament.bracket_version,
+        tournament=tournament,
         tables=build_tables(tournament, playing_rows, next_rows),
         playing=playing_rows,
         reported=reported_rows,
