@@ -3,7 +3,7 @@
 from random import Random
 
 from cueline.core.clock import get_current_time
-from dev.seed import clubs, matches, players, social
+from dev.seed import clubs, matches, players, social, tournaments
 from dev.seed.context import SeedContext
 
 # Ratings follow the order of confirmation, so steps that record older matches come first.
@@ -12,6 +12,7 @@ SEED_STEPS = [
     clubs.seed_clubs,
     matches.seed_matches,
     social.seed_social,
+    tournaments.seed_tournaments,
     matches.seed_open_results,
     matches.clear_old_notices,
 ]

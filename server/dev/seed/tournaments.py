@@ -22,7 +22,7 @@ from dev.seed.context import SeedContext
 
 # Each list is in seed order.
 CLASSIC_KEYS = "ivan priya mira ana tom joe lena rui callum zoe dev grace"
-WINTER_OPEN_KEYS = "ivan priya ana mira tom lena joe rui omar hannah alexandria"
+WINTER_OPEN_KEYS = "ivan priya ana mira joe lena tom rui omar hannah alexandria"
 PYRAMID_KEYS = "ivan olga ana lukasz дмитрии jonas yuki"
 SHOOTOUT_KEYS = "mira tom ivan priya ana joe lena rui callum zoe dev grace ellie marcus kieran"
 SNOOKER_CUP_KEYS = "tom callum marcus declan noah paula"
