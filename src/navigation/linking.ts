@@ -17,7 +17,12 @@ function parseCount(value: string) {
   return /^\d+$/.test(value) && count <= MAXIMUM_COUNT ? count : undefined;
 }
 
+function parseSeasonNumber(value: string) {
+  return /^[1-9]\d{0,3}$/.test(value) ? Number(value) : undefined;
+}
+
 const parse = {
+  seasonNumber: parseSeasonNumber,
   gameType: parseGameType,
   framesWon: parseCount,
   framesLost: parseCount,
@@ -63,9 +68,11 @@ export const linking: LinkingOptions<StackParamList> = {
       EditProfile: 'settings/profile',
       BlockedPlayers: 'settings/blocked',
 
-      LeagueDetail: 'leagues/:leagueId',
+      LeagueDetail: {path: 'leagues/:leagueId', parse},
       LeagueForm: 'leagues/new',
       LeagueConsole: 'leagues/:leagueId/console',
+      SeasonForm: {path: 'leagues/:leagueId/season', parse},
+      LeagueResultForm: {path: 'leagues/:leagueId/result', parse},
       OrganizerConsole: 'organizer',
 
       TournamentDetail: 'tournaments/:tournamentId',

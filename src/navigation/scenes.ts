@@ -10,14 +10,21 @@ import {HomeScene} from '@/scenes/home';
 import {InboxScene} from '@/scenes/inbox';
 import {InviteDetailScene} from '@/scenes/inviteDetail';
 import {InviteFormScene} from '@/scenes/inviteForm';
+import {LeagueConsoleScene} from '@/scenes/leagueConsole';
+import {LeagueDetailScene} from '@/scenes/leagueDetail';
+import {LeagueFormScene} from '@/scenes/leagueForm';
+import {LeagueResultFormScene} from '@/scenes/leagueResultForm';
+import {LeaguesScene} from '@/scenes/leagues';
 import {LiveScoreScene} from '@/scenes/liveScore';
 import {MatchDetailScene} from '@/scenes/matchDetail';
 import {MatchHistoryScene} from '@/scenes/matchHistory';
+import {OrganizerConsoleScene} from '@/scenes/organizerConsole';
 import {PlayerProfileScene} from '@/scenes/playerProfile';
 import {PlayersScene} from '@/scenes/players';
 import {ProfileScene} from '@/scenes/profile';
 import {RankingsScene} from '@/scenes/rankings';
 import {RecordMatchScene} from '@/scenes/recordMatch';
+import {SeasonFormScene} from '@/scenes/seasonForm';
 import {SettingsScene} from '@/scenes/settings';
 import {StatsScene} from '@/scenes/stats';
 import {SuggestClubScene} from '@/scenes/suggestClub';
@@ -26,6 +33,7 @@ import type {SceneParamList, SceneProps, TabParamList} from './types';
 
 export const TAB_SCENES: {[Name in keyof TabParamList]?: ComponentType} = {
   Home: HomeScene,
+  Leagues: LeaguesScene,
   Players: PlayersScene,
   Profile: ProfileScene,
 };
@@ -40,6 +48,12 @@ export const STACK_SCENES: {
   MatchDetail: MatchDetailScene,
   MatchHistory: MatchHistoryScene,
   RecordMatch: RecordMatchScene,
+  LeagueConsole: LeagueConsoleScene,
+  LeagueDetail: LeagueDetailScene,
+  LeagueForm: LeagueFormScene,
+  LeagueResultForm: LeagueResultFormScene,
+  OrganizerConsole: OrganizerConsoleScene,
+  SeasonForm: SeasonFormScene,
   Clubs: ClubsScene,
   ClubDetail: ClubDetailScene,
   SuggestClub: SuggestClubScene,

@@ -66,9 +66,11 @@ export type SceneParamList = {
   EditProfile: undefined;
   BlockedPlayers: undefined;
 
-  LeagueDetail: {leagueId: string};
+  LeagueDetail: {leagueId: string; seasonNumber?: number};
   LeagueForm: {leagueId?: string} | undefined;
   LeagueConsole: {leagueId: string};
+  SeasonForm: {leagueId: string; seasonNumber?: number};
+  LeagueResultForm: {leagueId: string; seasonNumber?: number};
   OrganizerConsole: undefined;
 
   TournamentDetail: {tournamentId: string};

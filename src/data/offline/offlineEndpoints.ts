@@ -2,6 +2,7 @@ import {GAME_TYPES} from '@/utils/gameTypes';
 
 import {api} from '../api';
 import {CITY_CLUBS, clubsApi} from '../clubs/clubsApi';
+import {leaguePagesApi} from '../leagues/pagedQueries';
 import {RECENT_MATCHES_ARG} from '../matches/matchQueries';
 import {notificationsApi} from '../notifications/notificationsApi';
 import {playersApi} from '../players/playersApi';
@@ -28,6 +29,12 @@ export const offlineEndpoints: OfflineEndpoint[] = [
   prefetchQuery(api.endpoints.listOwnLeagueSeasons, [undefined]),
   prefetchQuery(api.endpoints.listPlayableMatches, [undefined]),
   prefetchQuery(clubsApi.endpoints.clubPages, [CITY_CLUBS]),
+  prefetchQuery(leaguePagesApi.endpoints.leaguePages, [{}]),
+  retainQuery(api.endpoints.getLeague),
+  retainQuery(api.endpoints.getLeagueConsole),
+  retainQuery(leaguePagesApi.endpoints.seasonMatchPages),
+  retainQuery(leaguePagesApi.endpoints.pastSeasonPages),
+  retainQuery(leaguePagesApi.endpoints.organizedLeaguePages),
   retainQuery(api.endpoints.getClub),
   retainQuery(clubsApi.endpoints.clubTournamentPages),
   retainQuery(api.endpoints.getNotificationSettings),

@@ -1,6 +1,5 @@
 export const matchHistory = {
   title: 'Match history',
-  allGames: 'All games',
   status: 'Status',
   anyStatus: 'Any status',
   empty: 'No matches yet.',

@@ -3,7 +3,6 @@ import type {Translation} from '../types';
 
 export const matchHistory: Translation<typeof source> = {
   title: 'История матчей',
-  allGames: 'Все игры',
   status: 'Статус',
   anyStatus: 'Любой статус',
   empty: 'Матчей пока нет.',

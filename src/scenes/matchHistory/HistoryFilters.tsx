@@ -1,9 +1,8 @@
 import {ChipRow} from '@/components/ChipRow';
 import {Column} from '@/components/Column';
-import {GameBall} from '@/components/GameBall';
+import {GameTypeFilter} from '@/components/GameTypeFilter';
 import type {MatchStatus} from '@/data/api';
 import {translateMessage} from '@/i18n';
-import {GAME_TYPES} from '@/utils/gameTypes';
 
 import type {HistoryFilter} from './historyItems';
 
@@ -24,16 +23,7 @@ interface HistoryFiltersProps {
 export function HistoryFilters({filter, onChange}: HistoryFiltersProps) {
   return (
     <Column>
-      <ChipRow
-        label={translateMessage('common.game')}
-        options={[
-          {value: undefined, label: translateMessage('matchHistory.allGames')},
-          ...GAME_TYPES.map(value => ({
-            value,
-            label: translateMessage(`gameTypes.${value}`),
-            leading: <GameBall gameType={value} size={16} />,
-          })),
-        ]}
+      <GameTypeFilter
         value={filter.gameType}
         onChange={gameType => onChange({gameType})}
       />

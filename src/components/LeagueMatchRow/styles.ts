@@ -1,0 +1,10 @@
+import {createStyles, spacing} from '@/theme';
+
+export const useStyles = createStyles(() => ({
+  row: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  name: {flex: 1},
+}));

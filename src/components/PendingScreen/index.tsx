@@ -1,0 +1,35 @@
+import {QueryFallback} from '../QueryBoundary/QueryFallback';
+import type {QueryStatus} from '../QueryBoundary/queryStatus';
+import {Screen} from '../Screen';
+import {CardSkeleton, ListSkeleton} from '../Skeleton';
+
+interface PendingScreenProps {
+  title: string;
+  query: QueryStatus;
+  /** The heights of the skeleton's cards, from the top. */
+  cardHeights: readonly number[];
+  /** The number of list rows under the cards. */
+  rowCount?: number;
+}
+
+/** The loading and error states of a scene whose whole layout depends on `query`. */
+export function PendingScreen({
+  title,
+  query,
+  cardHeights,
+  rowCount,
+}: PendingScreenProps) {
+  const skeleton = (
+    <>
+      {cardHeights.map((height, index) => (
+        <CardSkeleton key={index} height={height} />
+      ))}
+      {rowCount !== undefined && <ListSkeleton rowCount={rowCount} />}
+    </>
+  );
+  return (
+    <Screen title={title}>
+      <QueryFallback query={query} skeleton={skeleton} />
+    </Screen>
+  );
+}
