@@ -8,6 +8,7 @@ import {Text} from '@/components/Text';
 import type {NotificationSettings} from '@/data/api';
 import {translateMessage} from '@/i18n';
 
+import {PermissionBanner} from './PermissionBanner';
 import {useNotificationSettings} from './useNotificationSettings';
 
 const CATEGORIES: {category: keyof NotificationSettings; icon: IconName}[] = [
@@ -24,6 +25,7 @@ export function NotificationSection() {
   return (
     <>
       <SectionHeader title={translateMessage('settings.notifications.title')} />
+      <PermissionBanner />
       <QueryBoundary
         query={query}
         skeleton={<ListSkeleton rowCount={CATEGORIES.length} />}>
