@@ -1,0 +1,28 @@
+from uuid import uuid4
+
+from cueline.achievements.replays import find_crossing_user_ids
+from cueline.rules.elo import RatingState
+from cueline.rules.replay import RatedMatch, ReplayResult
+
+WINNER_ID, LOSER_ID = uuid4(), uuid4()
+
+
+def build_match(winner_rating, loser_rating):
+    states = (RatingState(winner_rating, 30), RatingState(loser_rating, 30))
+    return RatedMatch(1, WINNER_ID, LOSER_ID, True, *states, 10, -10)
+
+
+def find_user_ids(stored, changed):
+    return find_crossing_user_ids(ReplayResult([changed], [stored]))
+
+
+def test_shift_that_crosses_no_threshold_needs_no_measurement():
+    assert find_user_ids(build_match(1510, 1200), build_match(1508, 1203)) == set()
+
+
+def test_player_whose_rating_falls_below_a_target_is_measured():
+    assert find_user_ids(build_match(1490, 1200), build_match(1489, 1200)) == {WINNER_ID}
+
+
+def test_winner_whose_rating_gap_reaches_the_target_is_measured():
+    assert find_user_ids(build_match(1100, 1249), build_match(1100, 1250)) == {WINNER_ID}
