@@ -3,13 +3,14 @@
 from random import Random
 
 from cueline.core.clock import get_current_time
-from dev.seed import clubs, matches, players, social, tournaments
+from dev.seed import clubs, leagues, matches, players, social, tournaments
 from dev.seed.context import SeedContext
 
 # Ratings follow the order of confirmation, so steps that record older matches come first.
 SEED_STEPS = [
     players.seed_players,
     clubs.seed_clubs,
+    leagues.schedule_leagues,
     matches.seed_matches,
     social.seed_social,
     tournaments.seed_tournaments,

@@ -1,4 +1,4 @@
-from collections.abc import Iterator
+from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass, field
 from datetime import datetime, timedelta
@@ -18,6 +18,19 @@ class SeedContext:
     """Every seeded user, by first name in lower case."""
     regular_players: list[User] = field(default_factory=list)
     """The users of Leeds who have played all year."""
+    events: list[tuple[timedelta, Callable[[Transaction], object]]] = field(default_factory=list)
+    """The age and action of each scheduled event that has not run yet, oldest first."""
+
+    def schedule_event(self, age: timedelta, action: Callable[[Transaction], object]) -> None:
+        """Run `action` between the friendly matches, so that ratings change in time order."""
+        self.events.append((age, action))
+        self.events.sort(key=lambda event: -event[0])
+
+    def run_events(self, minimum_age: timedelta) -> None:
+        while self.events and self.events[0][0] >= minimum_age:
+            age, action = self.events.pop(0)
+            with self.open_past_transaction(age) as transaction:
+                action(transaction)
 
     @contextmanager
     def open_past_transaction(self, age: timedelta) -> Iterator[Transaction]:

@@ -57,6 +57,7 @@ def seed_matches(context: SeedContext) -> None:
     strength_by_key = {key: round(random.gauss(1200, 170)) for key in context.users}
     strength_by_key |= STRENGTH_BY_KEY
     for pairing in plan_pairings(context):
+        context.run_events(pairing.age)
         strength_by_key["mira"] = calculate_mira_strength(pairing.age)
         strength, opponent_strength = (strength_by_key[key] for key in pairing.user_keys)
         is_win = random.random() < calculate_expected_score(strength, opponent_strength)
@@ -69,6 +70,7 @@ def seed_matches(context: SeedContext) -> None:
                 transaction, winner, loser, score, pairing.circle.game_type, random.choice(club_ids)
             )
             confirm_match(transaction, loser, match.id)
+    context.run_events(timedelta(0))
 
 
 def seed_open_results(context: SeedContext) -> None:
