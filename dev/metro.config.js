@@ -6,13 +6,16 @@ const {
   getLoopbackUrl,
   settings,
 } = require('../scripts/lib/settings');
-const {createPreviewHandler} = require('./server/createPreviewHandler');
+const {
+  BUNDLE_URL,
+  createPreviewHandler,
+} = require('./server/createPreviewHandler');
 
 const METRO_PATH_PATTERN = /^\/(dev\/index\.(bundle|map)|assets\/|symbolicate)/;
 
 const handlePreviewRequest = createPreviewHandler({
   apiBaseUrl: getLoopbackUrl(settings.API_PORT),
-  bundleUrl: '/dev/index.bundle?platform=web&dev=true',
+  bundleUrl: BUNDLE_URL,
   isPanelVisible: true,
 });
 
@@ -42,7 +45,6 @@ module.exports = mergeConfig(getDefaultConfig(PROJECT_ROOT), {
     asyncRequireModulePath: 'metro-runtime/src/modules/asyncRequire',
   },
   server: {
-    port: Number(settings.PREVIEW_PORT),
     enhanceMiddleware: handleMetroRequest => (request, response, next) =>
       METRO_PATH_PATTERN.test(request.url)
         ? handleMetroRequest(request, response, next)

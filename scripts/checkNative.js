@@ -84,9 +84,16 @@ function checkReleaseBundle(platform) {
     ...['--bundle-output', bundlePath, '--sourcemap-output', sourceMapPath],
   ]);
 
-  const developmentSources = JSON.parse(fs.readFileSync(sourceMapPath, 'utf8'))
-    .sources.map(source => path.relative(PROJECT_ROOT, source))
-    .filter(source => DEVELOPMENT_SOURCE_PATTERN.test(source));
+  const sources = JSON.parse(
+    fs.readFileSync(sourceMapPath, 'utf8'),
+  ).sources.map(source => path.relative(PROJECT_ROOT, source));
+  const developmentSources = sources.filter(source =>
+    DEVELOPMENT_SOURCE_PATTERN.test(source),
+  );
+  assert(
+    sources.includes('src/App.tsx'),
+    `the ${platform} source map lacks src/App.tsx`,
+  );
   assert.deepEqual(
     developmentSources,
     [],

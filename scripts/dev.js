@@ -1,6 +1,8 @@
 const net = require('node:net');
 const path = require('node:path');
+const {setTimeout} = require('node:timers/promises');
 
+const {BUNDLE_URL} = require('../dev/server/createPreviewHandler');
 const {runServices} = require('./lib/runServices');
 const {
   getBackendCommands,
@@ -14,6 +16,13 @@ const BEAT_SCHEDULE_PATH = path.join(
   PROJECT_ROOT,
   'node_modules/.celerybeat-schedule',
 );
+
+const API_URL = getLoopbackUrl(settings.API_PORT);
+const PREVIEW_URL = getLoopbackUrl(settings.PREVIEW_PORT);
+const ADDRESSES = `
+Preview  ${PREVIEW_URL}
+API      ${API_URL}
+Metro    ${getLoopbackUrl(settings.METRO_PORT)}`;
 
 function isPortFree(port) {
   return new Promise(resolve => {
@@ -35,16 +44,24 @@ async function checkPorts() {
   }
 }
 
+/** Requests the bundle, so that it compiles before the first visit. */
+async function compilePreview() {
+  for (;;) {
+    // An unreferenced timer lets the process exit when the services have stopped.
+    await setTimeout(1000, undefined, {ref: false});
+    const response = await fetch(PREVIEW_URL + BUNDLE_URL).catch(() => null);
+    if (response) {
+      return response.body.cancel();
+    }
+  }
+}
+
 async function startDevelopment() {
   await checkPorts();
   runServerTool(['python', '-m', 'dev.prepare']);
 
-  const apiUrl = getLoopbackUrl(settings.API_PORT);
-  console.log(`
-Preview  ${getLoopbackUrl(settings.PREVIEW_PORT)}  (the first load compiles for about a minute)
-API      ${apiUrl}
-Metro    ${getLoopbackUrl(settings.METRO_PORT)}
-Press Ctrl-C to stop.
+  console.log(`${ADDRESSES}
+The preview compiles for a minute or two on the first start.
 `);
 
   runServices([
@@ -57,13 +74,16 @@ Press Ctrl-C to stop.
     {
       name: 'metro',
       command: `react-native start --no-interactive --port ${settings.METRO_PORT}`,
-      env: {CUELINE_API_URL: apiUrl, ...settings},
+      env: {CUELINE_API_URL: API_URL, ...settings},
     },
     {
       name: 'preview',
-      command: 'metro serve --config dev/metro.config.js --host 127.0.0.1',
+      command: `metro serve --config dev/metro.config.js --host 127.0.0.1 --port ${settings.PREVIEW_PORT}`,
     },
   ]);
+
+  await compilePreview();
+  console.log(`${ADDRESSES}\nReady. Press Ctrl-C to stop.\n`);
 }
 
 void startDevelopment();

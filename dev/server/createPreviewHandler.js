@@ -3,6 +3,9 @@ const path = require('node:path');
 
 const {PROJECT_ROOT} = require('../../scripts/lib/settings');
 
+/** Where Metro serves the development bundle. */
+const BUNDLE_URL = '/dev/index.bundle?platform=web&dev=true';
+
 const FONT_DIRECTORY = path.join(PROJECT_ROOT, 'src/assets/fonts');
 const FONT_PATHS = [
   ...fs
@@ -55,4 +58,4 @@ function createPreviewHandler(pageOptions, extraFilePaths = []) {
   };
 }
 
-module.exports = {createPreviewHandler, getStaticUrl};
+module.exports = {BUNDLE_URL, createPreviewHandler, getStaticUrl};
