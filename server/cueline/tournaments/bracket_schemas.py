@@ -1,3 +1,5 @@
+from typing import Any
+
 from marshmallow import fields, validate
 
 from cueline.core.schemas import BoundedInteger, RequestSchema, ResponseSchema, Timestamp
@@ -10,7 +12,8 @@ from cueline.rules.brackets.layout import (
 from cueline.rules.brackets.round_robin import TieBreak
 from cueline.rules.scores import MAX_FRAMES
 from cueline.tournaments.entry_schemas import EntrantSchema
-from cueline.tournaments.models import SideType, TournamentMatchStatus
+from cueline.tournaments.models import SideType, TournamentMatch, TournamentMatchStatus
+from cueline.tournaments.row_json import serialize_row
 
 MAX_TABLE_COUNT = MAX_ENTRANT_COUNT // 2
 
@@ -49,6 +52,9 @@ class TournamentMatchSchema(ResponseSchema):
     table_number = fields.Integer(allow_none=True)
     next_match_id = fields.UUID(allow_none=True)
     loser_next_match_id = fields.UUID(allow_none=True)
+
+    def dump(self, obj: TournamentMatch, *, many: bool | None = None) -> dict[str, Any]:
+        return serialize_row(obj)
 
 
 class BracketSchema(ResponseSchema):
