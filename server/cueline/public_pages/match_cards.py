@@ -4,12 +4,8 @@ from zoneinfo import ZoneInfo
 
 from cueline.public_pages.content import CardState, MatchCard, Side
 from cueline.public_pages.labels import Labels
-from cueline.tournaments.models import (
-    MatchSide,
-    TournamentEntry,
-    TournamentMatch,
-    TournamentMatchStatus,
-)
+from cueline.tournaments.bracket_models import MatchSide, TournamentMatch, TournamentMatchStatus
+from cueline.tournaments.models import TournamentEntry
 
 CARD_STATE_BY_STATUS: dict[TournamentMatchStatus, CardState] = {
     TournamentMatchStatus.WAITING: "waiting",

@@ -15,8 +15,9 @@ from cueline.public_pages.content import (
 )
 from cueline.public_pages.labels import Labels
 from cueline.public_pages.match_cards import build_match_card, get_entry_name
+from cueline.tournaments.bracket_models import DECIDED_STATES, TournamentMatch
 from cueline.tournaments.bracket_queries import load_bracket, load_display_rows, load_standings
-from cueline.tournaments.models import DECIDED_STATES, Tournament, TournamentMatch, TournamentStatus
+from cueline.tournaments.models import Tournament, TournamentStatus
 from cueline.tournaments.rows import select_rows
 from cueline.tournaments.schedule import load_schedule
 

@@ -25,8 +25,8 @@ from cueline.results.entries import (
 from cueline.results.league_results import apply_league_rules
 from cueline.results.locks import lock_event, lock_results, lock_users
 from cueline.rules.game_types import GameType
+from cueline.tournaments.bracket_models import TournamentMatch
 from cueline.tournaments.match_sync import check_report, has_players, sync_bracket
-from cueline.tournaments.models import TournamentMatch
 
 DUPLICATE_WINDOW = timedelta(hours=3)
 MAX_PENDING_PER_OPPONENT = 10

@@ -22,8 +22,9 @@ from cueline.tournaments.access import (
     require_organizer,
     require_status,
 )
+from cueline.tournaments.bracket_models import TournamentMatch
 from cueline.tournaments.match_sync import get_row_frames
-from cueline.tournaments.models import TournamentMatch, TournamentStatus
+from cueline.tournaments.models import TournamentStatus
 from cueline.tournaments.progression import apply_outcome, list_dependent_rows
 from cueline.tournaments.rows import get_seeds
 

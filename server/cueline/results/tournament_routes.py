@@ -8,8 +8,8 @@ from cueline.core.transaction import open_transaction
 from cueline.results import tournament_results as results
 from cueline.results import tournament_schemas as schemas
 from cueline.tournaments.access import get_visible_row
+from cueline.tournaments.bracket_models import TournamentMatch
 from cueline.tournaments.bracket_schemas import TournamentMatchSchema
-from cueline.tournaments.models import TournamentMatch
 from cueline.tournaments.progression import list_dependent_rows
 
 blueprint = Blueprint(

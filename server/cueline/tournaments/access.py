@@ -7,12 +7,8 @@ from cueline.core.database import db, get_row, lock_row
 from cueline.core.errors import NOT_FOUND, RefusalError
 from cueline.rules.brackets.resolution import MatchState
 from cueline.tournaments import errors
-from cueline.tournaments.models import (
-    Tournament,
-    TournamentEntry,
-    TournamentMatch,
-    TournamentStatus,
-)
+from cueline.tournaments.bracket_models import TournamentMatch
+from cueline.tournaments.models import Tournament, TournamentEntry, TournamentStatus
 
 REFUSAL_BY_STATUS = {
     TournamentStatus.REGISTRATION: errors.TOURNAMENT_NOT_STARTED,

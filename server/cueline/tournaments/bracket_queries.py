@@ -5,15 +5,17 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, func
 from sqlalchemy.orm import joinedload
+from sqlalchemy.orm.attributes import set_committed_value
 
 from cueline.accounts.models import User
 from cueline.core.database import db
 from cueline.matches.models import Match
-from cueline.rules.brackets.layout import build_layout, get_bracket_size
+from cueline.rules.brackets.layout import get_bracket_size
 from cueline.rules.brackets.resolution import MatchState
 from cueline.rules.brackets.round_robin import Standing, compute_standings
 from cueline.tournaments.access import can_view_bracket
-from cueline.tournaments.models import OPEN_STATES, Tournament, TournamentEntry, TournamentMatch
+from cueline.tournaments.bracket_models import OPEN_STATES, TournamentMatch
+from cueline.tournaments.models import Tournament, TournamentEntry
 from cueline.tournaments.rows import build_entry_condition, load_outcomes, select_rows
 
 MATCH_STATUS_OPTION = joinedload(TournamentMatch.match).load_only(Match.status)
@@ -90,11 +92,16 @@ def load_standings(tournament: Tournament, viewer: User | None) -> Standings:
 def load_display_rows(
     tournament: Tournament, *conditions: ColumnElement[bool], limit: int | None = None
 ) -> list[TournamentMatch]:
-    """Load visible rows, which serialize with no further query while `tournament` is referenced."""
-    if not tournament.entries:  # Loads the entries, which the rows then find in the session.
-        return []
+    """Load visible rows so that serializing them needs no further query."""
     statement = select_rows(tournament, TournamentMatch.state != MatchState.SKIPPED, *conditions)
-    return list(db.session.scalars(statement.options(MATCH_STATUS_OPTION).limit(limit)))
+    rows = list(db.session.scalars(statement.options(MATCH_STATUS_OPTION).limit(limit)))
+    entries: dict[UUID | None, TournamentEntry] = {entry.id: entry for entry in tournament.entries}
+    # Lazy loading finds the same objects in the session, but at several times the cost.
+    for row in rows:
+        set_committed_value(row, "tournament", tournament)
+        set_committed_value(row, "entry_a", entries.get(row.entry_a_id))
+        set_committed_value(row, "entry_b", entries.get(row.entry_b_id))
+    return rows
 
 
 def count_open_rows(tournament: Tournament) -> int:
@@ -105,5 +112,5 @@ def count_open_rows(tournament: Tournament) -> int:
 def count_rounds(tournament: Tournament) -> int:
     """Count the rounds of a round-robin, or of the winners bracket."""
     if tournament.is_round_robin:
-        return build_layout(tournament.format, tournament.entrant_count)[-1].round
+        return tournament.layout[-1].round
     return get_bracket_size(tournament.entrant_count).bit_length() - 1

@@ -17,8 +17,9 @@ from cueline.tournaments.access import (
     lock_own_tournament_match,
     lock_tournament_match,
 )
+from cueline.tournaments.bracket_models import TournamentMatch
 from cueline.tournaments.bracket_queries import Bracket, Standings, load_bracket, load_standings
-from cueline.tournaments.models import Tournament, TournamentMatch
+from cueline.tournaments.models import Tournament
 from cueline.tournaments.rows import load_rows
 from cueline.tournaments.schedule import Schedule, load_schedule
 

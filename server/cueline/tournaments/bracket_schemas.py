@@ -11,8 +11,8 @@ from cueline.rules.brackets.layout import (
 )
 from cueline.rules.brackets.round_robin import TieBreak
 from cueline.rules.scores import MAX_FRAMES
+from cueline.tournaments.bracket_models import SideType, TournamentMatch, TournamentMatchStatus
 from cueline.tournaments.entry_schemas import EntrantSchema
-from cueline.tournaments.models import SideType, TournamentMatch, TournamentMatchStatus
 from cueline.tournaments.row_json import serialize_row
 
 MAX_TABLE_COUNT = MAX_ENTRANT_COUNT // 2

@@ -11,16 +11,13 @@ from cueline.core.errors import RefusalError
 from cueline.core.realtime import publish_change
 from cueline.core.transaction import Transaction
 from cueline.ratings.service import get_rating_values
-from cueline.rules.brackets.layout import MIN_ENTRANT_COUNT, Source, SourceType, build_layout
+from cueline.rules.brackets.layout import MIN_ENTRANT_COUNT, Source, SourceType
 from cueline.rules.brackets.resolution import resolve_bracket
 from cueline.tournaments import errors
 from cueline.tournaments.access import require_status
+from cueline.tournaments.bracket_models import TournamentMatch
 from cueline.tournaments.events import DETAIL_TAGS, publish_tournament_change
-from cueline.tournaments.models import (
-    Tournament,
-    TournamentMatch,
-    TournamentStatus,
-)
+from cueline.tournaments.models import Tournament, TournamentStatus
 from cueline.tournaments.rows import build_row_values
 
 
@@ -95,7 +92,7 @@ def _apply_seeding(transaction: Transaction, tournament: Tournament, *, is_manua
 
 
 def _insert_rows(tournament: Tournament) -> None:
-    nodes = build_layout(tournament.format, tournament.entrant_count)
+    nodes = tournament.layout
     row_ids = [uuid4() for _ in nodes]
     # Nothing links to the bracket reset, which stays hidden unless it is needed.
     target_ids = {

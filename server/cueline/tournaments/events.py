@@ -7,8 +7,9 @@ from cueline.core.database import db
 from cueline.core.realtime import get_user_room, publish_change, publish_event
 from cueline.core.transaction import Transaction
 from cueline.rules.brackets.resolution import MatchState
+from cueline.tournaments.bracket_models import TournamentMatch
 from cueline.tournaments.bracket_schemas import BracketUpdateSchema
-from cueline.tournaments.models import Tournament, TournamentMatch
+from cueline.tournaments.models import Tournament
 
 SUMMARY_TAGS = ("tournaments", "home")
 DETAIL_TAGS = ("tournaments", "entries", "brackets")

@@ -9,8 +9,9 @@ from cueline.matches.models import Match, MatchStatus
 from cueline.rules.brackets.resolution import Outcome
 from cueline.rules.game_types import GameType
 from cueline.tournaments import errors
+from cueline.tournaments.bracket_models import TournamentMatch
 from cueline.tournaments.events import publish_bracket_update
-from cueline.tournaments.models import Tournament, TournamentMatch, TournamentStatus
+from cueline.tournaments.models import Tournament, TournamentStatus
 from cueline.tournaments.placings import set_title_validity
 from cueline.tournaments.progression import apply_outcome
 from cueline.tournaments.rows import get_seeds

@@ -1,4 +1,4 @@
-from dataclasses import dataclass
+from collections.abc import Sequence
 from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
@@ -10,15 +10,11 @@ from cueline.accounts.models import City, User
 from cueline.clubs.models import Club
 from cueline.core.clock import get_current_time
 from cueline.core.database import Base
-from cueline.matches.models import Match, MatchStatus
 from cueline.rules.brackets.layout import (
     BracketNode,
-    BracketSection,
-    Source,
     TournamentFormat,
     build_layout,
 )
-from cueline.rules.brackets.resolution import MatchState
 from cueline.rules.game_types import GameType
 
 DEFAULT_RACE_TO = 5
@@ -36,43 +32,7 @@ class TournamentStatus(StrEnum):
     CANCELLED = "cancelled"
 
 
-class TournamentMatchStatus(StrEnum):
-    WAITING = "waiting"
-    READY = "ready"
-    CALLED = "called"
-    PLAYING = "playing"
-    REPORTED = "reported"
-    DISPUTED = "disputed"
-    FINISHED = "finished"
-    WALKOVER = "walkover"
-    BYE = "bye"
-    VOIDED = "voided"
-
-
-class SideType(StrEnum):
-    PLAYER = "player"
-    UNDECIDED = "undecided"
-    BYE = "bye"
-
-
 ACTIVE_STATUSES = (TournamentStatus.REGISTRATION, TournamentStatus.LIVE)
-OPEN_STATES = (MatchState.WAITING, MatchState.READY)
-DECIDED_STATES = (MatchState.PLAYED, MatchState.WALKOVER)
-
-STATUS_BY_MATCH_STATUS = {
-    MatchStatus.PENDING_CONFIRMATION: TournamentMatchStatus.REPORTED,
-    MatchStatus.DISPUTED: TournamentMatchStatus.DISPUTED,
-    MatchStatus.CONFIRMED: TournamentMatchStatus.FINISHED,
-    MatchStatus.VOIDED: TournamentMatchStatus.VOIDED,
-}
-STATUS_BY_STATE = {
-    MatchState.WAITING: TournamentMatchStatus.WAITING,
-    MatchState.READY: TournamentMatchStatus.READY,
-    MatchState.PLAYED: TournamentMatchStatus.FINISHED,
-    MatchState.WALKOVER: TournamentMatchStatus.WALKOVER,
-    MatchState.BYE: TournamentMatchStatus.BYE,
-    MatchState.SKIPPED: TournamentMatchStatus.WAITING,
-}
 
 
 class Tournament(Base):
@@ -132,6 +92,10 @@ class Tournament(Base):
     def is_draft(self) -> bool:
         """Whether the bracket, if there is one, is visible to the organizer alone."""
         return self.started_at is None
+
+    @property
+    def layout(self) -> Sequence[BracketNode]:
+        return build_layout(self.format, self.entrant_count)
 
     @property
     def path(self) -> str:
@@ -202,111 +166,3 @@ class Prize(Base):
 
     def is_won_by(self, entry: TournamentEntry) -> bool:
         return entry.final_place is not None and entry.final_place == self.winning_place
-
-
-@dataclass(frozen=True, slots=True)
-class MatchSide:
-    entry: TournamentEntry | None
-    is_bye: bool
-    source: Source
-
-    @property
-    def type(self) -> SideType:
-        if self.entry is not None:
-            return SideType.PLAYER
-        return SideType.BYE if self.is_bye else SideType.UNDECIDED
-
-
-class TournamentMatch(Base):
-    """One row of a bracket: the stored form of a `ResolvedMatch`, plus its table and time."""
-
-    __tablename__ = "tournament_matches"
-    __table_args__ = (UniqueConstraint("tournament_id", "number"),)
-
-    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
-    tournament_id: Mapped[UUID] = mapped_column(ForeignKey("tournaments.id"))
-    number: Mapped[int]
-    bracket: Mapped[BracketSection]
-    round: Mapped[int]
-    slot: Mapped[int]
-    next_match_id: Mapped[UUID | None]
-    loser_next_match_id: Mapped[UUID | None]
-    state: Mapped[MatchState]
-    entry_a_id: Mapped[UUID | None] = mapped_column(ForeignKey("tournament_entries.id"), index=True)
-    entry_b_id: Mapped[UUID | None] = mapped_column(ForeignKey("tournament_entries.id"), index=True)
-    is_bye_a: Mapped[bool]
-    is_bye_b: Mapped[bool]
-    winner_entry_id: Mapped[UUID | None]
-    frames_a: Mapped[int | None]
-    frames_b: Mapped[int | None]
-    provisional_frames_a: Mapped[int | None]
-    """The running score, or the score of a report that is not confirmed yet."""
-    provisional_frames_b: Mapped[int | None]
-    match_id: Mapped[UUID | None] = mapped_column(ForeignKey("matches.id"))
-    """The report or result of this row. Walkovers and matches of guests have none."""
-    scheduled_at: Mapped[datetime | None]
-    table_number: Mapped[int | None]
-
-    tournament: Mapped[Tournament] = relationship()
-    entry_a: Mapped[TournamentEntry | None] = relationship(foreign_keys=[entry_a_id], viewonly=True)
-    entry_b: Mapped[TournamentEntry | None] = relationship(foreign_keys=[entry_b_id], viewonly=True)
-    match: Mapped[Match | None] = relationship()
-
-    @property
-    def node(self) -> BracketNode:
-        return build_layout(self.tournament.format, self.tournament.entrant_count)[self.number - 1]
-
-    @property
-    def side_a(self) -> MatchSide:
-        return MatchSide(self.entry_a, self.is_bye_a, self.node.source_a)
-
-    @property
-    def side_b(self) -> MatchSide:
-        return MatchSide(self.entry_b, self.is_bye_b, self.node.source_b)
-
-    @property
-    def entries(self) -> list[TournamentEntry]:
-        return [entry for entry in (self.entry_a, self.entry_b) if entry is not None]
-
-    @property
-    def users(self) -> list[User]:
-        """The account holders among the two sides, side A first."""
-        return [entry.user for entry in self.entries if entry.user is not None]
-
-    @property
-    def player_a_id(self) -> UUID | None:
-        return self.entry_a.user_id if self.entry_a else None
-
-    @property
-    def player_b_id(self) -> UUID | None:
-        return self.entry_b.user_id if self.entry_b else None
-
-    @property
-    def winner_id(self) -> UUID | None:
-        if self.winner_entry_id is None:
-            return None
-        return self.player_a_id if self.winner_entry_id == self.entry_a_id else self.player_b_id
-
-    @property
-    def is_playable(self) -> bool:
-        """Whether both sides are known and nobody has reported a result."""
-        return self.state is MatchState.READY and self.match is None
-
-    @property
-    def status(self) -> TournamentMatchStatus:
-        if self.match is not None:
-            return STATUS_BY_MATCH_STATUS[self.match.status]
-        if self.provisional_frames_a is not None:
-            return TournamentMatchStatus.PLAYING
-        if self.table_number is not None:
-            return TournamentMatchStatus.CALLED
-        return STATUS_BY_STATE[self.state]
-
-    def detach_match(self) -> None:
-        """Unlink the report or result, which was really played and so remains as a friendly."""
-        if self.match is not None:
-            self.match.tournament_match_id = None
-            self.match = None
-
-    def clear_table_and_score(self) -> None:
-        self.table_number = self.provisional_frames_a = self.provisional_frames_b = None

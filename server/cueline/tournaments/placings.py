@@ -6,18 +6,17 @@ from typing import Any
 from cueline.achievements.definitions import AchievementCode
 from cueline.achievements.service import grant_achievement, revoke_achievement
 from cueline.core.transaction import Transaction
-from cueline.rules.brackets.layout import build_layout
 from cueline.rules.brackets.places import compute_elimination_places, find_winning_place
 from cueline.rules.brackets.resolution import MatchState, resolve_bracket
 from cueline.rules.brackets.round_robin import compute_standings
 from cueline.tournaments.access import require_status
+from cueline.tournaments.bracket_models import TournamentMatch
 from cueline.tournaments.events import publish_tournament_change
 from cueline.tournaments.models import (
     ACTIVE_STATUSES,
     Prize,
     Tournament,
     TournamentEntry,
-    TournamentMatch,
     TournamentStatus,
 )
 from cueline.tournaments.rows import load_outcomes, load_rows
@@ -62,7 +61,7 @@ def _compute_places(tournament: Tournament) -> dict[int, int]:
     if tournament.is_round_robin:
         standings = compute_standings(tournament.entrant_count, list(outcomes.values()))
         return {standing.seed: place for place, standing in enumerate(standings, start=1)}
-    nodes = build_layout(tournament.format, tournament.entrant_count)
+    nodes = tournament.layout
     return compute_elimination_places(tournament.format, resolve_bracket(nodes, outcomes, set()))
 
 

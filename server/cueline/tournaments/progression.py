@@ -17,7 +17,8 @@ from cueline.rules.brackets.resolution import (
     resolve_bracket,
 )
 from cueline.tournaments import messages
-from cueline.tournaments.models import DECIDED_STATES, Tournament, TournamentEntry, TournamentMatch
+from cueline.tournaments.bracket_models import DECIDED_STATES, TournamentMatch
+from cueline.tournaments.models import Tournament, TournamentEntry
 from cueline.tournaments.rows import (
     build_entry_condition,
     build_row_values,
@@ -52,7 +53,7 @@ def list_dependent_rows(row: TournamentMatch, outcome: Outcome | None) -> list[T
         return []
     rows = load_rows(tournament)
     numbers = find_dependent_numbers(
-        [other_row.node for other_row in rows],
+        tournament.layout,
         load_outcomes(tournament),
         get_withdrawn_seeds(tournament),
         row.number,
@@ -73,8 +74,9 @@ def _resolve_rows(
     """
     condition = round_robin_condition if tournament.is_round_robin else true()
     rows = load_rows(tournament, condition)
+    layout = tournament.layout
     matches = resolve_bracket(
-        [row.node for row in rows],
+        [layout[row.number - 1] for row in rows],
         {**load_outcomes(tournament, condition), **new_outcomes},
         get_withdrawn_seeds(tournament),
     )

@@ -11,15 +11,14 @@ from cueline.accounts.models import User
 from cueline.core.database import db
 from cueline.core.pagination import Page, fetch_page
 from cueline.rules.game_types import GameType
+from cueline.tournaments.bracket_models import OPEN_STATES, TournamentMatch
 from cueline.tournaments.bracket_queries import (
     count_open_rows,
 )
 from cueline.tournaments.models import (
     ACTIVE_STATUSES,
-    OPEN_STATES,
     Tournament,
     TournamentEntry,
-    TournamentMatch,
     TournamentScope,
     TournamentStatus,
 )

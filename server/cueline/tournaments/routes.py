@@ -2,9 +2,11 @@ from typing import Any
 from uuid import UUID
 
 from cueline.accounts.authentication import get_current_user
+from cueline.accounts.blocks import is_pair_blocked
 from cueline.accounts.users import get_visible_user
 from cueline.core.blueprint import Blueprint
 from cueline.core.database import get_row
+from cueline.core.errors import NOT_FOUND, RefusalError
 from cueline.core.pagination import Page, PageQuerySchema, build_page_schema
 from cueline.core.transaction import open_transaction
 from cueline.tournaments import placings, queries, schemas, service
@@ -46,7 +48,10 @@ def list_club_tournaments(club_id: UUID, cursor: str | None, limit: int) -> Page
 @blueprint.response(200, build_page_schema(schemas.PastTournamentSchema))
 def list_past_tournaments(player_id: UUID, cursor: str | None, limit: int) -> Page[TournamentEntry]:
     """List a player's finished tournaments with places and prizes."""
-    return queries.fetch_past_entries(get_visible_user(player_id).id, cursor, limit)
+    player = get_visible_user(player_id)
+    if is_pair_blocked(get_current_user().id, player.id):
+        raise RefusalError(NOT_FOUND)
+    return queries.fetch_past_entries(player.id, cursor, limit)
 
 
 @blueprint.get("/tournament-matches/playable")

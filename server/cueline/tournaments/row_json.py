@@ -6,7 +6,8 @@
 from typing import Any
 from uuid import UUID
 
-from cueline.tournaments.models import MatchSide, TournamentEntry, TournamentMatch
+from cueline.tournaments.bracket_models import MatchSide, TournamentMatch
+from cueline.tournaments.models import TournamentEntry
 
 
 def serialize_row(row: TournamentMatch) -> dict[str, Any]:

@@ -9,7 +9,8 @@ from sqlalchemy.orm import Mapped
 
 from cueline.core.database import db
 from cueline.rules.brackets.resolution import Outcome, ResolvedMatch, Side, Vacancy
-from cueline.tournaments.models import DECIDED_STATES, Tournament, TournamentMatch
+from cueline.tournaments.bracket_models import DECIDED_STATES, TournamentMatch
+from cueline.tournaments.models import Tournament
 
 
 def select_rows(

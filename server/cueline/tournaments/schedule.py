@@ -10,8 +10,9 @@ from cueline.core.clock import get_current_time
 from cueline.core.database import db
 from cueline.rules.brackets.resolution import MatchState
 from cueline.rules.brackets.tables import select_concurrent_matches
+from cueline.tournaments.bracket_models import OPEN_STATES, TournamentMatch
 from cueline.tournaments.bracket_queries import count_open_rows, load_display_rows
-from cueline.tournaments.models import OPEN_STATES, Tournament, TournamentMatch, TournamentStatus
+from cueline.tournaments.models import Tournament, TournamentStatus
 from cueline.tournaments.rows import load_rows, select_rows
 
 # A scheduled match may be called this long before its time.

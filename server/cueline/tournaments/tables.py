@@ -11,18 +11,13 @@ from cueline.core.errors import RefusalError
 from cueline.core.transaction import Transaction
 from cueline.tournaments import errors, messages
 from cueline.tournaments.access import require_playable, require_status
+from cueline.tournaments.bracket_models import OPEN_STATES, TournamentMatch
 from cueline.tournaments.events import (
     publish_bracket_update,
     publish_row_changes,
     publish_tournament_change,
 )
-from cueline.tournaments.models import (
-    ACTIVE_STATUSES,
-    OPEN_STATES,
-    Tournament,
-    TournamentMatch,
-    TournamentStatus,
-)
+from cueline.tournaments.models import ACTIVE_STATUSES, Tournament, TournamentStatus
 from cueline.tournaments.rows import load_rows
 from cueline.tournaments.schedule import IS_UNDER_WAY, build_tables, list_next_rows
 

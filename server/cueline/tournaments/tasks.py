@@ -6,7 +6,8 @@ from sqlalchemy import select
 from cueline.core.jobs import process_rows
 from cueline.core.transaction import Transaction
 from cueline.tournaments.access import lock_tournament
-from cueline.tournaments.models import Tournament, TournamentMatch, TournamentStatus
+from cueline.tournaments.bracket_models import TournamentMatch
+from cueline.tournaments.models import Tournament, TournamentStatus
 from cueline.tournaments.schedule import IS_PLAYABLE, IS_UNDER_WAY, build_due_condition
 from cueline.tournaments.tables import fill_tables_and_publish
 

@@ -15,7 +15,8 @@ from cueline.rules.brackets.layout import TournamentFormat
 from cueline.rules.game_types import GameType
 from cueline.tournaments import draw, entries, placings, service, tables
 from cueline.tournaments.access import lock_tournament
-from cueline.tournaments.models import Tournament, TournamentMatch, TournamentScope
+from cueline.tournaments.bracket_models import TournamentMatch
+from cueline.tournaments.models import Tournament, TournamentScope
 from cueline.tournaments.rows import load_rows
 from cueline.tournaments.schedule import IS_PLAYABLE
 from dev.seed.context import SeedContext
@@ -151,7 +152,7 @@ def create_tournament(
     **settings: Any,
 ) -> Tournament:
     starts_at = context.current_time + starts_in
-    defaults = {
+    defaults: dict[str, Any] = {
         "game_type": GameType.POOL,
         "format": TournamentFormat.SINGLE_ELIM,
         "scope": TournamentScope.LOCAL,

@@ -7,7 +7,8 @@ from cueline.rules.brackets.layout import TournamentFormat
 from cueline.rules.game_types import GameType
 from cueline.tournaments import draw, entries, service, tables
 from cueline.tournaments.access import lock_tournament
-from cueline.tournaments.models import TournamentMatch, TournamentScope
+from cueline.tournaments.bracket_models import TournamentMatch
+from cueline.tournaments.models import TournamentScope
 from cueline.tournaments.rows import load_rows
 from cueline.tournaments.schedule import IS_PLAYABLE
 from tests.results.factories import create_pending_match

@@ -1,5 +1,7 @@
+from cueline.accounts.models import Block
 from cueline.achievements.definitions import AchievementCode
 from cueline.achievements.service import find_achievement
+from cueline.core.database import db
 from tests.results.factories import restore_match, void_matches
 from tests.tournaments.factories import (
     ROUND_ROBIN,
@@ -106,3 +108,9 @@ def test_past_tournaments_list_place_and_prizes(client, organizer, user, opponen
 
     assert item["finalPlace"] == 2
     assert [prize["description"] for prize in item["prizes"]] == ["Prize 2"]
+
+
+def test_past_tournaments_are_hidden_by_a_block(client, user, opponent):
+    db.session.add(Block(blocker_id=opponent.id, blocked_id=user.id))
+
+    assert client.get(f"/players/{opponent.id}/tournaments", user=user).status_code == 404

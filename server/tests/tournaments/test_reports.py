@@ -1,13 +1,15 @@
 """Players' own reports of tournament matches, and moderators' decisions about them."""
 
+from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 
 import time_machine
+from sqlalchemy import select
 
 from cueline.accounts.models import Block
 from cueline.core.clock import get_current_time
 from cueline.core.database import db
-from cueline.matches.models import MatchStatus
+from cueline.matches.models import Match, MatchStatus
 from cueline.results.tasks import auto_confirm_matches
 from tests.results.factories import DISPUTE_REASON, build_report_body, restore_match, void_matches
 from tests.tournaments.factories import (
@@ -189,3 +191,25 @@ def test_restore_after_a_new_result_leaves_the_bracket_alone(single):
     restore_match(match)
 
     assert (match.tournament_match_id, list_seeds(single, 3)) == (None, [4])
+
+
+def test_simultaneous_confirmation_and_entry_leave_one_result(app, client, organizer, single):
+    match = report_result(single, 1)
+    requests = [
+        ("POST", f"/matches/{match.id}/confirm", client.create_headers(match.player_b)),
+        ("PUT", f"{get_match_path(single, 1)}/result", client.create_headers(organizer)),
+    ]
+
+    def send_request(request):
+        method, path, headers = request
+        with app.app_context():
+            body = {"framesA": 5, "framesB": 0}
+            return app.test_client().open(path, method=method, headers=headers, json=body)
+
+    with ThreadPoolExecutor(2) as executor:
+        status_codes = {response.status_code for response in executor.map(send_request, requests)}
+
+    db.session.expire_all()
+    confirmed_matches = db.session.scalars(select(Match).filter_by(status="confirmed")).all()
+    assert status_codes <= {200, 409}
+    assert confirmed_matches == [get_match_row(single, 1).match]

@@ -1,6 +1,7 @@
 import pytest
 
 from cueline.rules.brackets.layout import BracketSection, TournamentFormat
+from cueline.rules.brackets.places import find_winning_place
 from cueline.rules.brackets.resolution import MatchState, Outcome, Vacancy
 from tests.rules.brackets.simulation import SimulatedTournament, build_win
 
@@ -134,3 +135,8 @@ def test_double_absence_in_final_leaves_no_champion():
     tournament.record_outcomes({1: Outcome(1, 2, winner_seed=None)})
 
     assert tournament.compute_places() == {1: 2, 2: 2}
+
+
+@pytest.mark.parametrize(("prize_place", "expected_place"), [(1, 1), (3, 3), (4, 3), (5, None)])
+def test_shared_place_takes_each_prize_that_it_spans(prize_place, expected_place):
+    assert find_winning_place(prize_place, [1, 2, 3, 3]) == expected_place
