@@ -3,7 +3,7 @@
 from random import Random
 
 from cueline.core.clock import get_current_time
-from dev.seed import clubs, leagues, matches, players, social, tournaments
+from dev.seed import clubs, leagues, matches, moderation, players, social, tournaments
 from dev.seed.context import SeedContext
 
 # Ratings follow the order of confirmation, so steps that record older matches come first.
@@ -14,6 +14,7 @@ SEED_STEPS = [
     matches.seed_matches,
     social.seed_social,
     tournaments.seed_tournaments,
+    moderation.seed_moderation,
     matches.seed_open_results,
     matches.clear_old_notices,
 ]

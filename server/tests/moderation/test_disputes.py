@@ -1,8 +1,8 @@
 import pytest
-from tests.concurrency import send_concurrently
 
 from cueline.accounts.models import Role
 from cueline.matches.models import MatchStatus
+from tests.concurrency import send_concurrently
 from tests.factories import create_user
 from tests.moderation.factories import MODERATOR_REASON
 from tests.ratings.queries import get_pool_ratings
