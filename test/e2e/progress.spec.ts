@@ -91,7 +91,7 @@ test.describe('Stats', () => {
     const chart = page.getByRole('slider', {name: 'Rating trend'});
     await expect(chart).toHaveAttribute('aria-valuetext', /^1238/);
 
-    await chart.hover({position: {x: 45, y: 60}});
+    await chart.hover();
     await page.mouse.down();
 
     await expect(chart).toHaveAttribute('aria-valuetext', /^1220/);

@@ -133,8 +133,8 @@ export const BADGE_DESIGNS: Record<AchievementCode, BadgeDesign> = {
     rim: 'gold',
     emblem: [
       createLine('wood', 4, 'M26 70 70 26M70 70 26 26'),
-      createBall('red', 48, 48, 20),
-      createText('ivory', '100', 54, 17),
+      createBall('gold', 48, 48, 20),
+      createText('black', '100', 54, 17),
     ],
   },
   ten_opponents: {

@@ -10,7 +10,7 @@ export const useStyles = createStyles(({colors}) => ({
   badge: {
     position: 'absolute',
     top: 3,
-    right: 2,
+    left: 23,
     minWidth: 18,
     minHeight: 18,
     paddingHorizontal: spacing.xs,

@@ -6,11 +6,10 @@ import type {Interval} from '@/utils/chartGeometry';
 const RATING_STEPS = [10, 20, 25, 50, 100, 200, 500];
 const LARGEST_RATING_STEP = 1000;
 const MAXIMUM_RATING_TICK_COUNT = 5;
-const MAXIMUM_TIME_TICK_COUNT = 4;
 const MINIMUM_DAYS_FOR_MONTH_TICKS = 62;
 
 export interface TimeTick {
-  time: number;
+  index: number;
   label: string;
 }
 
@@ -35,28 +34,27 @@ function selectTimeFormat(dayCount: number): (time: number) => string {
   return dayCount > 366 ? formatMonthAndYear : formatMonth;
 }
 
-/** Returns up to 4 starts of days or months in the interval, or its start if there is none. */
-export function buildTimeTicks([start, end]: Interval): TimeTick[] {
-  const dayCount = dayjs(end).diff(start, 'day');
-  const unit = dayCount < MINIMUM_DAYS_FOR_MONTH_TICKS ? 'day' : 'month';
-  const formatTick = selectTimeFormat(dayCount);
-  const lastTick = dayjs(end).startOf(unit);
-  const unitCount = lastTick.diff(dayjs(start).startOf(unit), unit);
-  if (unitCount === 0) {
-    return [{time: start, label: formatTick(start)}];
-  }
-  const stride = Math.ceil(unitCount / MAXIMUM_TIME_TICK_COUNT);
-  return Array.from({length: Math.ceil(unitCount / stride)}, (_item, index) => {
-    const time = lastTick.subtract(index * stride, unit).valueOf();
-    return {time, label: formatTick(time)};
-  }).reverse();
-}
-
-/** Returns the index of the value closest to `target`; the last one of a tie. */
-export function findNearestIndex(
-  values: readonly number[],
-  target: number,
-): number {
-  const distances = values.map(value => Math.abs(value - target));
-  return distances.lastIndexOf(Math.min(...distances));
+/**
+ * Labels the first point of each day or month in `times`, which are ascending. A label moves to a
+ * later point, or is dropped, to stay `minimumIndexGap` points from the previous one.
+ */
+export function buildTimeTicks(
+  times: readonly number[],
+  minimumIndexGap: number,
+): TimeTick[] {
+  const formatTick = selectTimeFormat(
+    dayjs(times.at(-1)).diff(times[0], 'day'),
+  );
+  const ticks: TimeTick[] = [];
+  times.forEach((time, index) => {
+    const label = formatTick(time);
+    const previous = ticks.at(-1);
+    if (
+      !previous ||
+      (previous.label !== label && index - previous.index >= minimumIndexGap)
+    ) {
+      ticks.push({index, label});
+    }
+  });
+  return ticks;
 }

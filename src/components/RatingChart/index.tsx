@@ -11,7 +11,7 @@ import {createLinearScale, getExtent} from '@/utils/chartGeometry';
 import {useMeasuredWidth} from '@/utils/useMeasuredWidth';
 
 import {TrendShape} from '../Sparkline/TrendShape';
-import {buildRatingTicks, buildTimeTicks, findNearestIndex} from './axes';
+import {buildRatingTicks, buildTimeTicks} from './axes';
 import {useStyles} from './styles';
 
 export interface RatingPoint {
@@ -32,7 +32,7 @@ interface RatingChartProps {
 const HEIGHT = 190;
 const MARGIN = {top: 10, right: 8, bottom: 26, left: 38};
 const BASELINE = HEIGHT - MARGIN.bottom;
-const HALF_LABEL_WIDTH = 24;
+const LABEL_WIDTH = 84;
 const STEP_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
 
 export function RatingChart({
@@ -44,35 +44,41 @@ export function RatingChart({
   const styles = useStyles();
   const {colors} = useTheme();
   const {width, onLayout} = useMeasuredWidth();
-  const times = points.map(point => Date.parse(point.time));
-  const timeExtent = getExtent(times);
+  const lastIndex = points.length - 1;
+  const plotRange = [MARGIN.left, width - MARGIN.right] as const;
   const ratingTicks = buildRatingTicks(
     getExtent(points.map(point => point.rating)),
   );
-  const scaleX = createLinearScale(timeExtent, [
-    MARGIN.left,
-    width - MARGIN.right,
-  ]);
+  // Points are evenly spaced: on a time scale, one evening's matches would overlap.
+  const scaleX = createLinearScale([0, lastIndex], plotRange);
+  const invertX = createLinearScale(plotRange, [0, lastIndex]);
   const scaleY = createLinearScale(getExtent(ratingTicks), [
     BASELINE,
     MARGIN.top,
   ]);
-  const positions = points.map(({time, rating}) => ({
-    x: scaleX(Date.parse(time)),
+  const positions = points.map(({rating}, index) => ({
+    x: scaleX(index),
     y: scaleY(rating),
   }));
-  const lastIndex = points.length - 1;
+  const timeTicks = buildTimeTicks(
+    points.map(point => Date.parse(point.time)),
+    invertX(MARGIN.left + LABEL_WIDTH),
+  );
   const activeIndex = selectedIndex ?? lastIndex;
   const activePoint = points[activeIndex];
   const cursor = selectedIndex === null ? undefined : positions[selectedIndex];
 
+  function selectPoint(index: number) {
+    onSelect(Math.min(Math.max(index, 0), lastIndex));
+  }
+
   function selectTouchedPoint({nativeEvent}: GestureResponderEvent) {
-    onSelect(findNearestIndex(times.map(scaleX), nativeEvent.locationX));
+    selectPoint(Math.round(invertX(nativeEvent.locationX)));
   }
 
   function selectAdjacentPoint({nativeEvent}: AccessibilityActionEvent) {
     const offset = nativeEvent.actionName === 'increment' ? 1 : -1;
-    onSelect(Math.min(Math.max(activeIndex + offset, 0), lastIndex));
+    selectPoint(activeIndex + offset);
   }
 
   return (
@@ -111,10 +117,10 @@ export function RatingChart({
                   />
                 </G>
               ))}
-              {buildTimeTicks(timeExtent).map(tick => (
+              {timeTicks.map(tick => (
                 <Text
-                  key={tick.time}
-                  x={Math.min(scaleX(tick.time), width - HALF_LABEL_WIDTH)}
+                  key={tick.index}
+                  x={Math.min(scaleX(tick.index), width - LABEL_WIDTH / 4)}
                   y={HEIGHT - 4}
                   textAnchor="middle">
                   {tick.label}

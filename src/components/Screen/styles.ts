@@ -12,11 +12,12 @@ export const useStyles = createStyles(({colors}) => ({
     zIndex: 1,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
   },
   content: {
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.md,
+    paddingTop: spacing.sm,
   },
   scrollContent: {flexGrow: 1, paddingBottom: spacing.xl},
   fixedContent: {flex: 1},

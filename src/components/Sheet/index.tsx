@@ -1,9 +1,6 @@
-import BottomSheet, {
-  BottomSheetScrollView,
-  type BottomSheetBackgroundProps,
-} from '@gorhom/bottom-sheet';
+import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
 import {useEffect, type ReactNode} from 'react';
-import {Modal, Pressable, View} from 'react-native';
+import {Modal, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -14,6 +11,12 @@ import {spacing} from '@/theme';
 import {IconButton} from '../IconButton';
 import {Text} from '../Text';
 import {ToastHost} from '../ToastHost';
+import {
+  Background,
+  DismissingBackdrop,
+  Handle,
+  InertBackdrop,
+} from './sheetParts';
 import {useStyles} from './styles';
 
 export interface SheetProps {
@@ -27,16 +30,6 @@ export interface SheetProps {
 }
 
 const ANIMATION = {duration: 220};
-
-function Background({style}: BottomSheetBackgroundProps) {
-  const styles = useStyles();
-  return <View style={[style, styles.background]} />;
-}
-
-function Handle() {
-  const styles = useStyles();
-  return <View style={styles.handle} />;
-}
 
 function OpenSheet({
   title,
@@ -59,18 +52,12 @@ function OpenSheet({
       aria-label={title}
       onRequestClose={onClose}>
       <GestureHandlerRootView style={styles.root}>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          disabled={!isDismissible}
-          onPress={onClose}
-          style={styles.backdrop}
-        />
         <BottomSheet
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}
           animationConfigs={ANIMATION}
+          backdropComponent={isDismissible ? DismissingBackdrop : InertBackdrop}
           backgroundComponent={Background}
           handleComponent={Handle}
           enablePanDownToClose={isDismissible}

@@ -1,10 +1,8 @@
-import {StyleSheet} from 'react-native';
-
 import {createStyles, radii, sizes, spacing} from '@/theme';
 
 export const useStyles = createStyles(({colors}) => ({
   root: {flex: 1},
-  backdrop: {...StyleSheet.absoluteFill, backgroundColor: colors.backdrop},
+  backdrop: {backgroundColor: colors.backdrop},
   background: {
     borderTopLeftRadius: radii.header,
     borderTopRightRadius: radii.header,

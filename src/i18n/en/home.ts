@@ -6,6 +6,7 @@ export const home = {
   },
   inbox: 'Inbox',
   thisMonth: 'this month',
+  noChange: 'No change this month',
   cityPosition: '#{{position}} in {{city}}',
   startingRating: 'Your starting rating',
   recordMatch: 'Record match',

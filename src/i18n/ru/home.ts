@@ -9,6 +9,7 @@ export const home: Translation<typeof source> = {
   },
   inbox: 'Уведомления',
   thisMonth: 'за месяц',
+  noChange: 'За месяц без изменений',
   cityPosition: '№{{position}} · {{city}}',
   startingRating: 'Ваш начальный рейтинг',
   recordMatch: 'Записать матч',

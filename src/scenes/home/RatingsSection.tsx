@@ -2,6 +2,7 @@ import {AnimatedNumber} from '@/components/AnimatedNumber';
 import {Card} from '@/components/Card';
 import {Column} from '@/components/Column';
 import {GameBall} from '@/components/GameBall';
+import {Illustration} from '@/components/Illustration';
 import {RatingDelta} from '@/components/RatingDelta';
 import {Row} from '@/components/Row';
 import {Sparkline} from '@/components/Sparkline';
@@ -18,13 +19,28 @@ interface RatingCardProps {
   onPress: () => void;
 }
 
+function MonthChange({rating}: {rating: HomeRating}) {
+  if (rating.ratedMatches === 0) {
+    return translateMessage('home.startingRating');
+  }
+  if (rating.monthChange === 0) {
+    return translateMessage('home.noChange');
+  }
+  return (
+    <>
+      <RatingDelta value={rating.monthChange} />{' '}
+      {translateMessage('home.thisMonth')}
+    </>
+  );
+}
+
 function MainRatingCard({
   rating,
   city,
   onPress,
 }: RatingCardProps & {city: string}) {
   const styles = useStyles();
-  const {gameType, value, ratedMatches, monthChange, cityPosition} = rating;
+  const {gameType, value, trend, cityPosition} = rating;
   return (
     <Card isGlowing onPress={onPress} style={styles.mainRating}>
       <Row gap="lg" align="flex-end">
@@ -37,19 +53,18 @@ function MainRatingCard({
           </Row>
           <AnimatedNumber variant="hero" value={value} />
         </Column>
-        <Column isFlexible>
-          <Sparkline values={rating.trend} height={78} />
-        </Column>
+        {trend.length > 0 ? (
+          <Column isFlexible>
+            <Sparkline values={trend} height={78} />
+          </Column>
+        ) : (
+          <Column isFlexible align="flex-end">
+            <Illustration name="cue" width={112} />
+          </Column>
+        )}
       </Row>
       <Text variant="small" tone="mutedText">
-        {ratedMatches === 0 ? (
-          translateMessage('home.startingRating')
-        ) : (
-          <>
-            <RatingDelta value={monthChange} />{' '}
-            {translateMessage('home.thisMonth')}
-          </>
-        )}
+        <MonthChange rating={rating} />
         {cityPosition !== null && (
           <>
             {' · '}

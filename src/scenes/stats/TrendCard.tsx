@@ -72,26 +72,26 @@ export function TrendCard({rating, trends}: {rating: number; trends: Trends}) {
     <Card>
       <View>
         <Row isWrapping gap="xs" justify="space-between">
-          <Row gap="sm" align="baseline">
-            {selectedPoint ? (
-              <Text variant="display">{selectedPoint.rating}</Text>
-            ) : (
-              <AnimatedNumber variant="display" value={rating} />
-            )}
-            <RatingDelta
-              variant="bodyStrong"
-              value={
-                selectedPoint ? selectedPoint.rating - initialRating : change
-              }
-            />
-          </Row>
+          {selectedPoint ? (
+            <Text variant="display">{selectedPoint.rating}</Text>
+          ) : (
+            <AnimatedNumber variant="display" value={rating} />
+          )}
           <RangeSelector value={range} onChange={changeRange} />
         </Row>
-        <Text variant="small" tone="mutedText">
-          {selectedPoint
-            ? formatLongDate(selectedPoint.time)
-            : translateMessage(`stats.rangeNames.${range}`)}
-        </Text>
+        <Row isWrapping gap="sm" align="baseline">
+          <RatingDelta
+            variant="bodyStrong"
+            value={
+              selectedPoint ? selectedPoint.rating - initialRating : change
+            }
+          />
+          <Text variant="small" tone="mutedText">
+            {selectedPoint
+              ? formatLongDate(selectedPoint.time)
+              : translateMessage(`stats.rangeNames.${range}`)}
+          </Text>
+        </Row>
       </View>
       {points.length > 0 ? (
         <RatingChart

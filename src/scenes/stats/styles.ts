@@ -33,5 +33,10 @@ export const useStyles = createStyles(({colors}) => ({
   month: {flex: 1, alignItems: 'center'},
   bars: {marginBottom: spacing.sm},
   bar: {width: 11, borderRadius: 3, backgroundColor: colors.strongBorder},
-  legendDot: {width: 8, height: 8, borderRadius: radii.pill},
+  legendDot: {
+    width: 8,
+    height: 8,
+    marginLeft: spacing.sm,
+    borderRadius: radii.pill,
+  },
 }));
