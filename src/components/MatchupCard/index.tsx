@@ -10,16 +10,16 @@ import {Text} from '../Text';
 interface MatchupCardProps {
   winProbability: number;
   headToHead: HeadToHead;
-  ownRating: number;
-  opponentRating: number;
+  player: {rating: number};
+  opponent: {rating: number};
 }
 
 /** The signed-in player's chance of winning and record against one opponent. */
 export function MatchupCard({
   winProbability,
   headToHead: {wins, losses},
-  ownRating,
-  opponentRating,
+  player,
+  opponent,
 }: MatchupCardProps) {
   const chanceLabel = translateMessage('players.matchup.chance');
   return (
@@ -49,7 +49,10 @@ export function MatchupCard({
         tone={winProbability >= 0.5 ? 'positive' : 'gold'}
       />
       <Text variant="small" tone="mutedText">
-        {translateMessage('players.matchup.basis', {ownRating, opponentRating})}
+        {translateMessage('players.matchup.basis', {
+          ownRating: player.rating,
+          opponentRating: opponent.rating,
+        })}
       </Text>
     </Card>
   );

@@ -1,5 +1,5 @@
 export const inbox = {
-  title: 'Notifications',
+  title: 'Inbox',
   unread: 'New',
   emptyTitle: 'All quiet',
   emptyMessage: 'Invites, results to confirm and league news arrive here.',

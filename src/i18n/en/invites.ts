@@ -20,8 +20,8 @@ export const invites = {
     expiryNote: 'They have 7 days to accept, decline or suggest another time.',
     alreadyOpen: 'You two already have an open invite for this game.',
     viewOpen: 'View that invite',
-    unavailableTitle: 'You can’t challenge this player',
-    unavailableMessage: 'You aren’t in a running season together.',
+    unavailableTitle: 'You can’t invite this player',
+    unavailableMessage: 'The season may have ended, or the link is incomplete.',
   },
   headline: {
     received: '{{name}} invites you to play',

@@ -25,8 +25,8 @@ export const invites: Translation<typeof source> = {
     alreadyOpen:
       'У вас с этим игроком уже есть открытое приглашение на эту игру.',
     viewOpen: 'Открыть приглашение',
-    unavailableTitle: 'Этого игрока нельзя вызвать',
-    unavailableMessage: 'У вас нет общего текущего сезона.',
+    unavailableTitle: 'Этого игрока нельзя пригласить',
+    unavailableMessage: 'Возможно, сезон завершён или ссылка неполная.',
   },
   headline: {
     received: '{{name}} приглашает вас сыграть',

@@ -15,10 +15,11 @@ import {useStyles} from './styles';
 import type {InviteSectionProps} from './useInviteDetailViewModel';
 
 function PlayerSide({player, name}: {player: PlayerSummary; name: string}) {
+  const styles = useStyles();
   return (
     <Column align="center" gap="sm">
       <Avatar player={player} size={64} />
-      <Text variant="bodyStrong" align="center">
+      <Text variant="smallStrong" align="center" style={styles.playerName}>
         {name}
       </Text>
     </Column>

@@ -37,14 +37,7 @@ function LoadedInvite({invite, query, navigation}: LoadedInviteProps) {
       <QueryBoundary query={query} skeleton={null}>
         <InviteCard viewModel={viewModel} />
         <ProposalSection viewModel={viewModel} />
-        {stakes && (
-          <MatchupCard
-            winProbability={stakes.winProbability}
-            headToHead={stakes.headToHead}
-            ownRating={stakes.player.rating}
-            opponentRating={stakes.opponent.rating}
-          />
-        )}
+        {stakes && <MatchupCard {...stakes} />}
       </QueryBoundary>
       {confirmation && (
         <ConfirmSheet

@@ -7,6 +7,7 @@ import {
   useDeclineInviteMutation,
   useGetMatchStakesQuery,
 } from '@/data/api';
+import {useInviteUpdate} from '@/data/invites/useInviteCache';
 import {useAccount} from '@/data/session/hooks';
 import {useSubmit} from '@/data/useSubmit';
 import {translateMessage} from '@/i18n';
@@ -32,16 +33,13 @@ export function useInviteDetailViewModel(
   const stakesQuery = useGetMatchStakesQuery(pairing, {skip: !isUpcoming});
 
   const [confirmation, setConfirmation] = useState<Confirmation | null>(null);
-  const closeConfirmation = () => setConfirmation(null);
+  const onSuccess = useInviteUpdate();
   const accept = useSubmit(useAcceptInviteMutation(), {
     successMessage: translateMessage('invites.acceptedToast'),
+    onSuccess,
   });
-  const decline = useSubmit(useDeclineInviteMutation(), {
-    onSuccess: closeConfirmation,
-  });
-  const cancel = useSubmit(useCancelInviteMutation(), {
-    onSuccess: closeConfirmation,
-  });
+  const decline = useSubmit(useDeclineInviteMutation(), {onSuccess});
+  const cancel = useSubmit(useCancelInviteMutation(), {onSuccess});
 
   return {
     invite,
@@ -54,7 +52,7 @@ export function useInviteDetailViewModel(
     acceptInvite: () => accept.submit({inviteId}),
     confirmation: invite.status === 'open' ? confirmation : null,
     setConfirmation,
-    closeConfirmation,
+    closeConfirmation: () => setConfirmation(null),
     isClosing: decline.isSubmitting || cancel.isSubmitting,
     closeInvite: () => (isRecipient ? decline : cancel).submit({inviteId}),
     openCounterForm: () =>

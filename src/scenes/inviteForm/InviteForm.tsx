@@ -5,6 +5,7 @@ import {DateTimeField} from '@/components/DateTimeField';
 import {DiscardGuard} from '@/components/DiscardGuard';
 import {GameTypeSelector} from '@/components/GameTypeSelector';
 import {ListGroup} from '@/components/ListGroup';
+import {MatchupCard} from '@/components/MatchupCard';
 import {Screen} from '@/components/Screen';
 import {SectionHeader} from '@/components/SectionHeader';
 import {Text} from '@/components/Text';
@@ -30,7 +31,7 @@ export function InviteForm({
 }: InviteFormProps & LabelProps) {
   const viewModel = useInviteFormViewModel(props);
   const {subject} = props;
-  const {gameType, conflictingInviteId} = viewModel;
+  const {gameType, stakes, conflictingInviteId} = viewModel;
   const currentTime = new Date();
   const footer = (
     <Button
@@ -81,6 +82,7 @@ export function InviteForm({
       <Text variant="small" tone="mutedText">
         {translateMessage('invites.form.expiryNote')}
       </Text>
+      {stakes && <MatchupCard {...stakes} />}
       <DiscardGuard isActive={viewModel.hasUnsentChanges} />
     </Screen>
   );

@@ -1,17 +1,14 @@
 import {EmptyState} from '@/components/EmptyState';
-import {QueryBoundary} from '@/components/QueryBoundary';
+import {QueryFallback} from '@/components/QueryBoundary/QueryFallback';
 import {Screen} from '@/components/Screen';
 import {CardSkeleton, ListSkeleton, Skeleton} from '@/components/Skeleton';
 import {translateMessage} from '@/i18n';
-import type {SceneParamList, SceneProps} from '@/navigation/types';
+import type {SceneProps} from '@/navigation/types';
 
 import {InviteForm} from './InviteForm';
-import {useInviteSubject} from './useInviteSubject';
+import {type InviteParams, useInviteSubject} from './useInviteSubject';
 
-function getLabelKeys({
-  counteredInviteId,
-  leagueSeasonId,
-}: SceneParamList['InviteForm']) {
+function getLabelKeys({counteredInviteId, leagueSeasonId}: InviteParams) {
   if (counteredInviteId) {
     return ['invites.form.counterTitle', 'invites.form.sendCounter'] as const;
   }
@@ -22,10 +19,7 @@ function getLabelKeys({
 
 export function InviteFormScene(props: SceneProps<'InviteForm'>) {
   // A link may lack every parameter.
-  const params = {
-    opponentId: '',
-    ...(props.route.params as Partial<SceneParamList['InviteForm']>),
-  };
+  const params: InviteParams = props.route.params ?? {};
   const {query, subject} = useInviteSubject(params);
   const [titleKey, submitKey] = getLabelKeys(params);
   const title = translateMessage(titleKey);
@@ -49,7 +43,9 @@ export function InviteFormScene(props: SceneProps<'InviteForm'>) {
   );
   return (
     <Screen title={title}>
-      <QueryBoundary query={query} skeleton={skeleton}>
+      {query && query.currentData === undefined ? (
+        <QueryFallback query={query} skeleton={skeleton} />
+      ) : (
         <EmptyState
           illustration="search"
           title={translateMessage('invites.form.unavailableTitle')}
@@ -60,7 +56,7 @@ export function InviteFormScene(props: SceneProps<'InviteForm'>) {
             onPress: props.navigation.goBack,
           }}
         />
-      </QueryBoundary>
+      )}
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import {
   type InviteDetail,
   useCounterInviteMutation,
   useCreateInviteMutation,
+  useGetMatchStakesQuery,
   useListOpenInvitesQuery,
 } from '@/data/api';
 import {useClubPicker} from '@/data/clubs/useClubPicker';
@@ -123,6 +124,8 @@ export function useInviteFormViewModel({
     ...proposal,
     setTime: (time: Date) => setProposal({...proposal, time}),
     setClub: (club: ClubSummary | null) => setProposal({...proposal, club}),
+    stakes: useGetMatchStakesQuery({opponentId: opponent.id, gameType})
+      .currentData,
     clubPicker: useClubPicker(),
     gameType,
     setGameType,

@@ -20,9 +20,12 @@ export interface InviteSubject {
   counteredInvite?: Invite;
 }
 
+export type InviteParams = Partial<SceneParamList['InviteForm']>;
+
 interface SubjectResult {
-  query: QueryStatus & {currentData?: unknown};
-  subject: InviteSubject | undefined;
+  /** The query that provides `subject`; absent if the parameters name no opponent. */
+  query?: QueryStatus & {currentData?: unknown};
+  subject?: InviteSubject;
 }
 
 /** A challenge names its opponent through the season, because a block hides only the profile. */
@@ -30,7 +33,7 @@ export function useInviteSubject({
   opponentId,
   leagueSeasonId,
   counteredInviteId,
-}: SceneParamList['InviteForm']): SubjectResult {
+}: InviteParams): SubjectResult {
   const inviteQuery = useGetInviteQuery(
     counteredInviteId ? {inviteId: counteredInviteId} : skipToken,
   );
@@ -38,8 +41,9 @@ export function useInviteSubject({
     skip: !leagueSeasonId,
   });
   const playerQuery = useGetPlayerQuery(
-    {playerId: opponentId},
-    {skip: Boolean(counteredInviteId ?? leagueSeasonId)},
+    opponentId && !counteredInviteId && !leagueSeasonId
+      ? {playerId: opponentId}
+      : skipToken,
   );
 
   if (counteredInviteId) {
@@ -70,5 +74,7 @@ export function useInviteSubject({
     };
   }
   const opponent = playerQuery.currentData;
-  return {query: playerQuery, subject: opponent && {opponent}};
+  return opponentId
+    ? {query: playerQuery, subject: opponent && {opponent}}
+    : {};
 }

@@ -69,10 +69,9 @@ export function GameSection({player, viewModel}: ProfileSectionProps) {
             })}
           />
           <MatchupCard
-            winProbability={game.matchup.winProbability}
-            headToHead={game.matchup.headToHead}
-            ownRating={game.matchup.viewerRating}
-            opponentRating={game.rating}
+            {...game.matchup}
+            player={{rating: game.matchup.viewerRating}}
+            opponent={game}
           />
         </>
       )}

@@ -45,7 +45,11 @@ function PodiumStep({entry: {position, player}, viewModel}: PodiumStepProps) {
         <View style={[styles.avatarRing, {borderColor: step.color}]}>
           <Avatar player={player} size={step.avatarSize} />
         </View>
-        <Text variant="smallStrong" align="center" numberOfLines={2}>
+        <Text
+          variant="smallStrong"
+          align="center"
+          numberOfLines={2}
+          style={styles.podiumName}>
           {player.displayName}
         </Text>
         <Text

@@ -6,6 +6,7 @@ export const useStyles = createStyles(({colors}) => ({
   podium: {flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm},
   podiumColumn: {flex: 1, gap: spacing.xs},
   podiumPlayer: {alignItems: 'center', gap: 2},
+  podiumName: {alignSelf: 'stretch'},
   avatarRing: {padding: 3, borderWidth: 2, borderRadius: radii.pill},
   step: {
     ...getCardSurface(colors),
