@@ -4,15 +4,16 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import Select, select
-from sqlalchemy.orm import joinedload
+from sqlalchemy import ColumnElement, Select, exists, select
+from sqlalchemy.sql.selectable import LateralFromClause
 
 from cueline.accounts.blocks import select_hidden_user_ids
-from cueline.accounts.models import User, UserStatus
+from cueline.accounts.models import City, User, UserStatus
 from cueline.core.database import db
 from cueline.players.models import Follow
 from cueline.ratings.models import Rating
 from cueline.ratings.service import list_ratings_by_user
+from cueline.rules.game_types import GameType
 
 
 @dataclass(frozen=True)
@@ -27,40 +28,50 @@ class PlayerCard:
     is_followed: bool
 
 
-def select_other_players(viewer: User) -> Select[User]:
-    """Select the active players other than `viewer` whom no block hides, with their cities."""
+def select_other_player_ids(viewer: User) -> Select[UUID]:
+    """Select the ids of the active players other than `viewer` whom no block hides."""
+    return select(User.id).where(
+        User.status == UserStatus.ACTIVE,
+        User.id != viewer.id,
+        User.id.not_in(select_hidden_user_ids(viewer.id)),
+    )
+
+
+def select_player_ratings(
+    game_types: Sequence[GameType], *conditions: ColumnElement[bool]
+) -> LateralFromClause:
+    """Select the ratings of each `User` row of the enclosing statement.
+
+    The limit removes no row. It makes PostgreSQL look ratings up by key instead of scanning all.
+    """
     return (
-        select(User)
-        .where(
-            User.status == UserStatus.ACTIVE,
-            User.id != viewer.id,
-            User.id.not_in(select_hidden_user_ids(viewer.id)),
-        )
-        .options(joinedload(User.city))
+        select(Rating.game_type, Rating.value, Rating.rated_matches)
+        .where(Rating.user_id == User.id, Rating.game_type.in_(game_types), *conditions)
+        .limit(len(game_types))
+        .lateral()
     )
 
 
-def build_player_cards(viewer: User, players: Sequence[User]) -> list[PlayerCard]:
-    """Build one card per player with two queries. The caller has loaded `User.city`."""
-    player_ids = [player.id for player in players]
+def fetch_player_cards(viewer: User, player_ids: Sequence[UUID]) -> list[PlayerCard]:
+    """Return the cards of `player_ids` in that order. Lists sort ids only, which is faster."""
     ratings_by_user = list_ratings_by_user(player_ids)
-    followed_ids = set(
-        db.session.scalars(
-            select(Follow.followee_id).where(
-                Follow.follower_id == viewer.id, Follow.followee_id.in_(player_ids)
-            )
-        )
+    is_followed_column = exists().where(
+        Follow.follower_id == viewer.id, Follow.followee_id == User.id
     )
-    return [
-        PlayerCard(
+    rows = db.session.execute(
+        select(User, City.name, is_followed_column).join(User.city).where(User.id.in_(player_ids))
+    )
+    card_by_id = {
+        player.id: PlayerCard(
             id=player.id,
             public_name=player.public_name,
             photo_url=player.photo_url,
             is_deleted=player.is_deleted,
-            city_name=player.city.name,
+            city_name=city_name,
             reputation=player.reputation,
             ratings=ratings_by_user[player.id],
-            is_followed=player.id in followed_ids,
+            is_followed=is_followed,
         )
-        for player in players
-    ]
+        for player, city_name, is_followed in rows
+    }
+    return [card_by_id[player_id] for player_id in player_ids]

@@ -6,7 +6,7 @@ from cueline.accounts.models import User
 from cueline.core.database import db
 from cueline.leagues import queries as league_queries
 from cueline.matches.queries import list_recent_opponents
-from cueline.players.cards import PlayerCard, build_player_cards, select_other_players
+from cueline.players.cards import PlayerCard, fetch_player_cards, select_other_player_ids
 from cueline.players.follows import select_followee_ids
 from cueline.tournaments import queries as tournament_queries
 
@@ -28,13 +28,13 @@ def list_known_opponents(viewer: User) -> list[PlayerCard]:
             tournament_queries.select_fellow_entrant_ids(viewer),
         )
     ).all()
-    players = db.session.scalars(
-        select_other_players(viewer)
+    player_ids = db.session.scalars(
+        select_other_player_ids(viewer)
         .where(or_(is_recent, User.id.in_(other_ids)))
         .order_by(is_recent.desc(), User.search_name, User.id)
         .limit(MAX_KNOWN_OPPONENT_COUNT)
     )
-    sorted_players = sorted(
-        players, key=lambda player: index_by_recent_id.get(player.id, RECENT_OPPONENT_COUNT)
+    sorted_ids = sorted(
+        player_ids, key=lambda player_id: index_by_recent_id.get(player_id, RECENT_OPPONENT_COUNT)
     )
-    return build_player_cards(viewer, sorted_players)
+    return fetch_player_cards(viewer, sorted_ids)

@@ -11,7 +11,7 @@ from cueline.achievements.models import UserAchievement
 from cueline.achievements.service import list_earned_achievements
 from cueline.matches.models import Match, MatchStatus
 from cueline.matches.queries import HeadToHead, get_head_to_head, list_player_matches
-from cueline.players.cards import PlayerCard, build_player_cards
+from cueline.players.cards import PlayerCard, fetch_player_cards
 from cueline.players.follows import count_followers
 from cueline.players.rankings import get_city_positions
 from cueline.players.visibility import get_visible_player
@@ -56,7 +56,7 @@ class PlayerProfile(PlayerCard):
 
 def get_player_profile(viewer: User, player_id: UUID) -> PlayerProfile:
     player = get_visible_player(viewer, player_id)
-    (card,) = build_player_cards(viewer, [player])
+    (card,) = fetch_player_cards(viewer, [player.id])
     position_by_game_type = get_city_positions(player)
     games = [
         GameProfile(
@@ -64,7 +64,7 @@ def get_player_profile(viewer: User, player_id: UUID) -> PlayerProfile:
             rating=rating.value,
             rated_matches=rating.rated_matches,
             city_position=position_by_game_type.get(rating.game_type),
-            trend=fetch_recent_trend(player.id, rating.game_type),
+            trend=fetch_recent_trend(player.id, rating.game_type) if rating.rated_matches else [],
             matchup=None if player.id == viewer.id else build_matchup(viewer_rating, rating),
         )
         for rating, viewer_rating in zip(card.ratings, list_ratings(viewer.id), strict=True)

@@ -5,15 +5,15 @@ from dataclasses import dataclass
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import Integer, Subquery, func, select
-from sqlalchemy.orm import Bundle, joinedload
+from sqlalchemy import Integer, Subquery, func, select, true
+from sqlalchemy.orm import Bundle
 
 from cueline.accounts.blocks import select_hidden_user_ids
 from cueline.accounts.cities import select_region_city_ids
 from cueline.accounts.models import City, User, UserStatus
 from cueline.core.database import db
 from cueline.core.pagination import Page, fetch_page
-from cueline.players.cards import PlayerCard, build_player_cards
+from cueline.players.cards import PlayerCard, fetch_player_cards, select_player_ratings
 from cueline.ratings.models import Rating
 from cueline.ratings.service import build_initial_rating
 from cueline.rules.game_types import GameType
@@ -53,19 +53,18 @@ def list_scope_city_ids(city: City, scope: RankingScope) -> Sequence[UUID]:
 
 def select_positions(city: City, scope: RankingScope, game_types: Sequence[GameType]) -> Subquery:
     """Select each ranked player's position per game type. Equal ratings share a position."""
+    rating = select_player_ratings(
+        game_types,
+        Rating.rated_matches >= REQUIRED_MATCH_COUNT,
+        Rating.rated_opponent_count >= REQUIRED_OPPONENT_COUNT,
+    )
     position = func.rank(type_=Integer).over(
-        partition_by=Rating.game_type, order_by=Rating.value.desc()
+        partition_by=rating.c.game_type, order_by=rating.c.value.desc()
     )
     return (
-        select(Rating.user_id, Rating.game_type, position.label("position"))
-        .join(User, User.id == Rating.user_id)
-        .where(
-            User.city_id.in_(list_scope_city_ids(city, scope)),
-            User.status == UserStatus.ACTIVE,
-            Rating.game_type.in_(game_types),
-            Rating.rated_matches >= REQUIRED_MATCH_COUNT,
-            Rating.rated_opponent_count >= REQUIRED_OPPONENT_COUNT,
-        )
+        select(User.id.label("user_id"), rating.c.game_type, position.label("position"))
+        .join_from(User, rating, true())
+        .where(User.city_id.in_(list_scope_city_ids(city, scope)), User.status == UserStatus.ACTIVE)
         .subquery()
     )
 
@@ -82,13 +81,10 @@ def fetch_ranking(
         cursor,
         limit,
     )
-    players = db.session.scalars(
-        select(User)
-        .where(User.id.in_([user_id for _, user_id in page.items]))
-        .options(joinedload(User.city))
-    ).all()
-    card_by_id = {card.id: card for card in build_player_cards(viewer, players)}
-    entries = [RankingEntry(position, card_by_id[user_id]) for position, user_id in page.items]
+    cards = fetch_player_cards(viewer, [user_id for _, user_id in page.items])
+    entries = [
+        RankingEntry(position, card) for (position, _), card in zip(page.items, cards, strict=True)
+    ]
     return Page(entries, page.next_cursor)
 
 

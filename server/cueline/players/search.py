@@ -3,22 +3,27 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 
-from sqlalchemy import ColumnElement, Select, and_, case, func, or_, select
+from sqlalchemy import ColumnElement, and_, case, func, or_, select, true
 
 from cueline.accounts.cities import select_region_city_ids
 from cueline.accounts.models import City, User
 from cueline.core.database import db
 from cueline.core.pagination import Page, fetch_page
 from cueline.core.text import build_name_key, normalize_search_text
-from cueline.players.cards import PlayerCard, build_player_cards, select_other_players
+from cueline.players.cards import (
+    PlayerCard,
+    fetch_player_cards,
+    select_other_player_ids,
+    select_player_ratings,
+)
 from cueline.players.follows import select_followee_ids
-from cueline.ratings.models import Rating
 from cueline.ratings.service import get_rating_values
 from cueline.rules.elo import INITIAL_RATING
 from cueline.rules.game_types import GameType
 
 SIMILAR_RATING_RANGE = 100
 SUGGESTION_COUNT = 8
+TRIGRAM_LENGTH = 3
 
 
 @dataclass(frozen=True)
@@ -36,7 +41,7 @@ def search_players(
     Names with a word that starts with the query come first, and the viewer's city before others.
     """
     search_text = normalize_search_text(criteria.query)
-    statement = select_other_players(viewer)
+    statement = select_other_player_ids(viewer)
     if search_text:
         statement = statement.where(build_query_condition(search_text))
     elif not criteria.followed_only:
@@ -44,59 +49,78 @@ def search_players(
     if criteria.followed_only:
         statement = statement.where(User.id.in_(select_followee_ids(viewer.id)))
     if (game_type := criteria.similar_rating_in) is not None:
-        statement = join_rating(statement, game_type).where(
-            build_rating_distance(viewer, game_type) <= SIMILAR_RATING_RANGE
-        )
-    is_word_start = or_(
-        User.search_name.startswith(search_text, autoescape=True),
-        User.search_name.contains(f" {search_text}", autoescape=True),
-    )
+        rating = select_player_ratings([game_type])
+        distance = build_rating_distance(viewer, game_type, rating.c.value)
+        statement = statement.outerjoin(rating, true()).where(distance <= SIMILAR_RATING_RANGE)
     sort_keys = (
-        case((is_word_start, 0), else_=1),
+        case((build_word_start_condition(search_text), 0), else_=1),
         case((User.city_id == viewer.city_id, 0), else_=1),
-        User.search_name,
+        # The name is already normalized, and a byte comparison is several times faster.
+        User.search_name.collate("C"),
         User.id,
     )
     page = fetch_page(statement, sort_keys, cursor, limit)
-    return Page(build_player_cards(viewer, page.items), page.next_cursor)
+    return Page(fetch_player_cards(viewer, page.items), page.next_cursor)
+
+
+def build_word_start_condition(text: str) -> ColumnElement[bool]:
+    return or_(
+        User.search_name.startswith(text, autoescape=True),
+        User.search_name.contains(f" {text}", autoescape=True),
+    )
 
 
 def build_query_condition(search_text: str) -> ColumnElement[bool]:
-    """Match names that contain every word of `search_text`, and cities that start with it."""
+    """Match names that contain every word of `search_text`, and cities that start with it.
+
+    A word shorter than a trigram matches only the start of a word, and only a whole city name.
+    """
     is_name_match = and_(
-        *(User.search_name.contains(word, autoescape=True) for word in search_text.split())
+        *(
+            User.search_name.contains(word, autoescape=True)
+            if len(word) >= TRIGRAM_LENGTH
+            else build_word_start_condition(word)
+            for word in search_text.split()
+        )
     )
     city_key = build_name_key(search_text)
-    if not city_key:
-        return is_name_match
+    is_city_match = (
+        City.name_key.startswith(city_key)
+        if len(city_key) >= TRIGRAM_LENGTH
+        else City.name_key == city_key
+    )
     # With literal ids instead of a subquery, PostgreSQL combines the name and city indexes.
-    city_ids = db.session.scalars(select(City.id).where(City.name_key.startswith(city_key))).all()
+    city_ids = db.session.scalars(select(City.id).where(is_city_match)).all()
     return or_(is_name_match, User.city_id.in_(city_ids)) if city_ids else is_name_match
 
 
 def list_suggested_opponents(viewer: User, game_type: GameType) -> Sequence[PlayerCard]:
     """Return the closest ratings nearby: the city before its region, players of the game first."""
+    rating = select_player_ratings([game_type])
     statement = (
-        join_rating(select_other_players(viewer), game_type)
-        .where(User.city_id.in_(select_region_city_ids(viewer.city)))
+        select_other_player_ids(viewer)
+        .outerjoin(rating, true())
         .order_by(
-            User.city_id != viewer.city_id,
-            func.coalesce(Rating.rated_matches, 0) == 0,
-            build_rating_distance(viewer, game_type),
+            func.coalesce(rating.c.rated_matches, 0) == 0,
+            build_rating_distance(viewer, game_type, rating.c.value),
             User.id,
         )
         .limit(SUGGESTION_COUNT)
     )
-    return build_player_cards(viewer, db.session.scalars(statement).all())
+    player_ids = list(db.session.scalars(statement.where(User.city_id == viewer.city_id)))
+    if len(player_ids) < SUGGESTION_COUNT:
+        player_ids += db.session.scalars(
+            statement.where(
+                User.city_id.in_(select_region_city_ids(viewer.city)),
+                User.city_id != viewer.city_id,
+            )
+        )
+    return fetch_player_cards(viewer, player_ids[:SUGGESTION_COUNT])
 
 
-def join_rating(statement: Select[User], game_type: GameType) -> Select[User]:
-    return statement.outerjoin(
-        Rating, and_(Rating.user_id == User.id, Rating.game_type == game_type)
-    )
-
-
-def build_rating_distance(viewer: User, game_type: GameType) -> ColumnElement[int]:
-    """Return the absolute difference between the viewer's rating and the joined `Rating`."""
+def build_rating_distance(
+    viewer: User, game_type: GameType, rating_value: ColumnElement[int]
+) -> ColumnElement[int]:
+    """Return the distance to the viewer's rating. A null `rating_value` is the initial rating."""
     viewer_rating = get_rating_values([viewer.id], game_type)[viewer.id]
-    return func.abs(func.coalesce(Rating.value, INITIAL_RATING) - viewer_rating)
+    return func.abs(func.coalesce(rating_value, INITIAL_RATING) - viewer_rating)

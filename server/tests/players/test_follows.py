@@ -1,8 +1,7 @@
-from tests.results.factories import create_confirmed_match, create_pending_match
-
 from cueline.players import follows
 from tests.factories import create_user, create_users
 from tests.players.factories import BERLIN, create_block, create_follow, list_names, mark_deleted
+from tests.results.factories import create_confirmed_match, create_pending_match
 
 
 def list_followed_names(client, user):

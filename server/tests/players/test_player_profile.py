@@ -1,11 +1,11 @@
 from uuid import uuid4
 
 import pytest
-from tests.results.factories import create_confirmed_match, create_pending_match
 
 from cueline.rules.game_types import GameType
 from tests.factories import create_suspended_user, create_user
 from tests.players.factories import create_block, create_follow, mark_deleted, store_rating
+from tests.results.factories import create_confirmed_match, create_pending_match
 
 
 def get_profile(client, viewer, player):

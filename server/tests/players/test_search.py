@@ -46,6 +46,13 @@ def test_sql_wildcards_are_literal(client, user, opponent, query):
     assert search_names(client, user, query=query) == []
 
 
+def test_short_query_matches_word_starts_only(client, user):
+    create_user("Hassan Ali")
+    create_user("Callum Firth")
+
+    assert search_names(client, user, query="al") == ["Hassan Ali"]
+
+
 def test_query_matches_the_city(client, user, opponent):
     create_user("Jonas Berg", city=BERLIN)
 
