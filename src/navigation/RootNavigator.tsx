@@ -5,13 +5,13 @@ import type {ComponentType} from 'react';
 import {useSessionStatus} from '@/data/session/hooks';
 import {SignInScene} from '@/scenes/signIn';
 
-import {linking} from './linking';
 import {PushHandler} from './PushHandler';
 import {renderSceneLayout} from './SceneLayout';
 import {STACK_SCENES} from './scenes';
 import {TabNavigator} from './TabNavigator';
 import type {SceneParamList, StackParamList} from './types';
 import {useNavigationTheme} from './useNavigationTheme';
+import {useSessionLinking} from './useSessionLinking';
 
 const Stack = createNativeStackNavigator<StackParamList>();
 
@@ -24,6 +24,7 @@ const DOCUMENT_TITLE = {formatter: () => 'Cueline'};
 
 export function RootNavigator() {
   const isSignedIn = useSessionStatus() === 'signedIn';
+  const linking = useSessionLinking(isSignedIn);
   const theme = useNavigationTheme();
   return (
     <NavigationContainer
@@ -31,7 +32,7 @@ export function RootNavigator() {
       theme={theme}
       documentTitle={DOCUMENT_TITLE}>
       <Stack.Navigator
-        // Continues to a link that was opened while signed out.
+        // Continues to a link that launched the app while signed out.
         UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
         screenOptions={{headerShown: false}}>
         {isSignedIn ? (
