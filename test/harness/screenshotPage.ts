@@ -113,7 +113,7 @@ export function scaleText(page: Page, fontScale: number) {
     }
 
     const elements = document.querySelectorAll<HTMLElement>(
-      '#root :is([dir="auto"], span, input, textarea)',
+      ':is(#root, [role="dialog"]) :is([dir="auto"], span, input, textarea)',
     );
     const measurements = [...elements].map(element => {
       const {fontSize, lineHeight} = getComputedStyle(element);
@@ -128,7 +128,7 @@ export function scaleText(page: Page, fontScale: number) {
 
 export async function listAccessibilityViolations(page: Page) {
   const {violations} = await new AxeBuilder({page})
-    .include('#root')
+    .include('#root, [role="dialog"]')
     .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
     .disableRules(WEB_ONLY_RULES)
     .setLegacyMode()

@@ -6,7 +6,7 @@ export const recordMatch: Translation<typeof source> = {
   editTitle: 'Изменить матч',
   details: 'Подробности',
   send: 'Отправить сопернику',
-  sendTo: 'Отправить сопернику',
+  sendTo: 'Отправить, {{name}} подтвердит',
   saveOffline: 'Сохранить и отправить позже',
   sentToast: 'Отправлено на подтверждение: {{name}}',
   queuedToast: 'Сохранено на телефоне. Отправим, когда появится связь.',
@@ -15,7 +15,7 @@ export const recordMatch: Translation<typeof source> = {
     score: 'Ничьей быть не может. Укажите, сколько партий выиграл каждый.',
   },
   stakes: {
-    ifConfirmed: 'После подтверждения',
+    ifConfirmed: 'Если {{name}} подтвердит',
     atStake: 'На кону: победа / поражение',
     headToHead: 'Личные встречи',
     unavailable: 'Рейтинг изменится после отправки и подтверждения матча.',
