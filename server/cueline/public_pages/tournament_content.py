@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from dataclasses import replace
 from zoneinfo import ZoneInfo
 
@@ -6,6 +7,7 @@ from cueline.notifications.service import LINK_PREFIX
 from cueline.public_pages.bracket_panels import build_bracket_panels
 from cueline.public_pages.content import (
     MAX_LISTED_MATCH_COUNT,
+    MatchCard,
     MatchList,
     PageContent,
     StandingsPanel,
@@ -22,6 +24,7 @@ from cueline.tournaments.rows import select_rows
 from cueline.tournaments.schedule import load_schedule
 
 LAST_PODIUM_PLACE = 4
+MIN_LISTED_MATCH_COUNT = 2
 
 
 def build_tournament_content(tournament: Tournament, labels: Labels) -> PageContent:
@@ -38,10 +41,13 @@ def build_tournament_content(tournament: Tournament, labels: Labels) -> PageCont
     if tournament.is_draft:
         return replace(content, standings_panels=build_entrant_panels(tournament, labels))
     if tournament.is_round_robin:
+        result_cards = build_result_cards(tournament, labels)
         return replace(
             content,
             standings_panels=build_round_robin_panels(tournament, labels),
-            match_lists=[*content.match_lists, *build_result_lists(tournament, labels)],
+            match_lists=append_match_list(
+                content.match_lists, labels["latest_results"], result_cards
+            ),
         )
     bracket = load_bracket(tournament, viewer=None)
     return replace(content, bracket_panels=build_bracket_panels(bracket, labels))
@@ -85,13 +91,21 @@ def build_schedule_lists(tournament: Tournament, labels: Labels) -> list[MatchLi
     playing_rows = sorted(schedule.playing, key=lambda row: row.table_number or 0)
     playing_cards = [build_match_card(row, labels) for row in playing_rows]
     next_cards = [build_match_card(row, labels) for row in schedule.next[:MAX_LISTED_MATCH_COUNT]]
-    return [
-        *build_match_lists(labels["playing_now"], playing_cards),
-        *build_match_lists(labels["up_next"], next_cards),
-    ]
+    playing_lists = build_match_lists(labels["playing_now"], playing_cards)
+    return append_match_list(playing_lists, labels["up_next"], next_cards)
 
 
-def build_result_lists(tournament: Tournament, labels: Labels) -> list[MatchList]:
+def append_match_list(
+    match_lists: Sequence[MatchList], title: str, cards: Sequence[MatchCard]
+) -> list[MatchList]:
+    """Shorten `cards` to fit on a TV below `match_lists`, unless too little room is left."""
+    # A heading is about as high as a card.
+    free_count = MAX_LISTED_MATCH_COUNT - sum(len(item.matches) + 1 for item in match_lists)
+    card_count = free_count if free_count >= MIN_LISTED_MATCH_COUNT else MAX_LISTED_MATCH_COUNT
+    return [*match_lists, *build_match_lists(title, cards[:card_count])]
+
+
+def build_result_cards(tournament: Tournament, labels: Labels) -> list[MatchCard]:
     latest_ids = (
         select_rows(tournament, TournamentMatch.state.in_(DECIDED_STATES))
         .with_only_columns(TournamentMatch.id)
@@ -101,8 +115,7 @@ def build_result_lists(tournament: Tournament, labels: Labels) -> list[MatchList
         .correlate(None)
     )
     rows = load_display_rows(tournament, TournamentMatch.id.in_(latest_ids))
-    cards = [build_match_card(row, labels) for row in reversed(rows)]
-    return build_match_lists(labels["latest_results"], cards)
+    return [build_match_card(row, labels) for row in reversed(rows)]
 
 
 def build_podium(tournament: Tournament, labels: Labels) -> list[StandingsRow]:

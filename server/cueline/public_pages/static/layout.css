@@ -18,6 +18,15 @@ h2 {
   font-size: 1.125rem;
 }
 
+#content {
+  display: flex;
+  flex-direction: column;
+}
+
+aside.secondary {
+  order: 1;
+}
+
 section {
   margin-top: 1.5rem;
 }
@@ -107,6 +116,8 @@ section {
 
 .follow > div {
   display: flex;
+  flex-wrap: wrap;
+  gap: 1rem;
   align-items: center;
   justify-content: space-between;
   margin-top: 2rem;
@@ -211,6 +222,25 @@ section {
     scrollbar-width: none;
   }
 
+  /* The script sets `fitted` and `--zoom` once it has measured the panels. */
+  main .fitted {
+    display: flex;
+    flex-direction: column;
+  }
+
+  main .fitted section {
+    display: flex;
+    flex: 1 0 auto;
+    flex-direction: column;
+    margin-bottom: 0;
+    zoom: var(--zoom);
+  }
+
+  main .fitted .bracket {
+    flex: 1;
+    max-height: 40rem;
+  }
+
   .page-buttons {
     display: flex;
     justify-content: center;
@@ -246,6 +276,7 @@ section {
     flex-direction: column;
     align-items: flex-start;
     justify-content: center;
+    gap: 0;
     margin: 0;
     font-size: 0.875rem;
   }

@@ -4,6 +4,9 @@
 const POLL_INTERVAL_MS = 2000;
 const REQUEST_TIMEOUT_MS = 10000;
 const ROTATION_INTERVAL_MS = 12000;
+const MAX_ZOOM = 1.35;
+// The number of rounds side by side that leaves room for full names at zoom 1.
+const FULL_WIDTH_ROUND_COUNT = 4.5;
 
 const content = document.getElementById('content');
 const connectionWarning = document.getElementById('connection-warning');
@@ -30,6 +33,20 @@ function groupPanels(panels, maximumHeight) {
     pages[pages.length - 1].push(panel);
   }
   return pages;
+}
+
+/** Returns the factor by which `panels` can grow within `maximumHeight` pixels. */
+function calculateZoom(panels, maximumHeight) {
+  const top = panels[0].getBoundingClientRect().top;
+  const bottom = panels[panels.length - 1].getBoundingClientRect().bottom;
+  const roundCount = Math.max(
+    ...panels.map(panel => panel.querySelectorAll('.round').length),
+  );
+  const heightZoom = (0.95 * maximumHeight) / (bottom - top);
+  return Math.max(
+    1,
+    Math.min(MAX_ZOOM, heightZoom, FULL_WIDTH_ROUND_COUNT / roundCount),
+  );
 }
 
 /** The button shows page `pageIndex` and stops the rotation; a second press resumes it. */
@@ -59,6 +76,7 @@ function layOutPager(pager) {
   const panels = Array.from(container.children);
   panels.forEach(panel => (panel.hidden = false));
   buttonBar.textContent = '';
+  container.classList.remove('fitted');
   if (!tvLayout.matches) {
     return [];
   }
@@ -67,6 +85,9 @@ function layOutPager(pager) {
   panels.forEach(
     panel => (panel.hidden = !pages[state.pageIndex].includes(panel)),
   );
+  const zoom = calculateZoom(pages[state.pageIndex], container.clientHeight);
+  container.style.setProperty('--zoom', zoom);
+  container.classList.add('fitted');
   if (pages.length > 1) {
     buttonBar.append(
       ...pages.map((_page, index) => createPageButton(pager, index)),

@@ -9,7 +9,7 @@
 </header>
 
 {% if content.podium or content.match_lists %}
-  <aside data-pager="aside">
+  <aside data-pager="aside" class="{{ 'secondary' if content.standings_panels and not content.podium }}">
     <div class="panels">
       {% if content.podium %}{{ parts.render_podium(content.podium) }}{% endif %}
       {% for match_list in content.match_lists %}{{ parts.render_match_list(match_list) }}{% endfor %}

@@ -22,6 +22,6 @@
 <h2>What remains</h2>
 <ul>
   <li>The scores of your matches, under “Deleted player”, so that your opponents' ratings and histories stay correct.</li>
-  <li>Approved clubs and events that other players took part in, without your name.</li>
+  <li>Approved clubs that you suggested, and the results of events that you organized. Unless a moderator has handed an event to someone else, its name, description and prizes are erased.</li>
   <li>If the account was suspended, a keyed hash of its e-mail address, as the <a href="/privacy?lang=en">privacy policy</a> explains.</li>
 </ul>
