@@ -98,6 +98,7 @@ h2::after {
 }
 
 .brand img {
+  border-radius: 22%;
   width: 1.75rem;
   height: 1.75rem;
 }
