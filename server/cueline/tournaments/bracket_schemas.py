@@ -11,9 +11,9 @@ from cueline.rules.brackets.layout import (
 )
 from cueline.rules.brackets.round_robin import TieBreak
 from cueline.rules.scores import MAX_FRAMES
-from cueline.tournaments.bracket_models import SideType, TournamentMatch, TournamentMatchStatus
+from cueline.tournaments.bracket_models import SideType, TournamentMatchStatus
 from cueline.tournaments.entry_schemas import EntrantSchema
-from cueline.tournaments.row_json import serialize_row
+from cueline.tournaments.row_json import serialize_rows
 
 MAX_TABLE_COUNT = MAX_ENTRANT_COUNT // 2
 
@@ -53,8 +53,13 @@ class TournamentMatchSchema(ResponseSchema):
     next_match_id = fields.UUID(allow_none=True)
     loser_next_match_id = fields.UUID(allow_none=True)
 
-    def dump(self, obj: TournamentMatch, *, many: bool | None = None) -> dict[str, Any]:
-        return serialize_row(obj)
+
+class TournamentMatchList(fields.List[Any]):
+    def __init__(self) -> None:
+        super().__init__(fields.Nested(TournamentMatchSchema))
+
+    def _serialize(self, value: Any, attr: str | None, obj: Any, **kwargs: Any) -> list[Any]:
+        return serialize_rows(value)
 
 
 class BracketSchema(ResponseSchema):
@@ -65,7 +70,7 @@ class BracketSchema(ResponseSchema):
     slot_count = fields.Integer()
     round_count = fields.Integer()
     idle_entrant = fields.Nested(EntrantSchema, attribute="idle_entry", allow_none=True)
-    matches = fields.List(fields.Nested(TournamentMatchSchema))
+    matches = TournamentMatchList()
 
 
 class BracketUpdateSchema(ResponseSchema):
@@ -73,7 +78,7 @@ class BracketUpdateSchema(ResponseSchema):
 
     tournament_id = fields.UUID()
     version = fields.Integer()
-    matches = fields.List(fields.Nested(TournamentMatchSchema))
+    matches = TournamentMatchList()
     removed_match_ids = fields.List(fields.UUID())
 
 
@@ -106,10 +111,10 @@ class TournamentTableSchema(ResponseSchema):
 class TournamentScheduleSchema(ResponseSchema):
     version = fields.Integer(attribute="tournament.bracket_version")
     tables = fields.List(fields.Nested(TournamentTableSchema))
-    playing = fields.List(fields.Nested(TournamentMatchSchema))
-    reported = fields.List(fields.Nested(TournamentMatchSchema))
-    next = fields.List(fields.Nested(TournamentMatchSchema))
-    waiting = fields.List(fields.Nested(TournamentMatchSchema))
+    playing = TournamentMatchList()
+    reported = TournamentMatchList()
+    next = TournamentMatchList()
+    waiting = TournamentMatchList()
     waiting_count = fields.Integer()
 
 

@@ -3,14 +3,24 @@
 `TournamentMatchSchema` documents this shape, and a test checks that the two agree.
 """
 
+from collections.abc import Callable, Iterable
+from functools import cache
 from typing import Any
 from uuid import UUID
 
 from cueline.tournaments.bracket_models import MatchSide, TournamentMatch
 from cueline.tournaments.models import TournamentEntry
 
+Json = dict[str, Any]
+EntrantSerializer = Callable[[TournamentEntry], Json]
 
-def serialize_row(row: TournamentMatch) -> dict[str, Any]:
+
+def serialize_rows(rows: Iterable[TournamentMatch]) -> list[Json]:
+    serialize_entrant = cache(_serialize_entrant)
+    return [_serialize_row(row, serialize_entrant) for row in rows]
+
+
+def _serialize_row(row: TournamentMatch, serialize_entrant: EntrantSerializer) -> Json:
     scheduled_at = row.scheduled_at
     return {
         "id": str(row.id),
@@ -20,8 +30,8 @@ def serialize_row(row: TournamentMatch) -> dict[str, Any]:
         "round": row.round,
         "slot": row.slot,
         "status": row.status.value,
-        "sideA": _serialize_side(row.side_a),
-        "sideB": _serialize_side(row.side_b),
+        "sideA": _serialize_side(row.side_a, serialize_entrant),
+        "sideB": _serialize_side(row.side_b, serialize_entrant),
         "playerAId": _serialize_id(row.player_a_id),
         "playerBId": _serialize_id(row.player_b_id),
         "winnerId": _serialize_id(row.winner_id),
@@ -38,16 +48,16 @@ def serialize_row(row: TournamentMatch) -> dict[str, Any]:
     }
 
 
-def _serialize_side(side: MatchSide) -> dict[str, Any]:
+def _serialize_side(side: MatchSide, serialize_entrant: EntrantSerializer) -> Json:
     return {
         "type": side.type.value,
-        "entrant": side.entry and _serialize_entrant(side.entry),
+        "entrant": side.entry and serialize_entrant(side.entry),
         "sourceType": side.source.type.value,
         "sourceNumber": side.source.number,
     }
 
 
-def _serialize_entrant(entry: TournamentEntry) -> dict[str, Any]:
+def _serialize_entrant(entry: TournamentEntry) -> Json:
     display_name = entry.display_name
     user = entry.user
     player = user and {

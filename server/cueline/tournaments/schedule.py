@@ -2,7 +2,6 @@
 
 from dataclasses import dataclass, field
 from datetime import timedelta
-from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, or_
 
@@ -13,11 +12,13 @@ from cueline.rules.brackets.tables import select_concurrent_matches
 from cueline.tournaments.bracket_models import OPEN_STATES, TournamentMatch
 from cueline.tournaments.bracket_queries import count_open_rows, load_display_rows
 from cueline.tournaments.models import Tournament, TournamentStatus
-from cueline.tournaments.rows import load_rows, select_rows
+from cueline.tournaments.rows import select_rows
 
 # A scheduled match may be called this long before its time.
 CALL_LEAD_TIME = timedelta(minutes=10)
 WAITING_ROW_LIMIT = 30
+# How far ahead proposals look: every match of a round-robin of 32, or 8 rounds of one of 128.
+CANDIDATE_LIMIT = 512
 
 IS_PLAYABLE = and_(TournamentMatch.state == MatchState.READY, TournamentMatch.match_id.is_(None))
 IS_UNDER_WAY = and_(
@@ -87,23 +88,30 @@ def build_tables(
 
 
 def list_next_rows(
-    tournament: Tournament, playing_rows: list[TournamentMatch], *conditions: ColumnElement[bool]
+    tournament: Tournament,
+    playing_rows: list[TournamentMatch],
+    *conditions: ColumnElement[bool],
+    limit: int | None = None,
 ) -> list[TournamentMatch]:
     """Return, in order of play, due matches that can all start beside `playing_rows`."""
-    is_due = or_(TournamentMatch.scheduled_at.is_(None), build_due_condition())
+    busy_entry_ids = [entry.id for row in playing_rows for entry in row.entries]
+    statement = select_rows(
+        tournament,
+        IS_PLAYABLE,
+        or_(TournamentMatch.scheduled_at.is_(None), build_due_condition()),
+        TournamentMatch.entry_a_id.not_in(busy_entry_ids),
+        TournamentMatch.entry_b_id.not_in(busy_entry_ids),
+        *conditions,
+    )
     candidates = db.session.execute(
-        select_rows(tournament, IS_PLAYABLE, is_due, *conditions).with_only_columns(
+        statement.with_only_columns(
             TournamentMatch.number, TournamentMatch.entry_a_id, TournamentMatch.entry_b_id
-        )
+        ).limit(CANDIDATE_LIMIT)
     )
-    busy_entry_ids: list[UUID | None] = [
-        entry_id for row in playing_rows for entry_id in (row.entry_a_id, row.entry_b_id)
-    ]
     numbers = select_concurrent_matches(
-        {number: (entry_a_id, entry_b_id) for number, entry_a_id, entry_b_id in candidates},
-        busy_entry_ids,
+        {number: (entry_a_id, entry_b_id) for number, entry_a_id, entry_b_id in candidates}
     )
-    return load_rows(tournament, TournamentMatch.number.in_(numbers))
+    return load_display_rows(tournament, TournamentMatch.number.in_(numbers[:limit]))
 
 
 def build_due_condition() -> ColumnElement[bool]:

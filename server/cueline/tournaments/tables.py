@@ -122,7 +122,9 @@ def _call_proposed_rows(
     transaction: Transaction, tournament: Tournament, *candidate_conditions: ColumnElement[bool]
 ) -> list[TournamentMatch]:
     playing_rows = load_rows(tournament, IS_UNDER_WAY)
-    next_rows = list_next_rows(tournament, playing_rows, *candidate_conditions)
+    next_rows = list_next_rows(
+        tournament, playing_rows, *candidate_conditions, limit=tournament.table_count
+    )
     called_rows = []
     for table in build_tables(tournament, playing_rows, next_rows):
         if table.proposed_match is not None:

@@ -1,14 +1,13 @@
 from datetime import timedelta
 
 import pytest
-from marshmallow import Schema
 
 from cueline.accounts.cities import CityChoice
 from cueline.core.clock import get_current_time
 from cueline.tournaments.bracket_queries import load_display_rows
 from cueline.tournaments.bracket_schemas import TournamentMatchSchema
 from cueline.tournaments.models import TournamentScope
-from cueline.tournaments.row_json import serialize_row
+from cueline.tournaments.row_json import serialize_rows
 from tests.clubs.factories import create_club
 from tests.database import count_request_queries
 from tests.factories import create_user, create_users
@@ -152,8 +151,9 @@ def test_row_json_matches_its_documented_schema(client, organizer, players):
     body = {"bracket": "final", "round": 1, "scheduledAt": "2030-01-05T12:00:00Z"}
     client.put(f"/tournaments/{tournament.id}/round-time", user=organizer, json=body)
 
-    for row in load_display_rows(tournament):
-        assert serialize_row(row) == Schema.dump(TournamentMatchSchema(), row)
+    rows = load_display_rows(tournament)
+
+    assert serialize_rows(rows) == TournamentMatchSchema(many=True).dump(rows)
 
 
 def test_query_counts_do_not_grow_with_the_data(client, organizer, user):

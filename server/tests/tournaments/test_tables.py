@@ -116,6 +116,15 @@ def test_automatic_assignment_skips_busy_players(organizer, players):
     assert get_number_by_table(tournament) == {1: 1, 2: 2}
 
 
+def test_free_table_stays_empty_while_every_opponent_is_playing(organizer, players):
+    tournament = create_live_tournament(organizer, players, format=ROUND_ROBIN)
+    configure_tables(tournament, 2, auto_assign_tables=True)
+
+    record_result(tournament, 1)
+
+    assert get_number_by_table(tournament) == {2: 2}
+
+
 def test_result_hands_the_table_to_the_next_match(single):
     configure_tables(single, 1, auto_assign_tables=True)
 
