@@ -6,12 +6,20 @@ import {defineConfig} from '@playwright/test';
 import {PROJECT_ROOT, settings} from '../../scripts/lib/settings';
 import {API_URL, PREVIEW_URL} from './urls';
 
-const BROWSER_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// In order of preference. The headless shell opens a context faster, because it has no browser UI.
+const BROWSER_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 const STARTUP_TIMEOUT_MS = 600_000;
 
 function findChromium() {
-  const candidatePaths = settings.PATH.split(path.delimiter).flatMap(
-    directory => BROWSER_NAMES.map(name => path.join(directory, name)),
+  const candidatePaths = BROWSER_NAMES.flatMap(name =>
+    settings.PATH.split(path.delimiter).map(directory =>
+      path.join(directory, name),
+    ),
   );
   const executablePath =
     settings.CHROMIUM_PATH ?? candidatePaths.find(fs.existsSync);
