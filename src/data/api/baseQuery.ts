@@ -1,6 +1,9 @@
 import type {BaseQueryFn} from '@reduxjs/toolkit/query';
 
-import {requestUnanswered} from '../connectivity/connectivitySlice';
+import {
+  probeRequested,
+  selectIsOffline,
+} from '../connectivity/connectivitySlice';
 import type {StoreDependencies} from '../store/dependencies';
 import type {ApiError} from './errors';
 import {type ApiRequest, type ApiResult, sendRequest} from './httpClient';
@@ -27,12 +30,16 @@ async function sendAuthorizedRequest(
 
 export const baseQuery: ApiBaseQuery = async (
   request,
-  {dispatch, extra, signal},
+  {dispatch, extra, getState, signal},
 ) => {
   const dependencies = extra as StoreDependencies;
   const result = await sendAuthorizedRequest(dependencies, request, signal);
-  if (result.error?.status === null && !signal.aborted) {
-    dispatch(requestUnanswered());
+  const isUnanswered = result.error?.status === null;
+  const isOffline = selectIsOffline(
+    getState() as Parameters<typeof selectIsOffline>[0],
+  );
+  if (isUnanswered !== isOffline && !signal.aborted) {
+    dispatch(probeRequested());
   }
   return result;
 };

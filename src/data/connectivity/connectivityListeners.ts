@@ -10,11 +10,12 @@ import {
   connectionLost,
   connectionRestored,
   networkChanged,
-  requestUnanswered,
+  probeRequested,
   selectIsOffline,
 } from './connectivitySlice';
 
 const PROBE_TIMEOUT_MS = 5_000;
+const MAX_PROBE_INTERVAL_MS = 8_000;
 
 async function isServerReachable(httpClient: AxiosInstance): Promise<boolean> {
   const {error} = await sendRequest(httpClient, {
@@ -28,14 +29,16 @@ export function addConnectivityListeners(
   startListening: AppStartListening,
 ): void {
   startListening({
-    matcher: isAnyOf(networkChanged, requestUnanswered, appForegrounded),
+    matcher: isAnyOf(networkChanged, probeRequested, appForegrounded),
     async effect(_action, listener) {
       const {dispatch, getState, extra} = listener;
       listener.cancelActiveListeners();
       let failureCount = 0;
       while (!(await listener.pause(isServerReachable(extra.httpClient)))) {
         dispatch(connectionLost());
-        await listener.delay(getBackoffDelayMs(failureCount++));
+        await listener.delay(
+          getBackoffDelayMs(failureCount++, MAX_PROBE_INTERVAL_MS),
+        );
       }
       if (selectIsOffline(getState())) {
         dispatch(connectionRestored());

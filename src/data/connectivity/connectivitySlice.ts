@@ -1,6 +1,6 @@
 import {createAction, createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
-export const requestUnanswered = createAction('connectivity/requestUnanswered');
+export const probeRequested = createAction('connectivity/probeRequested');
 export const appForegrounded = createAction('connectivity/appForegrounded');
 
 /** `isOffline` means that the API is unreachable, which includes a Wi-Fi network with no internet. */

@@ -1,5 +1,6 @@
 import {QueryStatus} from '@reduxjs/toolkit/query';
 
+import {isTransientError} from '../api/errors';
 import {offlineEndpoints} from './offlineEndpoints';
 
 /** Android fails to read a stored value above about 2 MB. */
@@ -11,6 +12,7 @@ export interface CacheEntry {
   originalArgs?: unknown;
   requestId?: string;
   data?: unknown;
+  error?: unknown;
   fulfilledTimeStamp?: number;
 }
 
@@ -47,6 +49,11 @@ function getByteCount(cacheKey: string, entry: CacheEntry): number {
   return byteCount;
 }
 
+/** After a refusal such as 404, the earlier data must not reappear. */
+function hasUsableData({data, error}: CacheEntry): boolean {
+  return data !== undefined && (!error || isTransientError(error));
+}
+
 /** Lists the entries of offline endpoints that have data: prefetched endpoints first, then newest first. */
 function listEntriesByPriority(queries: CacheEntries) {
   return Object.entries(queries)
@@ -54,7 +61,7 @@ function listEntriesByPriority(queries: CacheEntries) {
       const endpoint = offlineEndpoints.find(
         ({name}) => name === entry?.endpointName,
       );
-      return endpoint && entry?.data !== undefined
+      return endpoint && entry && hasUsableData(entry)
         ? [{cacheKey, entry, isPrefetched: endpoint.prefetches.length > 0}]
         : [];
     })

@@ -3,7 +3,10 @@ import {showErrorToast, showSuccessToast} from '@/services/toasts';
 
 import {api} from '../api';
 import {type ApiError, isApiError, isTransientError} from '../api/errors';
-import {selectIsOffline} from '../connectivity/connectivitySlice';
+import {
+  probeRequested,
+  selectIsOffline,
+} from '../connectivity/connectivitySlice';
 import {selectSignedInAccountId} from '../session/sessionSlice';
 import type {AppThunk, RootState} from '../store/types';
 import {
@@ -102,6 +105,7 @@ export function retryQueuedMatch(
 ): AppThunk<Promise<void>> {
   return async dispatch => {
     await dispatch(setQueuedRefusal(accountId, matchId, undefined));
+    dispatch(probeRequested());
     dispatch(flushRequested());
   };
 }
