@@ -1,6 +1,4 @@
-import {expect} from '@playwright/test';
-
-import {anonymousApi, test} from '../harness';
+import {anonymousApi, expect, test} from '../harness';
 import {
   addFrames,
   chooseOpponent,
@@ -139,4 +137,55 @@ test('the reporter withdraws a pending result', async ({
   await expect(
     page.getByText('Cancelled', {exact: true}).first(),
   ).toBeVisible();
+});
+
+test('a tournament match scored live shows in the bracket and is reported to it', async ({
+  createUser,
+  openApp,
+}) => {
+  const [organizer, player, opponent] = [
+    await createUser(),
+    await createUser(),
+    await createUser(),
+  ];
+  const {id} = await organizer.api.post('/tournaments', {
+    name: 'Winter Open',
+    gameType: 'snooker',
+    format: 'single_elim',
+    scope: 'local',
+    maxEntrants: 4,
+    raceTo: 1,
+    startsAt: new Date(Date.now() + 3_600_000).toISOString(),
+  });
+  await opponent.api.post(`/tournaments/${id}/entries`);
+  await player.api.post(`/tournaments/${id}/entries`);
+  await organizer.api.post(`/tournaments/${id}/bracket`);
+  await organizer.api.post(`/tournaments/${id}/start`);
+  const getFinal = async () =>
+    (await organizer.api.get(`/tournaments/${id}/bracket`)).matches[0];
+  const tournamentMatchId = (await getFinal()).id;
+  const page = await openApp(
+    player,
+    `/live?tournamentMatchId=${tournamentMatchId}`,
+  );
+  await expect(page.getByText('Tournament match · Winter Open')).toBeVisible();
+
+  await getButton(page, 'Start match').click();
+  await getButton(page, `Frame to ${player.displayName}`).click();
+  await expect
+    .poll(getFinal)
+    .toMatchObject({
+      playerBId: player.id,
+      provisionalFramesB: 1,
+      winnerId: null,
+    });
+  await getButton(page, 'Record result').click();
+  await getButton(page, /^Send to/).click();
+
+  await expect(
+    page.getByText(`Waiting for ${opponent.displayName}`),
+  ).toBeVisible();
+  expect(await listMatches(player)).toMatchObject([
+    {tournamentMatchId, gameType: 'snooker'},
+  ]);
 });

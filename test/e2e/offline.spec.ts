@@ -1,6 +1,4 @@
-import {expect} from '@playwright/test';
-
-import {getDeviceState, goOffline, goOnline, test} from '../harness';
+import {expect, getDeviceState, goOffline, goOnline, test} from '../harness';
 import {
   addFrames,
   chooseOpponent,

@@ -35,6 +35,25 @@ export function createAccount(id: string) {
   };
 }
 
+/** A confirmed 5–3 win of `mira` against `tom`. */
+export function createMatch(id: string, fields = {}) {
+  return {
+    id,
+    clientRequestId: id,
+    gameType: 'pool',
+    status: 'confirmed',
+    playedAt: '2027-01-10T19:30:00Z',
+    playerAId: 'mira',
+    playerBId: 'tom',
+    playerA: {id: 'mira', displayName: 'Mira'},
+    playerB: {id: 'tom', displayName: 'Tom'},
+    framesA: 5,
+    framesB: 3,
+    ratingDeltaA: 20,
+    ...fields,
+  };
+}
+
 /** Answers an axios client in memory: sessions, idempotent match reports and empty lists. */
 export class FakeApiServer {
   isReachable = true;

@@ -7,30 +7,13 @@ import {MatchHistoryScene} from '@/scenes/matchHistory';
 
 import {renderComponent} from '../components/renderComponent';
 import {advanceTime, TestPhone} from '../data/TestPhone';
+import {createMatch} from '../fakes/FakeApiServer';
 
 let phone: TestPhone;
 
 beforeEach(async () => {
   phone = await TestPhone.create();
 });
-
-function createMatch(id: string, fields = {}) {
-  return {
-    id,
-    clientRequestId: id,
-    gameType: 'pool',
-    status: 'confirmed',
-    playedAt: '2027-01-10T19:30:00Z',
-    playerAId: 'mira',
-    playerBId: 'tom',
-    playerA: {id: 'mira', displayName: 'Mira'},
-    playerB: {id: 'tom', displayName: 'Tom'},
-    framesA: 5,
-    framesB: 3,
-    ratingDeltaA: 20,
-    ...fields,
-  };
-}
 
 async function serveMatches(items: object[]) {
   phone.server.handlers['GET /matches'] = () => [

@@ -12,7 +12,7 @@ interface MatchRowProps {
 }
 
 function getStatusNote(match: Match, playerId: string): ResultRowProps['note'] {
-  if (match.status === 'confirmed' || match.status === 'scheduled') {
+  if (match.status === 'confirmed') {
     return undefined;
   }
   if (match.status === 'pending_confirmation') {

@@ -37,7 +37,11 @@ export function PlayerColumn({side, isWinner, onPress}: PlayerColumnProps) {
           </View>
         )}
       </View>
-      <Text variant="bodyStrong" align="center" style={styles.name}>
+      <Text
+        variant="bodyStrong"
+        align="center"
+        numberOfLines={2}
+        style={styles.name}>
         {player.displayName}
       </Text>
       {ratingBefore !== null &&

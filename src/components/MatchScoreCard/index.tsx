@@ -1,9 +1,10 @@
 import type {Match} from '@/data/api';
-import {formatScore, translateMessage} from '@/i18n';
+import {formatDay, formatScore, formatTime, translateMessage} from '@/i18n';
 import type {Tone} from '@/theme';
 import {getMatchSides} from '@/utils/matchSides';
 
 import {Card} from '../Card';
+import {Column} from '../Column';
 import {GameBall} from '../GameBall';
 import {Row} from '../Row';
 import {Tag} from '../Tag';
@@ -60,6 +61,12 @@ export function MatchScoreCard({
           adjustsFontSizeToFit>
           {formatScore(own.frames, opponent.frames)}
         </Text>
+      )}
+      {match.status === 'scheduled' && (
+        <Column align="center">
+          <Text tone="mutedText">{formatDay(match.playedAt)}</Text>
+          <Text variant="hero">{formatTime(match.playedAt)}</Text>
+        </Column>
       )}
       <Row align="flex-start">
         {[own, opponent].map(side => (

@@ -26,7 +26,7 @@ export function ProjectionCard({match, playerId}: ProjectionCardProps) {
   return (
     <Card>
       <Text variant="small" tone="mutedText">
-        {translateMessage('matches.onceConfirmed')}
+        {translateMessage('matches.ifConfirmed')}
       </Text>
       {getMatchSides(match, playerId).map(({key, player}) => (
         <Row key={key}>

@@ -75,22 +75,14 @@ function sendQueuedMatch(
   };
 }
 
-/**
- * Stores `match`, then tries to send it. If a new match is refused at once it leaves the queue
- * again, because the open form still holds it. Rejects if the match could not be stored.
- */
+/** Stores `match`, then tries to send it. Rejects if the match could not be stored. */
 export function submitMatch(
   accountId: string,
   match: QueuedMatch,
 ): AppThunk<Promise<SendOutcome>> {
-  return async (dispatch, getState) => {
-    const matchId = match.report.id;
-    const isNew = !selectQueuedMatch(getState(), matchId);
+  return async dispatch => {
     await dispatch(enqueueMatch(accountId, match));
-    const outcome = await dispatch(sendQueuedMatch(accountId, matchId));
-    if (outcome.status === 'refused' && isNew) {
-      await dispatch(removeQueuedMatch(accountId, matchId));
-    }
+    const outcome = await dispatch(sendQueuedMatch(accountId, match.report.id));
     if (outcome.status === 'waiting') {
       dispatch(flushRequested());
     }

@@ -22,7 +22,7 @@ export const matches = {
     tournament: 'Tournament match',
     scheduled: 'Scheduled match',
   },
-  onceConfirmed: 'Rating change once confirmed',
+  ifConfirmed: 'Rating change if confirmed',
   wasUnrated: 'This match was unrated',
   willBeUnrated: 'This match will be unrated',
   unratedStillCounts: 'It still counts in your stats.',

@@ -4,6 +4,7 @@ export const recordMatch = {
   details: 'Details',
   send: 'Send to confirm',
   sendTo: 'Send to {{name}} to confirm',
+  offlineNotice: 'You’re offline. The match will wait on this phone.',
   saveOffline: 'Save and send later',
   sentToast: 'Sent to {{name}} to confirm',
   queuedToast: 'Saved on this phone. It will be sent when you have a signal.',

@@ -25,7 +25,7 @@ export const matches: Translation<typeof source> = {
     tournament: 'Матч турнира',
     scheduled: 'Запланированный матч',
   },
-  onceConfirmed: 'Изменение рейтинга после подтверждения',
+  ifConfirmed: 'Изменение рейтинга при подтверждении',
   wasUnrated: 'Матч не повлиял на рейтинг',
   willBeUnrated: 'Матч не повлияет на рейтинг',
   unratedStillCounts: 'В статистике он учитывается.',

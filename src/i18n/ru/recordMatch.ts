@@ -7,6 +7,7 @@ export const recordMatch: Translation<typeof source> = {
   details: 'Подробности',
   send: 'Отправить сопернику',
   sendTo: 'Отправить, {{name}} подтвердит',
+  offlineNotice: 'Нет связи. Матч сохранится на телефоне.',
   saveOffline: 'Сохранить и отправить позже',
   sentToast: 'Отправлено на подтверждение: {{name}}',
   queuedToast: 'Сохранено на телефоне. Отправим, когда появится связь.',

@@ -25,7 +25,7 @@ interface ScorePanelProps {
 }
 
 const MAX_MARKER_COUNT = 15;
-const MAX_FONT_SIZE = 160;
+const MAX_FONT_SIZE = 180;
 
 /** The whole panel is one button, so that a frame can be scored without looking closely. */
 export function ScorePanel({
@@ -36,11 +36,12 @@ export function ScorePanel({
 }: ScorePanelProps) {
   const styles = useStyles();
   const {width, onLayout} = useMeasuredWidth();
-  const {raceTo} = scoreboard.rules;
+  const {rules} = scoreboard;
+  const {raceTo} = rules;
   const score = countFrames(scoreboard, side);
   const winner = getMatchWinner(scoreboard);
   const isBreaker = !winner && getBreaker(scoreboard) === side;
-  const fontSize = Math.min(width * (raceTo > 9 ? 0.66 : 0.9), MAX_FONT_SIZE);
+  const fontSize = Math.min(width * (raceTo > 9 ? 0.66 : 1), MAX_FONT_SIZE);
   const label = translateMessage('liveScore.frameTo', {
     name: player.displayName,
     score,
@@ -58,7 +59,7 @@ export function ScorePanel({
         (isBreaker || winner === side) && styles.activePanel,
       ]}>
       <Column gap="xs" align="center" style={styles.identity}>
-        <Avatar player={player} size={52} />
+        <Avatar player={player} size={rules.shotSeconds > 0 ? 44 : 72} />
         <Text
           variant="heading"
           align="center"

@@ -22,7 +22,7 @@ interface HistoryFiltersProps {
 
 export function HistoryFilters({filter, onChange}: HistoryFiltersProps) {
   return (
-    <Column>
+    <Column gap="sm">
       <GameTypeFilter
         value={filter.gameType}
         onChange={gameType => onChange({gameType})}

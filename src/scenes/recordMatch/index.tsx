@@ -50,6 +50,13 @@ export function RecordMatchScene(props: SceneProps<'RecordMatch'>) {
           message={refusal.message}
         />
       )}
+      {viewModel.isOffline && (
+        <Banner
+          tone="warning"
+          icon="cloud-off-outline"
+          message={translateMessage('recordMatch.offlineNotice')}
+        />
+      )}
       <ScoreSection viewModel={viewModel} />
       <DetailsSection viewModel={viewModel} />
       <Sheet

@@ -34,6 +34,10 @@ function openSavedMatch(
   navigation: StackNavigation,
   destination: Destination,
 ): void {
+  // The player may have left the form during a slow request.
+  if (!navigation.isFocused()) {
+    return;
+  }
   navigation.dispatch(state => {
     const replacedNames = ['RecordMatch', 'LiveScore', destination.name];
     const routes = state.routes.filter(
@@ -53,21 +57,34 @@ export function useRecordMatchViewModel({
 }: SceneProps<'RecordMatch'>) {
   const params = route.params ?? {};
   const dispatch = useAppDispatch();
+  const {submitMatch, discardMatch} = useOfflineQueue();
   const form = useMatchDraft(params);
   const {draft, refusedMatch} = form;
   const [matchId] = useState(() => refusedMatch?.report.id ?? createUuid());
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [duplicateRefusal, setDuplicateRefusal] = useState<ApiError>();
 
-  function handleOutcome(outcome: SendOutcome, {opponent}: QueuedMatch): void {
-    const refusal = outcome.status === 'refused' ? outcome.refusal : undefined;
+  async function handleRefusal(refusal: ApiError): Promise<void> {
+    const isFormOpen = navigation.isFocused();
     const isDuplicate = getDuplicateMatchId(refusal) !== undefined;
-    setDuplicateRefusal(isDuplicate ? refusal : undefined);
-    if (refusal) {
-      if (!isDuplicate) {
-        showErrorToast(refusal.message);
-      }
-      return;
+    // While the form holds a new match, it need not also be listed as needing attention.
+    if (isFormOpen && !refusedMatch) {
+      await discardMatch(matchId);
+    }
+    if (isDuplicate && isFormOpen) {
+      setDuplicateRefusal(refusal);
+    } else {
+      showErrorToast(refusal.message);
+    }
+  }
+
+  async function handleOutcome(
+    outcome: SendOutcome,
+    {opponent}: QueuedMatch,
+  ): Promise<void> {
+    setDuplicateRefusal(undefined);
+    if (outcome.status === 'refused') {
+      return handleRefusal(outcome.refusal);
     }
     if (params.isFromLiveScore) {
       dispatch(scoreboardFinished());
@@ -85,7 +102,7 @@ export function useRecordMatchViewModel({
     }
   }
 
-  const {submit, isSubmitting} = useAsyncSubmit(useOfflineQueue().submitMatch, {
+  const {submit, isSubmitting} = useAsyncSubmit(submitMatch, {
     onSuccess: handleOutcome,
   });
 
