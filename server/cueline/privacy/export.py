@@ -19,6 +19,8 @@ from cueline.leagues.models import League, LeagueGroup, Season, SeasonEntry
 from cueline.matches.models import Match
 from cueline.matches.queries import HISTORY_SORT_KEYS, MATCH_LOAD_OPTIONS, build_player_condition
 from cueline.matches.schemas import MatchSchema
+from cueline.moderation.models import AuditEntry
+from cueline.moderation.notices import TITLE_BY_ACTION
 from cueline.notifications.models import Notification
 from cueline.notifications.preferences import get_enabled_by_category
 from cueline.notifications.schemas import NotificationSchema
@@ -71,6 +73,9 @@ def build_record_statements(user: User) -> dict[str, Select[Any]]:
         "reports": select(
             Report.target_type, Report.target_id, Report.reason, Report.created_at
         ).filter_by(reporter_id=user.id),
+        "moderationDecisions": select(
+            AuditEntry.action, AuditEntry.reason, AuditEntry.match_id, AuditEntry.created_at
+        ).where(AuditEntry.player_id == user.id, AuditEntry.action.in_(TITLE_BY_ACTION)),
         "suggestedClubs": select_columns(Club, Club.suggested_by_id == user.id),
         "leagueEntries": select_columns(SeasonEntry, SeasonEntry.user_id == user.id)
         .add_columns(LeagueGroup.name, League.division, Season.number.label("season_number"))

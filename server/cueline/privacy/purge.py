@@ -18,14 +18,11 @@ from cueline.core.services import get_services
 from cueline.core.transaction import Transaction
 from cueline.invites.models import Invite
 from cueline.leagues.models import SeasonEntry
-from cueline.matches.models import Match
-from cueline.matches.queries import build_player_condition
-from cueline.moderation.models import AuditEntry
 from cueline.notifications.models import MutedCategory, Notification
 from cueline.players.models import Follow
 from cueline.privacy.event_texts import erase_event_texts
+from cueline.privacy.reasons import erase_reasons
 from cueline.ratings.models import Rating, ReputationEntry
-from cueline.reports.models import Report
 from cueline.results.locks import lock_results
 from cueline.tournaments.models import TournamentEntry
 
@@ -67,28 +64,6 @@ def erase_entry_ratings(user: User) -> None:
     db.session.execute(update(SeasonEntry).filter_by(user_id=user.id).values(final_rating=None))
     db.session.execute(
         update(TournamentEntry).filter_by(user_id=user.id).values(seeding_rating=None)
-    )
-
-
-def erase_reasons(user: User) -> None:
-    """Erase what the user wrote, and what others wrote about the user or their matches."""
-    is_own_match = build_player_condition(user.id)
-    has_reason = Match.dispute_reason.is_not(None) | Match.void_reason.is_not(None)
-    db.session.execute(
-        update(Match).where(is_own_match, has_reason).values(dispute_reason=None, void_reason=None)
-    )
-    own_match_ids = select(Match.id).where(is_own_match)
-    is_about_user = (Report.target_id == user.id) | Report.target_id.in_(own_match_ids)
-    db.session.execute(update(Report).where(is_about_user).values(reason=None))
-    is_own_entry = (AuditEntry.player_id == user.id) | (AuditEntry.moderator_id == user.id)
-    db.session.execute(
-        update(AuditEntry)
-        .where(is_own_entry | AuditEntry.match_id.in_(own_match_ids))
-        .values(reason=None)
-    )
-    db.session.execute(update(AuditEntry).filter_by(player_id=user.id).values(subject_name=None))
-    db.session.execute(
-        update(Report).filter_by(reporter_id=user.id).values(reason=None, reporter_id=None)
     )
 
 

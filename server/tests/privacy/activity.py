@@ -1,5 +1,6 @@
 """An account that has used every feature, and has `MARKER` in all text by it or about it."""
 
+from tests.clubs.factories import create_club
 from tests.factories import create_moderator, create_user
 from tests.invites.factories import create_invite
 from tests.photos import upload_photo
@@ -10,7 +11,11 @@ from tests.public_pages.events import (
     enable_page,
     start_tournament,
 )
-from tests.results.factories import create_confirmed_match, create_pending_match
+from tests.results.factories import (
+    create_confirmed_match,
+    create_disputed_match,
+    create_pending_match,
+)
 
 MARKER = "quillfeather"
 TEXT = f"Something about {MARKER}"
@@ -28,6 +33,7 @@ def create_active_user(client, opponent):
     send_request("PUT", "/me/push-token", {"token": MARKER})
     send_request("PATCH", "/me/notification-settings", {"followers": False})
     send_request("POST", "/clubs", {"name": TEXT, "address": TEXT})
+    rejected_club = create_club(f"{MARKER} hall", suggested_by=user)
     upload_photo(client, user)
     create_follow(user, opponent)
     create_follow(opponent, user)
@@ -39,6 +45,13 @@ def create_active_user(client, opponent):
     disputed_match = create_pending_match(opponent, user)
     send_request("POST", f"/matches/{disputed_match.id}/dispute", {"reason": TEXT})
     send_request("POST", f"/matches/{voided_match.id}/void", {"reason": TEXT}, moderator)
+    dismissed_match = create_disputed_match(user, opponent)
+    for path, body in [
+        (f"cases/{dismissed_match.id}/decision", {"kind": "dispute", "action": "dismiss_dispute"}),
+        (f"cases/{rejected_club.id}/decision", {"kind": "club", "action": "reject_club"}),
+        (f"players/{user.id}/actions", {"action": "warn"}),
+    ]:
+        send_request("POST", f"/moderation/{path}", {**body, "reason": TEXT}, moderator)
     for reporter, target_type, target in [
         (user, "user", opponent),
         (opponent, "user", user),

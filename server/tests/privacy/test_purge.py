@@ -7,12 +7,13 @@ from cueline.accounts.models import User
 from cueline.accounts.users import PURGE_DELAY
 from cueline.core.database import Base, db
 from cueline.core.errors import RefusalError
-from tests.factories import create_suspended_user, create_user
-from tests.privacy.activity import MARKER, create_active_user
+from tests.factories import create_moderator, create_suspended_user, create_user
+from tests.privacy.activity import MARKER, TEXT, create_active_user
 from tests.results.factories import create_confirmed_match, void_matches
 
 # The tables that may still hold the anonymous id of a purged user.
 RETAINED_TABLES = {
+    "audit_entries",
     "league_groups",
     "matches",
     "reports",
@@ -53,6 +54,19 @@ def test_no_table_holds_email_name_or_text(active_user, delete_account):
     assert find_tables_containing(MARKER) == set()
 
 
+def test_no_table_holds_text_of_a_moderator(client, user, opponent, delete_account):
+    moderator = create_moderator()
+    match = create_confirmed_match(user, opponent)
+    client.post(f"/matches/{match.id}/void", json={"reason": TEXT}, user=moderator)
+    warning = {"action": "warn", "reason": TEXT}
+    client.post(f"/moderation/players/{user.id}/actions", json=warning, user=moderator)
+    assert find_tables_containing(MARKER) == {"audit_entries", "matches", "notifications"}
+
+    delete_account(moderator)
+
+    assert find_tables_containing(MARKER) == set()
+
+
 def test_only_shared_records_keep_the_user_id(active_user, delete_account):
     delete_account(active_user)
 
@@ -78,6 +92,16 @@ def test_opponent_can_read_every_screen(client, active_user, opponent, delete_ac
 
     paths = ["/home", "/matches", "/notifications", "/leagues", "/tournaments", "/me/export"]
     assert {client.get(path, user=opponent).status_code for path in paths} == {200}
+
+
+def test_moderator_can_read_every_remaining_case(client, active_user, delete_account):
+    delete_account(active_user)
+    moderator = create_moderator()
+
+    cases = client.get("/moderation/cases", user=moderator).json["items"]
+
+    paths = [f"/moderation/cases/{case['id']}?kind={case['kind']}" for case in cases]
+    assert {client.get(path, user=moderator).status_code for path in paths} == {200}
 
 
 def test_opponent_ratings_are_intact(client, user, opponent, delete_account):
