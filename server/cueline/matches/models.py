@@ -41,7 +41,7 @@ def create_partial_index(name: str, condition: str, *columns: str) -> Index:
 
 class Match(Base):
     __tablename__ = "matches"
-    # No index holds a rating column, so a replay can update rows in place.
+    # No index holds a rating column and pages keep free space, so a replay updates rows in place.
     __table_args__ = (
         Index("ix_matches_history_a", "player_a_id", "played_at", "id", "game_type", "status"),
         Index("ix_matches_history_b", "player_b_id", "played_at", "id", "game_type", "status"),
@@ -87,6 +87,7 @@ class Match(Base):
         CheckConstraint(
             "league_season_id IS NULL OR tournament_match_id IS NULL", name="one_event"
         ),
+        {"postgresql_with": {"fillfactor": 85}},
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)

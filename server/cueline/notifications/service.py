@@ -1,6 +1,6 @@
 """Creation of notifications: an inbox row, and a push unless the category is muted."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from dataclasses import asdict, dataclass
 from functools import partial
 from typing import Any
@@ -50,7 +50,18 @@ def notify_users(
     **values: object,
 ) -> None:
     """Send one notification to all `recipients`, with a constant number of queries."""
-    recipient_by_id = {user.id: user for user in recipients if not user.is_deleted}
+    notify_each_user(transaction, dict.fromkeys(recipients, values), template, path, actor)
+
+
+def notify_each_user(
+    transaction: Transaction,
+    values_by_recipient: Mapping[User, Mapping[str, object]],
+    template: NotificationTemplate,
+    path: str,
+    actor: User | None = None,
+) -> None:
+    """Like `notify_users`, with placeholder values of each recipient's own."""
+    recipient_by_id = {user.id: user for user in values_by_recipient if not user.is_deleted}
     if not recipient_by_id:
         return
     muted_user_ids = set(
@@ -62,6 +73,7 @@ def notify_users(
         )
     )
     for recipient in recipient_by_id.values():
+        values = values_by_recipient[recipient]
         notification = Notification(
             id=uuid4(),
             user_id=recipient.id,

@@ -1,10 +1,21 @@
 """Storage of the per-match rating values that a replay reads and corrects."""
 
-from collections.abc import Collection, Iterator, Sequence
+from collections.abc import Collection, Iterable, Iterator, Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ColumnElement, Select, bindparam, func, select, union_all, update
+from sqlalchemy import (
+    BigInteger,
+    ColumnElement,
+    Select,
+    bindparam,
+    cast,
+    func,
+    literal,
+    select,
+    union_all,
+    update,
+)
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from cueline.core.database import db
@@ -120,13 +131,25 @@ def store_corrected_matches(matches: Sequence[RatedMatch]) -> None:
     """Overwrite the rating columns of `matches` in one statement."""
     if not matches:
         return
-    rows = [build_rating_values(match) | {"sequence": match.sequence} for match in matches]
-    names = list(rows[0])
-    arrays = [bindparam(None, [row[name] for row in rows], ARRAY(BigInteger)) for name in names]
-    corrections = func.unnest(*arrays).table_valued(*names).render_derived("corrections")
+    row_by_sequence = {match.sequence: build_rating_values(match) for match in matches}
+    names = list(build_rating_values(matches[0]))
+    arrays = [build_array(row[name] for row in row_by_sequence.values()) for name in names]
+    corrections = (
+        func.unnest(build_array(row_by_sequence), *arrays)
+        .table_valued("sequence", *names)
+        .render_derived("corrections")
+    )
     db.session.execute(
         update(Match)
         .where(Match.confirmation_sequence == corrections.c.sequence)
-        .values({name: corrections.c[name] for name in names if name != "sequence"})
-        .execution_options(synchronize_session="fetch")
+        .values({name: corrections.c[name] for name in names})
+        .execution_options(synchronize_session=False)
     )
+    for instance in list(db.session.identity_map.values()):
+        if isinstance(instance, Match) and instance.confirmation_sequence in row_by_sequence:
+            db.session.expire(instance, names)
+
+
+def build_array(values: Iterable[int]) -> ColumnElement[Sequence[int]]:
+    """Bind `values` as array text, because psycopg converts a list element by element in Python."""
+    return cast(literal("{" + ",".join(map(str, values)) + "}"), ARRAY(BigInteger))

@@ -13,7 +13,7 @@ from cueline.core.transaction import Transaction
 from cueline.leagues.points import recheck_points_limit, update_season_points
 from cueline.matches.changes import RESULT_TAGS
 from cueline.matches.models import ConfirmationMethod, Match, MatchStatus
-from cueline.notifications.service import notify_user
+from cueline.notifications.service import notify_each_user
 from cueline.ratings.models import ReputationReason
 from cueline.ratings.replay import ReplayPlan, apply_plan, plan_insertion, plan_removal
 from cueline.ratings.reputation import add_reputation, reverse_incident_reputation
@@ -84,23 +84,27 @@ def finish_replay(
     """Store `plans`, then update what depends on `matches` or on the affected users' ratings."""
     for plan in plans:
         apply_plan(plan)
+        notify_rating_changes(transaction, plan)
     player_ids = {player_id for match in matches for player_id in match.player_ids}
     measured_ids = player_ids.union(*(find_crossing_user_ids(plan.result) for plan in plans))
-    changes = [change for plan in plans for change in plan.rating_changes]
-    users = load_users(measured_ids.union(change.user_id for change in changes))
-    for change in changes:
-        notify_user(
-            transaction,
-            users[change.user_id],
-            notices.RATING_RECALCULATED,
-            f"stats?gameType={change.game_type}",
-            game=GAME_TYPE_NAMES[change.game_type],
-            old=change.rating_before,
-            new=change.rating_after,
-        )
     for match in matches:
         sync_bracket(transaction, match)
         update_season_points(transaction, match)
-    update_achievements(transaction, [users[user_id] for user_id in measured_ids])
+    update_achievements(transaction, load_users(measured_ids).values())
     affected_ids = player_ids.union(*(plan.affected_user_ids for plan in plans))
     publish_change(transaction, affected_ids, *RESULT_TAGS)
+
+
+def notify_rating_changes(transaction: Transaction, plan: ReplayPlan) -> None:
+    users = load_users([change.user_id for change in plan.rating_changes])
+    game = GAME_TYPE_NAMES[plan.game_type]
+    values_by_user = {
+        users[change.user_id]: {
+            "game": game,
+            "old": change.rating_before,
+            "new": change.rating_after,
+        }
+        for change in plan.rating_changes
+    }
+    path = f"stats?gameType={plan.game_type}"
+    notify_each_user(transaction, values_by_user, notices.RATING_RECALCULATED, path)

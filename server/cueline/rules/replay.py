@@ -26,19 +26,24 @@ class RatedMatch(NamedTuple):
     delta_a: int
     delta_b: int
 
+    @property
+    def state_after_a(self) -> RatingState:
+        return advance_state(self.state_a, self.delta_a)
+
+    @property
+    def state_after_b(self) -> RatingState:
+        return advance_state(self.state_b, self.delta_b)
+
     def get_states_before(self) -> dict[UUID, RatingState]:
         return {self.player_a_id: self.state_a, self.player_b_id: self.state_b}
 
     def get_states_after(self) -> dict[UUID, RatingState]:
-        return {
-            self.player_a_id: advance_state(self.state_a, self.delta_a),
-            self.player_b_id: advance_state(self.state_b, self.delta_b),
-        }
+        return {self.player_a_id: self.state_after_a, self.player_b_id: self.state_after_b}
 
     def recalculate(self, state_a: RatingState, state_b: RatingState) -> "RatedMatch":
         """Return this match as rated from `state_a` and `state_b`."""
         delta_a, delta_b = calculate_deltas(state_a, state_b, is_won_by_a=self.is_won_by_a)
-        return self._replace(state_a=state_a, state_b=state_b, delta_a=delta_a, delta_b=delta_b)
+        return RatedMatch(*self[:4], state_a, state_b, delta_a, delta_b)
 
 
 class Divergence(NamedTuple):
@@ -96,12 +101,17 @@ def replay_ratings(divergences: Iterable[Divergence], iterate_matches: MatchSour
     return replay.run()
 
 
+@dataclass(slots=True)
+class _FollowedPlayer:
+    state: RatingState
+    later_matches: Iterator[RatedMatch]
+
+
 class _IncrementalReplay:
     def __init__(self, iterate_matches: MatchSource) -> None:
         self._iterate_matches = iterate_matches
         self._result = ReplayResult()
-        self._states = self._result.final_states
-        self._iterators: dict[UUID, Iterator[RatedMatch]] = {}
+        self._followed: dict[UUID, _FollowedPlayer] = {}
         self._sequence_heap: list[int] = []
         self._queued_steps: dict[int, Divergence | RatedMatch] = {}
 
@@ -118,32 +128,43 @@ class _IncrementalReplay:
                 self._apply_divergence(step)
             else:
                 self._replay_match(step)
+        for player_id, player in self._followed.items():
+            self._result.final_states[player_id] = player.state
         return self._result
 
     def _apply_divergence(self, divergence: Divergence) -> None:
         for player_id, state in divergence.states.items():
             # A followed player's state already reflects every earlier divergence.
-            if player_id not in self._states:
+            if player_id not in self._followed:
                 self._follow_player(player_id, state, divergence.sequence)
 
     def _replay_match(self, stored: RatedMatch) -> None:
+        player_a = self._followed.get(stored.player_a_id)
+        player_b = self._followed.get(stored.player_b_id)
         replayed = stored.recalculate(
-            self._states.get(stored.player_a_id, stored.state_a),
-            self._states.get(stored.player_b_id, stored.state_b),
+            player_a.state if player_a else stored.state_a,
+            player_b.state if player_b else stored.state_b,
         )
         self._result.record_change(stored, replayed)
-        stored_states = stored.get_states_after()
-        for player_id, state in replayed.get_states_after().items():
-            if state == stored_states[player_id]:
-                self._states.pop(player_id, None)
-                self._iterators.pop(player_id, None)
+        for player_id, player, state, stored_state in (
+            (stored.player_a_id, player_a, replayed.state_after_a, stored.state_after_a),
+            (stored.player_b_id, player_b, replayed.state_after_b, stored.state_after_b),
+        ):
+            if player is None:
+                if state != stored_state:
+                    self._follow_player(player_id, state, stored.sequence)
+            elif state == stored_state:
+                del self._followed[player_id]
             else:
-                self._follow_player(player_id, state, stored.sequence)
+                player.state = state
+                self._enqueue_next_match(player)
 
     def _follow_player(self, player_id: UUID, state: RatingState, sequence: int) -> None:
-        self._states[player_id] = state
-        if player_id not in self._iterators:
-            self._iterators[player_id] = self._iterate_matches(player_id, sequence)
-        next_match = next(self._iterators[player_id], None)
+        player = _FollowedPlayer(state, self._iterate_matches(player_id, sequence))
+        self._followed[player_id] = player
+        self._enqueue_next_match(player)
+
+    def _enqueue_next_match(self, player: _FollowedPlayer) -> None:
+        next_match = next(player.later_matches, None)
         if next_match is not None:
             self.enqueue(next_match)
