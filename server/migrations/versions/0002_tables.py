@@ -797,6 +797,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_matches")),
         sa.UniqueConstraint("client_request_id", name=op.f("uq_matches_client_request_id")),
         sa.UniqueConstraint("confirmation_sequence", name=op.f("uq_matches_confirmation_sequence")),
+        postgresql_with={"fillfactor": 85},
     )
     op.create_index(
         "ix_matches_club_id",
