@@ -109,7 +109,7 @@ def count_players_by_group(condition: ColumnElement[bool]) -> dict[UUID, int]:
         .with_only_columns(League.group_id, func.count())
         .group_by(League.group_id)
     )
-    return dict(db.session.execute(statement).tuples().all())
+    return dict(db.session.execute(statement).all())
 
 
 def list_entered_tables(user: User, *conditions: ColumnElement[bool]) -> list[SeasonTable]:
