@@ -3,7 +3,7 @@ import dayjs from 'dayjs';
 import type {Season} from '@/data/api';
 
 import {formatDate} from './dates';
-import {translateMessage} from './translate';
+import {getLanguage, translateMessage} from './translate';
 
 export function formatDivision(division: number): string {
   return translateMessage('leagues.division', {division});
@@ -20,9 +20,12 @@ export function formatSeasonName(
     : name;
 }
 
-/** "4 Jan – 28 Feb". */
+/** "4 Jan – 28 Feb", "4 Jan – 28 Feb 2025" or "29 Nov 2026 – 6 Feb". */
 export function formatSeasonDates({startDate, endDate}: Season): string {
-  return `${formatDate(startDate)} – ${formatDate(endDate)}`;
+  const start = dayjs(startDate).isSame(endDate, 'year')
+    ? dayjs(startDate).locale(getLanguage()).format('D MMM')
+    : formatDate(startDate);
+  return `${start} – ${formatDate(endDate)}`;
 }
 
 /** What happens next in an unclosed season, such as "Ends 28 Feb"; the dates of a closed one. */

@@ -26,9 +26,11 @@ from dev.seed.matches import SNOOKER_KEYS
 
 SEASON_LENGTH = timedelta(weeks=10)
 CURRENT_SEASON_AGE = timedelta(weeks=6)
-PAST_SEASON_ROUND_COUNT = 2
+PAST_SEASON_ROUND_COUNT = 3
 CURRENT_SEASON_ROUND_COUNT = 5
 MIRA_DIVISION = 2
+# Mira is promoted in the first season and then stays in the middle of her division.
+MIRA_WON_ROUNDS_BY_SEASON = {1: {0, 1, 2}, 2: {1}, 3: {2}, 4: {0, 2, 4}}
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -130,6 +132,7 @@ class LeagueSeeder:
 
     def play_round(self, transaction: Transaction, *, round_index: int) -> None:
         """Play one round of a round-robin in every division. Ratings decide the odds."""
+        mira = self.context.users["mira"]
         for season in self.list_current_seasons():
             first, *others = sorted(
                 build_table(season).rows, key=lambda row: row.entry.user.display_name
@@ -139,6 +142,9 @@ class LeagueSeeder:
                 players = [row.entry.user, other_row.entry.user]
                 if self.random.random() > calculate_expected_score(row.rating, other_row.rating):
                     players.reverse()
+                if mira in players:
+                    is_mira_win = round_index in MIRA_WON_ROUNDS_BY_SEASON[season.number]
+                    players.sort(key=lambda player: player is mira, reverse=is_mira_win)
                 winner, loser = players
                 match = report_league_win(
                     transaction, season, winner, loser, self.random.randint(1, 4)

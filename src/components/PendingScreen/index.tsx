@@ -1,12 +1,14 @@
+import {sizes} from '@/theme';
+
 import {QueryFallback} from '../QueryBoundary/QueryFallback';
 import type {QueryStatus} from '../QueryBoundary/queryStatus';
 import {Screen} from '../Screen';
-import {CardSkeleton, ListSkeleton} from '../Skeleton';
+import {CardSkeleton, ListSkeleton, Skeleton} from '../Skeleton';
 
 interface PendingScreenProps {
   title: string;
   query: QueryStatus;
-  /** The heights of the skeleton's cards, from the top. */
+  /** The heights of the skeleton's cards and controls, from the top. */
   cardHeights: readonly number[];
   /** The number of list rows under the cards. */
   rowCount?: number;
@@ -21,9 +23,13 @@ export function PendingScreen({
 }: PendingScreenProps) {
   const skeleton = (
     <>
-      {cardHeights.map((height, index) => (
-        <CardSkeleton key={index} height={height} />
-      ))}
+      {cardHeights.map((height, index) =>
+        height > sizes.header ? (
+          <CardSkeleton key={index} height={height} />
+        ) : (
+          <Skeleton key={index} height={height} />
+        ),
+      )}
       {rowCount !== undefined && <ListSkeleton rowCount={rowCount} />}
     </>
   );

@@ -49,7 +49,7 @@ export const leagueConsole = {
       other: '{{count}} results aren’t settled',
     },
     unresolvedMessage:
-      'If you close now, these can still change ratings but won’t earn points.',
+      'After the close, an unsettled result can still change ratings but won’t earn points.',
     promoted: 'Going up to Division {{division}}',
     relegated: 'Going down to Division {{division}}',
     noMovement: 'Nobody changes division.',
@@ -80,6 +80,7 @@ export const leagueConsole = {
     search: 'Search by name',
     addPlayer: 'Add {{name}}',
     addShort: 'Add',
+    searchForMore: 'Search by name to find more players.',
     noMatches: 'No players found.',
     emptyTitle: 'No players yet',
     emptyMessage: 'Add them here, or let them join from the Leagues tab.',

@@ -53,7 +53,7 @@ export const leagueConsole: Translation<typeof source> = {
       many: '{{count}} результатов не подтверждены',
     },
     unresolvedMessage:
-      'Если закрыть сезон сейчас, они ещё смогут изменить рейтинг, но очков не дадут.',
+      'После закрытия такой результат ещё может изменить рейтинг, но очков не даст.',
     promoted: 'Поднимаются в дивизион {{division}}',
     relegated: 'Опускаются в дивизион {{division}}',
     noMovement: 'Никто не меняет дивизион.',
@@ -84,6 +84,7 @@ export const leagueConsole: Translation<typeof source> = {
     search: 'Поиск по имени',
     addPlayer: 'Добавить: {{name}}',
     addShort: 'Добавить',
+    searchForMore: 'Остальных игроков можно найти по имени.',
     noMatches: 'Игроки не найдены.',
     emptyTitle: 'Игроков пока нет',
     emptyMessage: 'Добавьте их здесь, или они вступят сами в разделе «Лиги».',

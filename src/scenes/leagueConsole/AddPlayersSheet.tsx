@@ -124,6 +124,11 @@ export function AddPlayersSheet({viewModel, ...section}: ConsoleSectionProps) {
           )
         }
       </QueryBoundary>
+      {Boolean(query.currentData?.nextCursor) && (
+        <Text variant="small" tone="mutedText" align="center">
+          {translateMessage('leagueConsole.players.searchForMore')}
+        </Text>
+      )}
     </Sheet>
   );
 }

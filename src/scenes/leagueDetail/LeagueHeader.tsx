@@ -46,7 +46,7 @@ export function LeagueHeader({league, viewModel}: LeagueSectionProps) {
             value: leagueId,
             label: formatDivision(division),
           }))}
-          value={league.id}
+          value={viewModel.leagueId}
           onChange={viewModel.showDivision}
         />
       )}

@@ -47,7 +47,9 @@ export function useLeagueDetailViewModel({
 
   return {
     query,
-    league: query.currentData,
+    leagueId,
+    // The previous division stays on screen while the next one loads.
+    league: query.isFetching ? query.data : query.currentData,
     title: query.data?.group.name ?? translateMessage('tabs.Leagues'),
     accountId,
     tab,

@@ -1,0 +1,93 @@
+import type {LeagueSummaryPage} from '@/data/api';
+
+import {
+  createTestUser,
+  createUniqueName,
+  defineShots,
+  type TestUser,
+} from '../harness';
+
+const LADDER = 'Leeds Pool Ladder';
+
+/** Returns the deep link of a seeded league, at the user's own division or the top one. */
+function linkTo(name: string, suffix = '') {
+  return async (user: TestUser) => {
+    const {items} = await user.api.get<LeagueSummaryPage>('/leagues');
+    return `/leagues/${items.find(({group}) => group.name === name).id}${suffix}`;
+  };
+}
+
+function pressButton(page, name: string | RegExp) {
+  return page.getByRole('button', {name}).last().click();
+}
+
+function openDivisionTwo({page, messages}) {
+  const name = messages.leagues.division.replace('{{division}}', '2');
+  return page.getByRole('radio', {name}).first().click();
+}
+
+const consoleShot = {user: 'olga', path: linkTo(LADDER, '/console')};
+
+defineShots('leagues', {
+  list: {path: '/leagues'},
+  'list-empty': {
+    path: '/leagues',
+    user: () => createTestUser({city: createUniqueName('Town')}),
+  },
+  'list-loading': {path: '/leagues', state: 'loading'},
+  'list-error': {path: '/leagues', state: 'error'},
+  'list-offline': {path: '/leagues', state: 'offline'},
+  table: {path: linkTo(LADDER), isFullHeight: true},
+  'table-loading': {path: linkTo(LADDER), state: 'loading'},
+  'table-error': {path: linkTo(LADDER), state: 'error'},
+  'table-offline': {path: linkTo(LADDER), state: 'offline'},
+  'table-suspended': {path: linkTo(LADDER), user: 'sam'},
+  'table-join': {path: linkTo('Headingley Snooker League')},
+  'table-open': {path: linkTo('Pyramid Circle')},
+  'table-closed': {path: linkTo(LADDER, '?seasonNumber=3')},
+  matches: {
+    path: linkTo(LADDER),
+    prepare: ({page, messages}) =>
+      page.getByRole('tab', {name: messages.leagues.tabs.matches}).click(),
+  },
+  'past-seasons': {
+    path: linkTo(LADDER),
+    prepare: ({page, messages}) =>
+      page.getByRole('tab', {name: messages.leagues.tabs.pastSeasons}).click(),
+  },
+  leave: {
+    path: linkTo(LADDER),
+    prepare: async ({page, messages}) => {
+      await pressButton(page, messages.common.more);
+      await pressButton(page, messages.leagues.leave.action);
+    },
+  },
+  form: {path: '/leagues/new', isFullHeight: true},
+  console: {...consoleShot, prepare: openDivisionTwo, isFullHeight: true},
+  'console-open': {user: 'olga', path: linkTo('Pyramid Circle', '/console')},
+  'console-refused': {path: linkTo(LADDER, '/console')},
+  'console-close': {
+    ...consoleShot,
+    prepare: async ({page, messages}) => {
+      await openDivisionTwo({page, messages});
+      await pressButton(page, messages.leagueConsole.close.action);
+    },
+  },
+  'console-add': {
+    ...consoleShot,
+    prepare: ({page, messages}) =>
+      pressButton(page, messages.leagueConsole.players.add),
+  },
+  'season-form': {user: 'olga', path: linkTo(LADDER, '/season')},
+  'result-form': {user: 'olga', path: linkTo(LADDER, '/result')},
+  organizer: {user: 'olga', path: '/organizer'},
+  'organizer-tournaments': {
+    user: 'olga',
+    path: '/organizer',
+    prepare: ({page, messages}) =>
+      page
+        .getByRole('tab', {name: messages.organizerConsole.tournaments.title})
+        .click(),
+  },
+  'organizer-empty': {user: 'nina', path: '/organizer'},
+});
