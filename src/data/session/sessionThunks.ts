@@ -55,17 +55,24 @@ export function startSession({
   };
 }
 
-/** Revokes the session if the server is reachable, then erases the account's local data. */
-export function signOut(): AppThunk<Promise<void>> {
+/** Erases the account's tokens, offline queue and cache without contacting the server. */
+export function eraseLocalSession(): AppThunk<Promise<void>> {
   return async (dispatch, getState, {tokenManager, queueStorage}) => {
     const account = selectAccount(getState());
-    if (!selectIsOffline(getState())) {
-      await dispatch(api.endpoints.signOut.initiate());
-    }
     await tokenManager.closeSession();
     if (account) {
       await queueStorage.eraseQueue(account.id);
     }
     await dispatch(eraseAccountState());
+  };
+}
+
+/** Revokes the session if the server is reachable, then erases the account's local data. */
+export function signOut(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    if (!selectIsOffline(getState())) {
+      await dispatch(api.endpoints.signOut.initiate());
+    }
+    await dispatch(eraseLocalSession());
   };
 }

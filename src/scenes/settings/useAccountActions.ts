@@ -2,16 +2,19 @@ import {useState} from 'react';
 
 import {useRequestDeletionMutation} from '@/data/api';
 import {useSignOut} from '@/data/session/hooks';
+import {eraseLocalSession} from '@/data/session/sessionThunks';
+import {useAppDispatch} from '@/data/store/hooks';
 import {useSubmit} from '@/data/useSubmit';
 import {formatLongDate, translateMessage} from '@/i18n';
 import {showInfoToast} from '@/services/toasts';
 
 export function useAccountActions() {
+  const dispatch = useAppDispatch();
   const {signOut, isSigningOut, unsentMatchCount} = useSignOut();
   const [visibleSheet, setVisibleSheet] = useState<'signOut' | 'deletion'>();
   const deletion = useSubmit(useRequestDeletionMutation(), {
     async onSuccess({purgeAt}) {
-      await signOut();
+      await dispatch(eraseLocalSession());
       showInfoToast(
         translateMessage('settings.deletion.done', {
           date: formatLongDate(purgeAt),
