@@ -1,9 +1,7 @@
 import type {Page} from '@playwright/test';
-import dayjs from 'dayjs';
-
-import type {League, LeagueConsole} from '@/data/api';
 
 import {expect, goOffline, test, type TestUser} from '../harness';
+import {createRunningLeague} from './leagueSteps';
 import {
   addFrames,
   chooseOpponent,
@@ -34,33 +32,6 @@ function getRow(page: Page, position: string, player: TestUser) {
 
 function createPlayers(createUser, playerCount: number): Promise<TestUser[]> {
   return Promise.all(Array.from({length: playerCount}, () => createUser()));
-}
-
-/** Creates and starts a league whose top division has `players`, in this order. */
-async function createRunningLeague(
-  organizer: TestUser,
-  players: TestUser[],
-  divisionCount = 1,
-) {
-  const league = await organizer.api.post<League>('/leagues', {
-    name: 'Thursday Ladder',
-    gameType: 'pool',
-    divisionCount,
-    startDate: dayjs().subtract(1, 'day').format('YYYY-MM-DD'),
-    endDate: dayjs().add(30, 'day').format('YYYY-MM-DD'),
-  });
-  for (const {id} of players) {
-    await organizer.api.put(`/leagues/${league.id}/entrants/${id}`, {
-      division: 1,
-    });
-  }
-  const {seasons} = await organizer.api.get<LeagueConsole>(
-    `/leagues/${league.id}/console`,
-  );
-  for (const {season} of seasons) {
-    await organizer.api.post(`/seasons/${season.id}/start`);
-  }
-  return league;
 }
 
 test('acceptance 6: from position 15, Challenge shows on 5 but not on 4 or 26', async ({

@@ -1,9 +1,10 @@
-import {expect, test} from '../harness';
+import {expect, getDeviceState, test} from '../harness';
 import {
   buildPublicLinkPath,
   enablePublicPage,
   startGuestTournament,
 } from '../harness/publicPages';
+import {createRunningLeague} from './leagueSteps';
 
 const GUEST_NAMES = ['Ann Lee', 'Bob Ray', 'Cat Fox', 'Dan Orr'];
 const TV = {width: 1920, height: 1080};
@@ -93,4 +94,49 @@ test('a TV rotates through a large bracket, and each part fits', async ({
   await expect(
     page.getByRole('group', {name: 'Losers bracket'}),
   ).toBeInViewport({ratio: 1});
+});
+
+test('an entrant can share the page as soon as the organizer turns it on', async ({
+  createUser,
+  openApp,
+}) => {
+  const [organizer, entrant] = [await createUser(), await createUser()];
+  const {id} = await createRunningLeague(organizer, [entrant]);
+  const entrantPage = await openApp(entrant, `/leagues/${id}`);
+  const organizerPage = await openApp(organizer, `/leagues/${id}/console`);
+  await organizerPage.getByRole('button', {name: /Public page/}).click();
+  await organizerPage
+    .getByRole('button', {name: 'Turn on public page'})
+    .click();
+
+  await entrantPage.getByRole('button', {name: /Public page/}).click();
+  await entrantPage.getByRole('button', {name: 'Share link'}).click();
+
+  const [{url}] = (await getDeviceState(entrantPage)).shares;
+  await entrantPage.goto(url);
+  await expect(entrantPage.getByRole('table')).toContainText(
+    entrant.displayName,
+  );
+});
+
+test('the organizer turns the page off in the app', async ({
+  createUser,
+  openApp,
+}) => {
+  const organizer = await createUser();
+  const {id} = await createRunningLeague(organizer, [await createUser()]);
+  const url = await enablePublicPage(organizer, id, 'league');
+  const page = await openApp(organizer, `/leagues/${id}/console`);
+  await page.getByRole('button', {name: /Public page/}).click();
+  await page.getByRole('button', {name: 'Turn off'}).click();
+
+  await page
+    .getByRole('dialog', {name: 'Turn off the public page?'})
+    .getByRole('button', {name: 'Turn off'})
+    .click();
+
+  await expect(
+    page.getByRole('button', {name: /Public page Off/}),
+  ).toBeVisible();
+  expect((await fetch(url)).status).toBe(404);
 });

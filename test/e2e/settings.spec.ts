@@ -1,15 +1,16 @@
-import {randomUUID} from 'node:crypto';
 import {readFile} from 'node:fs/promises';
 
 import type {Account, NotificationSettings} from '@/data/api';
 
 import {
+  API_URL,
   expect,
   failRequests,
   getDeviceState,
   goOffline,
   test,
 } from '../harness';
+import {createConfirmedMatch} from './matchSteps';
 
 test('the chosen theme survives a restart', async ({createUser, openApp}) => {
   const page = await openApp(await createUser(), '/settings', {
@@ -127,20 +128,33 @@ test('signing out erases the tokens', async ({createUser, openApp}) => {
   expect((await getDeviceState(page)).tokens).toBeNull();
 });
 
+test('signing out warns about an unsent match', async ({
+  createUser,
+  openApp,
+}) => {
+  const [user, opponent] = [await createUser(), await createUser()];
+  const page = await openApp(
+    user,
+    `/record?opponentId=${opponent.id}&framesWon=5&framesLost=3`,
+  );
+  await page.route(`${API_URL}/matches`, route => route.abort());
+  await page.getByRole('button', {name: /^Send to/}).click();
+  await page.getByRole('alert').waitFor();
+  await page.goto('/settings');
+
+  await page.getByRole('button', {name: /Sign out/}).click();
+
+  await expect(page.getByRole('dialog')).toContainText(
+    '1 match hasn’t been sent yet',
+  );
+});
+
 test('a deletion request signs out and shows "Deleted player" to the opponent', async ({
   createUser,
   openApp,
 }) => {
   const [user, opponent] = [await createUser(), await createUser()];
-  const id = randomUUID();
-  await user.api.post('/matches', {
-    id,
-    gameType: 'pool',
-    opponentId: opponent.id,
-    framesWon: 5,
-    framesLost: 3,
-  });
-  await opponent.api.post(`/matches/${id}/confirm`);
+  await createConfirmedMatch(user, opponent);
   const opponentPage = await openApp(opponent, '/matches');
   const page = await openApp(user, '/settings');
   await page.getByRole('button', {name: 'Request data deletion'}).click();
