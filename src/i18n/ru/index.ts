@@ -1,4 +1,5 @@
 export {achievements} from './achievements';
+export {brackets} from './brackets';
 export {city} from './city';
 export {clubs} from './clubs';
 export {common} from './common';
@@ -27,3 +28,4 @@ export {settings} from './settings';
 export {signIn} from './signIn';
 export {stats} from './stats';
 export {tabs} from './tabs';
+export {tournaments} from './tournaments';
