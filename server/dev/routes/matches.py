@@ -6,6 +6,7 @@ from marshmallow import fields, validate
 
 from cueline.core.access import allow_anonymous
 from cueline.core.blueprint import Blueprint
+from cueline.core.database import db
 from cueline.core.schemas import RequestSchema
 from cueline.core.transaction import open_transaction
 from cueline.results import tasks
@@ -36,4 +37,6 @@ def backdate_match(match_id: UUID, hours: float) -> dict[str, Any]:
     tasks.remind_unopened_results()
     tasks.auto_confirm_matches()
     tasks.expire_scheduled_matches()
+    # The tasks ran in a database session of their own.
+    db.session.refresh(match)
     return {"id": match.id, "status": match.status}

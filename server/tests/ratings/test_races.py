@@ -28,11 +28,12 @@ def confirm_by_id(match_id):
         confirm_match(transaction, confirmer, match_id)
 
 
-def void_and_restore_by_id(match_id):
-    match = db.session.get(Match, match_id)
-    void_matches(match)
-    restore_match(match)
-    void_matches(match)
+def void_by_id(match_id):
+    void_matches(db.session.get(Match, match_id))
+
+
+def restore_by_id(match_id):
+    restore_match(db.session.get(Match, match_id))
 
 
 def run_operations(app, barrier, operation, match_ids):
@@ -70,7 +71,9 @@ def test_confirmations_racing_with_voids_leave_exact_ratings(app, services):
     random.shuffle(pairs)
     confirmed_matches = [create_confirmed_match(*pair) for pair in pairs[:10]]
     pending_matches = [create_pending_match(*pair) for pair in pairs * 2]
-    jobs = [(void_and_restore_by_id, confirmed_matches[:6])]
+    void_matches(confirmed_matches[2])
+    # A later replay can repair the damage of a race, so the confirmations outlast the replays.
+    jobs = [(void_by_id, confirmed_matches[:2]), (restore_by_id, [confirmed_matches[2]])]
     for index in range(CONFIRMING_PROCESS_COUNT):
         jobs.append((confirm_by_id, pending_matches[index::CONFIRMING_PROCESS_COUNT]))
 
