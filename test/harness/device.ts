@@ -36,6 +36,10 @@ export async function tapPush(page: Page, pattern: string | RegExp) {
 
 /** Airplane mode. The app's own files stay reachable, so `page.reload()` is an offline restart. */
 export async function goOffline(page: Page) {
+  // A page that a route fulfils has no loopback address, so it needs this to reach the API later.
+  await page
+    .context()
+    .grantPermissions(['local-network-access'], {origin: PREVIEW_URL});
   await page.route(`${PREVIEW_URL}/**`, async route =>
     route.fulfill({response: await route.fetch()}),
   );
