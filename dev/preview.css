@@ -38,6 +38,20 @@ body {
     transform: translateZ(0);
   }
 
+  /* react-native-web appends each modal to the body. This confines it to the app's column. */
+  [data-panel-visible='true'] > div:not(#root) {
+    position: fixed;
+    inset-block: 0;
+    left: calc(50% - 370px);
+    width: 400px;
+    transform: translateZ(0);
+    pointer-events: none;
+  }
+
+  [data-panel-visible='true'] > div:not(#root) > * {
+    pointer-events: auto;
+  }
+
   #panel {
     height: 100dvh;
     overflow-y: auto;

@@ -77,7 +77,7 @@ export async function expandViewport(page: Page) {
   const overflowHeight = await page.evaluate(() =>
     Math.max(
       0,
-      ...[...document.querySelectorAll('#root div')]
+      ...[...document.querySelectorAll('div')]
         .filter(element =>
           /auto|scroll/.test(getComputedStyle(element).overflowY),
         )

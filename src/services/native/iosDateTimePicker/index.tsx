@@ -1,9 +1,10 @@
 import {useSyncExternalStore} from 'react';
+import {Keyboard} from 'react-native';
 
 import {ThemeProvider} from '@/theme';
 
 import type {DateTimePicker, DateTimeRequest} from '../../types';
-import {PickerModal} from './PickerModal';
+import {PickerOverlay} from './PickerOverlay';
 
 interface OpenPicker {
   request: DateTimeRequest;
@@ -30,6 +31,7 @@ function closePicker(date: Date | null): void {
 
 export const iosDateTimePicker: DateTimePicker = {
   pickDateTime(request) {
+    Keyboard.dismiss();
     closePicker(null);
     return new Promise(resolve => setOpenPicker({request, resolve}));
   },
@@ -42,7 +44,7 @@ export function DateTimePickerHost() {
   return (
     picker && (
       <ThemeProvider preference="system">
-        <PickerModal request={picker.request} onClose={closePicker} />
+        <PickerOverlay request={picker.request} onClose={closePicker} />
       </ThemeProvider>
     )
   );

@@ -1,13 +1,14 @@
 import NativeDateTimePicker from '@react-native-community/datetimepicker';
 import {useState} from 'react';
-import {Modal, Pressable, Text, View} from 'react-native';
+import {Pressable, Text, View} from 'react-native';
+import {FullWindowOverlay} from 'react-native-screens';
 
 import {translateMessage} from '@/i18n';
 
 import type {DateTimeRequest} from '../../types';
 import {useStyles} from './styles';
 
-interface PickerModalProps {
+interface PickerOverlayProps {
   request: DateTimeRequest;
   onClose(date: Date | null): void;
 }
@@ -24,12 +25,13 @@ function ToolbarButton({label, onPress}: {label: string; onPress(): void}) {
   );
 }
 
-export function PickerModal({request, onClose}: PickerModalProps) {
+/** Not a `Modal`, because iOS cannot present one from the root while a sheet is open. */
+export function PickerOverlay({request, onClose}: PickerOverlayProps) {
   const styles = useStyles();
   const [date, setDate] = useState(request.value);
   const cancel = () => onClose(null);
   return (
-    <Modal transparent animationType="fade" onRequestClose={cancel}>
+    <FullWindowOverlay>
       <Pressable accessible={false} onPress={cancel} style={styles.backdrop} />
       <View
         accessibilityViewIsModal
@@ -58,6 +60,6 @@ export function PickerModal({request, onClose}: PickerModalProps) {
           style={styles.picker}
         />
       </View>
-    </Modal>
+    </FullWindowOverlay>
   );
 }
