@@ -23,6 +23,11 @@ export function resumeLatestToast(): void {
   }
 }
 
+export function dismissToast(): void {
+  latestToast = null;
+  Toast.hide();
+}
+
 function showToast(type: ToastType, message: string): void {
   latestToast = {type, message, expiresAt: Date.now() + DURATIONS_MS[type]};
   resumeLatestToast();

@@ -1,8 +1,8 @@
-import {View} from 'react-native';
+import {Pressable} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfig} from 'react-native-toast-message';
 
-import type {ToastType} from '@/services/toasts';
+import {dismissToast, type ToastType} from '@/services/toasts';
 import {spacing, type Tone} from '@/theme';
 
 import {Icon, type IconName} from '../Icon';
@@ -21,16 +21,22 @@ const APPEARANCES: Record<ToastType, {name: IconName; tone: Tone}> = {
   info: {name: 'information', tone: 'gold'},
 };
 
+/** It covers the header, so a tap dismisses it. */
 function ToastCard({type, text1, isVisible}: ToastCardProps) {
   const styles = useStyles();
   if (!text1) {
     return null;
   }
   return (
-    <View role="alert" aria-hidden={!isVisible} style={styles.toast}>
+    <Pressable
+      role="alert"
+      tabIndex={-1}
+      onPress={dismissToast}
+      aria-hidden={!isVisible}
+      style={styles.toast}>
       <Icon {...APPEARANCES[type]} />
       <Text style={styles.message}>{text1}</Text>
-    </View>
+    </Pressable>
   );
 }
 

@@ -4,7 +4,6 @@ export const common = {
   close: 'Close',
   save: 'Save',
   done: 'Done',
-  edit: 'Edit',
   change: 'Change',
   continue: 'Continue',
   retry: 'Retry',

@@ -7,7 +7,6 @@ export const common: Translation<typeof source> = {
   close: 'Закрыть',
   save: 'Сохранить',
   done: 'Готово',
-  edit: 'Изменить',
   change: 'Изменить',
   continue: 'Продолжить',
   retry: 'Повторить',
