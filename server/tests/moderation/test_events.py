@@ -1,9 +1,9 @@
 import pytest
-from tests.leagues.factories import create_league, enter_players, get_season
 
 from cueline.core.database import db
 from cueline.leagues.queries import select_entered_group_ids
 from tests.factories import create_suspended_user, create_users
+from tests.leagues.factories import create_league, enter_players, get_season
 from tests.moderation.factories import suspend_user
 from tests.tournaments.factories import create_live_tournament, create_tournament
 

@@ -1,7 +1,6 @@
 from datetime import timedelta
 
 import pytest
-from tests.leagues.factories import create_league
 
 from cueline.core.clock import get_current_time
 from cueline.core.transaction import open_transaction
@@ -11,6 +10,7 @@ from cueline.reports.models import ReportTargetType, ReportTrigger
 from tests.clubs.factories import create_club
 from tests.database import count_request_queries
 from tests.factories import create_user, create_users
+from tests.leagues.factories import create_league
 from tests.moderation.factories import create_match_report, create_user_report, suspend_user
 from tests.results.factories import (
     create_confirmed_match,
