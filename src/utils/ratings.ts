@@ -5,15 +5,20 @@ interface GameRating {
   ratedMatches: number;
 }
 
-/** Returns the game type with the most rated matches; the first of `ratings` on a tie. */
+/** Returns the rating with the most rated matches; the first of a tie. `ratings` is not empty. */
+export function selectMainRating<Rating extends GameRating>(
+  ratings: readonly Rating[],
+): Rating {
+  return ratings.reduce((mainRating, rating) =>
+    rating.ratedMatches > mainRating.ratedMatches ? rating : mainRating,
+  );
+}
+
+/** Returns Pool while `ratings` is empty. */
 export function getMostPlayedGameType(
   ratings: readonly GameRating[],
 ): GameType {
-  const highestCount = Math.max(...ratings.map(rating => rating.ratedMatches));
-  return (
-    ratings.find(rating => rating.ratedMatches === highestCount)?.gameType ??
-    'pool'
-  );
+  return ratings.length > 0 ? selectMainRating(ratings).gameType : 'pool';
 }
 
 export function findRating<Rating extends GameRating>(

@@ -9,6 +9,7 @@ from cueline.invites.service import cancel_user_invites
 from cueline.invites.tasks import expire_overdue_invites
 from cueline.matches.models import MatchStatus
 from tests.clubs.factories import create_club
+from tests.concurrency import send_concurrently
 from tests.factories import create_user
 from tests.invites.factories import create_invite
 
@@ -156,3 +157,16 @@ def test_cancel_user_invites_closes_sent_and_received_invites(user, invite):
         cancel_user_invites(transaction, user)
 
     assert invite.status is sent_invite.status is InviteStatus.CANCELLED
+
+
+def test_only_one_of_a_concurrent_acceptance_and_cancellation_succeeds(
+    client, user, opponent, invite
+):
+    requests = [
+        {"path": f"/invites/{invite.id}/accept", "user": user},
+        {"path": f"/invites/{invite.id}/cancel", "user": opponent},
+    ]
+
+    responses = send_concurrently(client, requests)
+
+    assert sorted(response.status_code for response in responses) == [200, 409]

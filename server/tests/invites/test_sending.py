@@ -7,6 +7,7 @@ import time_machine
 from cueline.core.clock import get_current_time
 from cueline.core.realtime import get_user_room
 from cueline.rules.game_types import GameType
+from tests.concurrency import send_concurrently
 from tests.database import count_request_queries
 from tests.factories import create_suspended_user, create_user, create_users
 from tests.invites.factories import create_invite
@@ -123,3 +124,18 @@ def test_query_count_is_independent_of_the_invite_count(client, user, opponent):
         create_invite(sender, user)
 
     assert count_request_queries(client, "/invites", user) == expected_count
+
+
+def test_concurrent_opposite_invites_open_one(client, user, opponent):
+    fields = {
+        "gameType": "pool",
+        "proposedAt": (get_current_time() + timedelta(days=1)).isoformat(),
+    }
+    requests = [
+        {"path": "/invites", "user": sender, "json": {"toId": str(recipient.id), **fields}}
+        for sender, recipient in ((user, opponent), (opponent, user))
+    ]
+
+    responses = send_concurrently(client, requests)
+
+    assert sorted(response.status_code for response in responses) == [201, 409]

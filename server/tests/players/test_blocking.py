@@ -2,6 +2,7 @@ from cueline.invites.models import InviteStatus
 from cueline.matches.models import MatchStatus
 from cueline.players.follows import count_followers
 from tests.invites.factories import create_invite
+from tests.leagues.factories import create_running_league, get_season, list_entrants, send_challenge
 from tests.players.factories import create_block, create_follow, list_names
 
 
@@ -80,3 +81,21 @@ def test_block_cancels_a_scheduled_friendly(client, user, opponent):
 
 def test_blocking_oneself_is_refused(client, user):
     assert client.put(f"/players/{user.id}/block", user=user).json["error"] == "self_block"
+
+
+def test_block_does_not_stop_a_league_challenge(client):
+    season = get_season(create_running_league(2))
+    challenger, opponent = list_entrants(season)
+    create_block(opponent, challenger)
+
+    assert send_challenge(client, season, challenger, opponent).status_code == 201
+
+
+def test_block_keeps_an_open_league_challenge(client):
+    season = get_season(create_running_league(2))
+    challenger, opponent = list_entrants(season)
+    invite_id = send_challenge(client, season, challenger, opponent).json["id"]
+
+    create_block(opponent, challenger)
+
+    assert client.post(f"/invites/{invite_id}/accept", user=opponent).status_code == 200

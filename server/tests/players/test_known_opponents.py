@@ -1,4 +1,5 @@
 from tests.factories import create_user
+from tests.leagues.factories import create_running_league, get_season, list_entrants
 from tests.players.factories import create_block, create_follow, list_names
 from tests.results.factories import create_confirmed_match
 from tests.tournaments.factories import create_tournament
@@ -28,3 +29,9 @@ def test_fellow_tournament_entrants_are_listed_without_guests(client, user, oppo
     create_tournament(create_user("Olga Sokolova"), [user, opponent, "Guest"])
 
     assert list_opponent_names(client, user) == ["Tom Reyes"]
+
+
+def test_fellow_league_entrants_are_listed(client):
+    player, fellow_entrant = list_entrants(get_season(create_running_league(2)))
+
+    assert list_opponent_names(client, player) == [fellow_entrant.display_name]

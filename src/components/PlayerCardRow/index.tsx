@@ -6,6 +6,7 @@ import type {Follows} from '@/data/players/useFollows';
 import {translateMessage} from '@/i18n';
 import type {GameType} from '@/utils/gameTypes';
 import {findRating} from '@/utils/ratings';
+import {useIsNarrow} from '@/utils/useIsNarrow';
 
 import {FollowButton} from '../FollowButton';
 import {PlayerRow} from '../PlayerRow';
@@ -32,22 +33,30 @@ export function PlayerCardRow({
   ...row
 }: PlayerCardRowProps) {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const rating = findRating(player.ratings, gameType);
   const matchCount = rating?.ratedMatches ?? 0;
   const experience =
     matchCount > 0
       ? translateMessage('players.matchCount', {count: matchCount})
       : translateMessage('players.noMatches');
+  const details = [
+    isNarrow && rating?.value,
+    hasCityName && player.cityName,
+    !(isNarrow && hasCityName) && experience,
+  ];
   return (
     <PlayerRow
       {...row}
       player={player}
       isHighlighted={isOwn}
-      subtitle={hasCityName ? `${player.cityName} · ${experience}` : experience}
+      subtitle={details.filter(Boolean).join(' · ')}
       trailing={
-        <Text variant="heading" tone={matchCount > 0 ? 'text' : 'mutedText'}>
-          {rating?.value}
-        </Text>
+        !isNarrow && (
+          <Text variant="heading" tone={matchCount > 0 ? 'text' : 'mutedText'}>
+            {rating?.value}
+          </Text>
+        )
       }
       action={
         <View style={styles.action}>

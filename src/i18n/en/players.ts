@@ -1,5 +1,5 @@
 export const players = {
-  search: 'Search by name or city',
+  search: 'Name or city',
   similarRating: 'Similar rating ±100',
   follow: 'Follow',
   following: 'Following',

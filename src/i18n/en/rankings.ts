@@ -6,7 +6,7 @@ export const rankings = {
   notRanked: 'You’re not ranked yet',
   teaser: 'See who leads and follow them',
   requirement:
-    'Play {{matchCount}} rated matches against {{opponentCount}} different opponents.',
+    'Play {{matchCount}} rated matches against {{opponentCount}} opponents.',
   matchProgress: 'Matches {{value}} of {{maximum}}',
   opponentProgress: 'Opponents {{value}} of {{maximum}}',
   podiumLabel: '{{position}}: {{name}}, {{rating}}',

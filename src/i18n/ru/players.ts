@@ -2,7 +2,7 @@ import type {players as source} from '../en/players';
 import type {Translation} from '../types';
 
 export const players: Translation<typeof source> = {
-  search: 'Поиск по имени или городу',
+  search: 'Имя или город',
   similarRating: 'Мой уровень ±100',
   follow: 'Подписаться',
   following: 'В подписках',

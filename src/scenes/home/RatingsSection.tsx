@@ -9,8 +9,8 @@ import {Sparkline} from '@/components/Sparkline';
 import {Text} from '@/components/Text';
 import type {HomeRating} from '@/data/api';
 import {translateMessage} from '@/i18n';
+import {selectMainRating} from '@/utils/ratings';
 
-import {selectMainRating} from './selectMainRating';
 import {useStyles} from './styles';
 import type {HomeSectionProps} from './useHomeViewModel';
 

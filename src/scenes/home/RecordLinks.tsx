@@ -2,8 +2,8 @@ import {ListGroup} from '@/components/ListGroup';
 import {ListRow} from '@/components/ListRow';
 import {SectionHeader} from '@/components/SectionHeader';
 import {translateMessage} from '@/i18n';
+import {selectMainRating} from '@/utils/ratings';
 
-import {selectMainRating} from './selectMainRating';
 import type {HomeSectionProps} from './useHomeViewModel';
 
 export function RecordLinks({home, openStats, openHistory}: HomeSectionProps) {

@@ -4,22 +4,17 @@ import {Column} from '@/components/Column';
 import {GameBall} from '@/components/GameBall';
 import {Row} from '@/components/Row';
 import {Text} from '@/components/Text';
+import type {Invite} from '@/data/api';
 import {formatDateTime, translateMessage} from '@/i18n';
 import type {GameType} from '@/utils/gameTypes';
 
 import type {InviteSubject} from './useInviteSubject';
 
-function describeSubject({
-  league,
-  counteredInvite: invite,
-}: InviteSubject): string {
-  if (invite) {
-    const offer = [formatDateTime(invite.proposedAt), invite.club?.name]
-      .filter(Boolean)
-      .join(' · ');
-    return translateMessage('invites.form.theirOffer', {offer});
-  }
-  return league?.name ?? translateMessage('invites.friendly');
+function describeOffer({proposedAt, club}: Invite): string {
+  const offer = [formatDateTime(proposedAt), club?.name]
+    .filter(Boolean)
+    .join(' · ');
+  return translateMessage('invites.form.theirOffer', {offer});
 }
 
 interface OpponentCardProps {
@@ -28,6 +23,8 @@ interface OpponentCardProps {
 }
 
 export function OpponentCard({subject, gameType}: OpponentCardProps) {
+  const {league, counteredInvite} = subject;
+  const isChallenge = Boolean(league ?? counteredInvite?.leagueSeasonId);
   return (
     <Card isGlowing>
       <Row>
@@ -35,7 +32,9 @@ export function OpponentCard({subject, gameType}: OpponentCardProps) {
         <Column isFlexible>
           <Text variant="heading">{subject.opponent.displayName}</Text>
           <Text variant="small" tone="mutedText">
-            {describeSubject(subject)}
+            {isChallenge
+              ? (league?.name ?? translateMessage('invites.leagueChallenge'))
+              : translateMessage('invites.friendly')}
           </Text>
         </Column>
         <Column align="center" gap="xs">
@@ -45,6 +44,11 @@ export function OpponentCard({subject, gameType}: OpponentCardProps) {
           </Text>
         </Column>
       </Row>
+      {counteredInvite && (
+        <Text variant="small" tone="mutedText">
+          {describeOffer(counteredInvite)}
+        </Text>
+      )}
     </Card>
   );
 }

@@ -1,8 +1,9 @@
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 
 import {Button} from '@/components/Button';
 import {IconButton} from '@/components/IconButton';
 import {translateMessage} from '@/i18n';
+import {useIsNarrow} from '@/utils/useIsNarrow';
 
 import {useStyles} from './styles';
 
@@ -13,16 +14,13 @@ interface ChallengeButtonProps {
   onPress: () => void;
 }
 
-// Below this width, measured at the default text size, a label would crowd out the name.
-const MINIMUM_LABEL_WIDTH = 360;
-
 export function ChallengeButton({
   opponentName,
   isAvailable,
   onPress,
 }: ChallengeButtonProps) {
   const styles = useStyles();
-  const {width, fontScale} = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const label = translateMessage('leagues.table.challengePlayer', {
     name: opponentName,
   });
@@ -33,7 +31,7 @@ export function ChallengeButton({
   };
   return (
     <View aria-hidden={!isAvailable} style={!isAvailable && styles.invisible}>
-      {width / fontScale < MINIMUM_LABEL_WIDTH ? (
+      {isNarrow ? (
         <IconButton icon="sword-cross" tone="link" label={label} {...control} />
       ) : (
         <Button

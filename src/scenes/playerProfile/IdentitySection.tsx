@@ -20,7 +20,11 @@ export function IdentitySection({player, viewModel}: ProfileSectionProps) {
         <Avatar player={player} size={80} />
         <Column isFlexible gap="xs">
           <Column>
-            <Text role="heading" aria-level={2} variant="title">
+            <Text
+              role="heading"
+              aria-level={2}
+              variant="title"
+              maxFontSizeMultiplier={1.5}>
               {player.displayName}
             </Text>
             <Text variant="small" tone="mutedText">

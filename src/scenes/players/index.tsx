@@ -24,15 +24,13 @@ export function PlayersScene() {
   const header = (
     <>
       <GameTypeSelector value={gameType} onChange={viewModel.setGameType} />
-      <Row isWrapping style={styles.filters}>
+      <Row isWrapping gap="sm" style={styles.filters}>
         <Chip
-          icon="scale-balance"
           label={translateMessage('players.similarRating')}
           isSelected={viewModel.isSimilarOnly}
           onPress={viewModel.toggleSimilarOnly}
         />
         <Chip
-          icon="account-check"
           label={translateMessage('players.following')}
           isSelected={viewModel.isFollowedOnly}
           onPress={viewModel.toggleFollowedOnly}

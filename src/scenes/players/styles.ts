@@ -1,7 +1,7 @@
 import {createStyles, radii, spacing} from '@/theme';
 
 export const useStyles = createStyles(({colors}) => ({
-  filters: {columnGap: spacing.sm, rowGap: 0, marginVertical: -spacing.xs},
+  filters: {marginVertical: -spacing.xs},
   rankingsIcon: {
     alignItems: 'center',
     justifyContent: 'center',

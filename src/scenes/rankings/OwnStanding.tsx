@@ -3,11 +3,16 @@ import {Card} from '@/components/Card';
 import {Column} from '@/components/Column';
 import {ProgressBar} from '@/components/ProgressBar';
 import {Row} from '@/components/Row';
-import {Text} from '@/components/Text';
+import {Text, type TextProps} from '@/components/Text';
 import type {Account, RankingStanding} from '@/data/api';
 import {formatOrdinal, translateMessage} from '@/i18n';
 
 import {useStyles} from './styles';
+
+/** Grows less with the system's text size, so that the pinned card leaves room for the list. */
+function PinnedText(props: TextProps) {
+  return <Text maxFontSizeMultiplier={1.3} {...props} />;
+}
 
 interface RequirementProps {
   kind: 'match' | 'opponent';
@@ -20,7 +25,7 @@ function Requirement({kind, count, maximum}: RequirementProps) {
   const label = translateMessage(`rankings.${kind}Progress`, {value, maximum});
   return (
     <Column isFlexible gap="xs">
-      <Text variant="caption">{label}</Text>
+      <PinnedText variant="caption">{label}</PinnedText>
       <ProgressBar
         label={label}
         value={value}
@@ -37,15 +42,15 @@ function RankingProgress({standing}: {standing: RankingStanding}) {
   return (
     <Card isGlowing>
       <Column>
-        <Text variant="bodyStrong">
+        <PinnedText variant="bodyStrong">
           {translateMessage('rankings.notRanked')}
-        </Text>
-        <Text variant="small" tone="mutedText">
+        </PinnedText>
+        <PinnedText variant="small" tone="mutedText">
           {translateMessage('rankings.requirement', {
             matchCount,
             opponentCount,
           })}
-        </Text>
+        </PinnedText>
       </Column>
       <Row align="flex-end">
         <Requirement
@@ -78,19 +83,19 @@ export function OwnStanding({account, standing}: OwnStandingProps) {
       <Row accessible>
         <Avatar player={account} />
         <Column isFlexible>
-          <Text variant="bodyStrong">
+          <PinnedText variant="bodyStrong">
             {translateMessage('rankings.ownPosition', {
               position: formatOrdinal(standing.position),
               playerCount: standing.rankedPlayerCount,
             })}
-          </Text>
-          <Text variant="small" tone="mutedText">
+          </PinnedText>
+          <PinnedText variant="small" tone="mutedText">
             {standing.areaName}
-          </Text>
+          </PinnedText>
         </Column>
-        <Text variant="number" tone="gold">
+        <PinnedText variant="number" tone="gold">
           {standing.rating}
-        </Text>
+        </PinnedText>
       </Row>
     </Card>
   );
