@@ -28,12 +28,15 @@ import {SeasonFormScene} from '@/scenes/seasonForm';
 import {SettingsScene} from '@/scenes/settings';
 import {StatsScene} from '@/scenes/stats';
 import {SuggestClubScene} from '@/scenes/suggestClub';
+import {TournamentDetailScene} from '@/scenes/tournamentDetail';
+import {TournamentsScene} from '@/scenes/tournaments';
 
 import type {SceneParamList, SceneProps, TabParamList} from './types';
 
 export const TAB_SCENES: {[Name in keyof TabParamList]?: ComponentType} = {
   Home: HomeScene,
   Leagues: LeaguesScene,
+  Tournaments: TournamentsScene,
   Players: PlayersScene,
   Profile: ProfileScene,
 };
@@ -54,6 +57,7 @@ export const STACK_SCENES: {
   LeagueResultForm: LeagueResultFormScene,
   OrganizerConsole: OrganizerConsoleScene,
   SeasonForm: SeasonFormScene,
+  TournamentDetail: TournamentDetailScene,
   Clubs: ClubsScene,
   ClubDetail: ClubDetailScene,
   SuggestClub: SuggestClubScene,

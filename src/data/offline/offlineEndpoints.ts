@@ -7,6 +7,10 @@ import {RECENT_MATCHES_ARG} from '../matches/matchQueries';
 import {notificationsApi} from '../notifications/notificationsApi';
 import {playersApi} from '../players/playersApi';
 import {
+  LISTED_STATUSES,
+  tournamentPagesApi,
+} from '../tournaments/tournamentPages';
+import {
   prefetchQuery,
   retainQuery,
   type OfflineEndpoint,
@@ -30,6 +34,15 @@ export const offlineEndpoints: OfflineEndpoint[] = [
   prefetchQuery(api.endpoints.listPlayableMatches, [undefined]),
   prefetchQuery(clubsApi.endpoints.clubPages, [CITY_CLUBS]),
   prefetchQuery(leaguePagesApi.endpoints.leaguePages, [{}]),
+  prefetchQuery(
+    tournamentPagesApi.endpoints.tournamentPages,
+    LISTED_STATUSES.map(status => ({status})),
+  ),
+  retainQuery(api.endpoints.getTournament),
+  retainQuery(api.endpoints.listTournamentEntries),
+  retainQuery(api.endpoints.getBracket),
+  retainQuery(api.endpoints.getRoundRobinStandings),
+  retainQuery(api.endpoints.getTournamentSchedule),
   retainQuery(api.endpoints.getLeague),
   retainQuery(api.endpoints.getLeagueConsole),
   retainQuery(leaguePagesApi.endpoints.seasonMatchPages),

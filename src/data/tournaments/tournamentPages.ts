@@ -12,3 +12,8 @@ export const tournamentPagesApi = api.injectEndpoints({
 });
 
 export const {useTournamentPagesInfiniteQuery} = tournamentPagesApi;
+
+/** The lists of the Tournaments tab, in its order. */
+export const LISTED_STATUSES = ['registration', 'live', 'finished'] as const;
+
+export type ListedStatus = (typeof LISTED_STATUSES)[number];

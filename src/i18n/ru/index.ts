@@ -28,4 +28,5 @@ export {settings} from './settings';
 export {signIn} from './signIn';
 export {stats} from './stats';
 export {tabs} from './tabs';
+export {tournamentDetail} from './tournamentDetail';
 export {tournaments} from './tournaments';

@@ -1,0 +1,25 @@
+import {View} from 'react-native';
+
+import {Text} from '@/components/Text';
+import {materials} from '@/theme';
+
+import {useStyles} from './styles';
+
+const MEDALS = [materials.gold, materials.steel, materials.wood];
+
+/** Returns undefined for a place off the podium. */
+export function getMedalColor(finalPlace: number): string | undefined {
+  return MEDALS[finalPlace - 1]?.base;
+}
+
+export function PlaceBadge({finalPlace}: {finalPlace: number}) {
+  const styles = useStyles();
+  const borderColor = getMedalColor(finalPlace);
+  return (
+    <View style={[styles.placeBadge, Boolean(borderColor) && {borderColor}]}>
+      <Text variant="smallStrong" maxFontSizeMultiplier={1.3}>
+        {finalPlace}
+      </Text>
+    </View>
+  );
+}

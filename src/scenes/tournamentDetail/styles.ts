@@ -1,0 +1,36 @@
+import {createStyles, getCardSurface, radii, spacing} from '@/theme';
+
+export const useStyles = createStyles(({colors}) => ({
+  // Cancels the padding of `Screen`, so that glows and the scroll bar reach its edges.
+  scroll: {marginHorizontal: -spacing.lg, marginTop: -spacing.sm},
+  scrollContent: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xl,
+  },
+  nextMatch: {gap: spacing.xs, paddingVertical: spacing.md},
+  placeBadge: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: 32,
+    height: 32,
+    borderRadius: radii.pill,
+    borderWidth: 2,
+    borderColor: colors.border,
+  },
+  podium: {flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm},
+  podiumColumn: {flex: 1, gap: spacing.xs},
+  podiumEntry: {alignItems: 'center', gap: 2},
+  podiumName: {alignSelf: 'stretch'},
+  avatarRing: {padding: 3, borderWidth: 2, borderRadius: radii.pill},
+  step: {
+    ...getCardSurface(colors),
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingTop: spacing.xs,
+    borderRadius: radii.button,
+    overflow: 'hidden',
+  },
+  stepEdge: {position: 'absolute', top: 0, left: 0, right: 0, height: 4},
+}));
