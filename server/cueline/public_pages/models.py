@@ -9,9 +9,15 @@ from cueline.core.database import Base
 from cueline.leagues.models import LeagueGroup
 from cueline.tournaments.models import Tournament
 
-TOKEN_BYTE_COUNT = 16
+# A link may be typed with a TV remote: no capitals and no look-alike characters. 99 bits in all.
+TOKEN_ALPHABET = "23456789abcdefghjkmnpqrstuvwxyz"
+TOKEN_LENGTH = 20
 
 Event = Tournament | LeagueGroup
+
+
+def generate_token() -> str:
+    return "".join(secrets.choice(TOKEN_ALPHABET) for _ in range(TOKEN_LENGTH))
 
 
 class PublicPage(Base):
@@ -23,7 +29,7 @@ class PublicPage(Base):
     )
 
     token: Mapped[str] = mapped_column(
-        primary_key=True, default=lambda: secrets.token_urlsafe(TOKEN_BYTE_COUNT)
+        primary_key=True, default=generate_token
     )
     tournament_id: Mapped[UUID | None] = mapped_column(ForeignKey("tournaments.id"), unique=True)
     league_group_id: Mapped[UUID | None] = mapped_column(

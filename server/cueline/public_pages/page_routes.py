@@ -1,6 +1,5 @@
 """The public page itself, which needs no account."""
 
-import re
 import time
 from functools import lru_cache
 from io import BytesIO
@@ -18,8 +17,6 @@ from cueline.public_pages.league_content import build_league_content
 from cueline.public_pages.models import PublicPage
 from cueline.public_pages.tournament_content import build_tournament_content
 from cueline.tournaments.models import Tournament
-
-TOKEN_PATTERN = re.compile(r"[\w-]+", re.ASCII)
 
 blueprint = PageBlueprint("public_pages", __name__)
 
@@ -77,7 +74,7 @@ def show_qr_code(token: str) -> Response:
 
 
 def get_page(token: str) -> PublicPage:
-    page = db.session.get(PublicPage, token) if TOKEN_PATTERN.fullmatch(token) else None
+    page = db.session.get(PublicPage, token) if token.isalnum() else None
     if page is None:
         raise PageNotFoundError
     return page

@@ -226,6 +226,7 @@ section {
   main .fitted {
     display: flex;
     flex-direction: column;
+    gap: 1rem;
   }
 
   main .fitted section {

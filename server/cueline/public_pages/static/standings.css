@@ -100,6 +100,6 @@
   }
 
   .standings thead .value {
-    width: 8rem;
+    width: 6.25rem;
   }
 }
