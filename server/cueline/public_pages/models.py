@@ -28,9 +28,7 @@ class PublicPage(Base):
         CheckConstraint("num_nonnulls(tournament_id, league_group_id) = 1", name="one_event"),
     )
 
-    token: Mapped[str] = mapped_column(
-        primary_key=True, default=generate_token
-    )
+    token: Mapped[str] = mapped_column(primary_key=True, default=generate_token)
     tournament_id: Mapped[UUID | None] = mapped_column(ForeignKey("tournaments.id"), unique=True)
     league_group_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("league_groups.id"), unique=True
