@@ -42,7 +42,7 @@ def list_own_league_seasons() -> Page[listing.OwnSeason]:
 def get_league(league_id: UUID, season_number: int | None) -> details.LeagueDetail:
     """Return a division with the table of `seasonNumber`, by default its current season."""
     return details.build_league_detail(
-        get_row(League, league_id), get_current_user(), season_number
+        details.load_league(league_id), get_current_user(), season_number
     )
 
 

@@ -1,6 +1,8 @@
 """Closing a season and filling the next ones. The caller holds the group lock."""
 
 from dataclasses import replace
+from datetime import datetime
+from uuid import UUID
 
 from sqlalchemy import select
 
@@ -13,7 +15,7 @@ from cueline.core.transaction import Transaction
 from cueline.leagues.changes import publish_group_change
 from cueline.leagues.entries import activate_entry
 from cueline.leagues.errors import SEASON_NOT_RUNNING
-from cueline.leagues.models import Season, SeasonStatus
+from cueline.leagues.models import Season, SeasonEntry, SeasonStatus
 from cueline.leagues.notifications import SEASON_RESULT_BY_MOVEMENT, notify_about_season
 from cueline.leagues.seasons import get_or_create_season
 from cueline.leagues.standings import SeasonTable, TableRow, build_table
@@ -29,12 +31,12 @@ def close_season(transaction: Transaction, season: Season) -> None:
     if not season.is_running:
         raise RefusalError(SEASON_NOT_RUNNING)
     table = build_table(season)
-    freeze_table(transaction, table)
+    entry_by_user = freeze_table(transaction, table)
     # A division that nobody stays in continues too.
     get_or_create_season(season.league, season.number + 1)
     # Granting an achievement locks the user's row, and users are locked in the order of their ids.
-    for row in sorted(table.rows, key=lambda row: row.entry.user_id):
-        enter_next_season(transaction, season, row)
+    for row in sorted(table.rows, key=lambda row: row.user.id):
+        enter_next_season(transaction, season, row, entry_by_user[row.user.id].joined_at)
     publish_group_change(transaction, season.group, [user.id for user in table.users])
 
 
@@ -44,14 +46,19 @@ def close_final_season(transaction: Transaction, table: SeasonTable) -> None:
     freeze_table(transaction, replace(table, rows=rows))
 
 
-def freeze_table(transaction: Transaction, table: SeasonTable) -> None:
+def freeze_table(transaction: Transaction, table: SeasonTable) -> dict[UUID, SeasonEntry]:
+    """Store the final values of `table`, close its season and return its entries by user id."""
+    entries = db.session.scalars(select(SeasonEntry).filter_by(season_id=table.season.id))
+    entry_by_user = {entry.user_id: entry for entry in entries}
     for row in table.rows:
-        row.entry.position = row.position
-        row.entry.final_rating = row.rating
-        row.entry.movement = row.movement
+        entry = entry_by_user[row.user.id]
+        entry.position = row.position
+        entry.final_rating = row.rating
+        entry.movement = row.movement
     table.season.status = SeasonStatus.CLOSED
     table.season.closed_at = get_current_time()
     cancel_future_matches(transaction, table.season)
+    return entry_by_user
 
 
 def cancel_future_matches(transaction: Transaction, season: Season) -> None:
@@ -71,17 +78,19 @@ def cancel_future_matches(transaction: Transaction, season: Season) -> None:
         cancel_match(transaction, match)
 
 
-def enter_next_season(transaction: Transaction, season: Season, row: TableRow) -> None:
+def enter_next_season(
+    transaction: Transaction, season: Season, row: TableRow, joined_at: datetime
+) -> None:
     next_division = get_next_division(season.league.division, row.movement)
     next_season = get_or_create_season(season.group.leagues[next_division - 1], season.number + 1)
-    activate_entry(next_season, row.entry.user_id, row.entry.joined_at)
+    activate_entry(next_season, row.user.id, joined_at)
     notify_about_season(
         transaction,
-        [row.entry.user],
+        [row.user],
         SEASON_RESULT_BY_MOVEMENT[row.movement],
         season,
         position=row.position,
         next_division=next_division,
     )
     if row.movement is Movement.PROMOTED:
-        grant_achievement(transaction, row.entry.user, AchievementCode.PROMOTED, season.id)
+        grant_achievement(transaction, row.user, AchievementCode.PROMOTED, season.id)

@@ -8,9 +8,10 @@ from sqlalchemy.orm import joinedload
 
 from cueline.accounts.models import User
 from cueline.core.database import db
+from cueline.core.errors import NOT_FOUND, RefusalError
 from cueline.core.pagination import Page, fetch_page
 from cueline.leagues.entries import get_join_season
-from cueline.leagues.models import League, Season, SeasonEntry, SeasonStatus
+from cueline.leagues.models import League, LeagueGroup, Season, SeasonEntry, SeasonStatus
 from cueline.leagues.queries import (
     find_latest_entry,
     find_season,
@@ -43,6 +44,16 @@ class PastSeason:
     own_entry: SeasonEntry | None
 
 
+def load_league(league_id: UUID) -> League:
+    """Return the division with everything that describes its group, or refuse with 404."""
+    group = joinedload(League.group, innerjoin=True)
+    options = [group.joinedload(LeagueGroup.city), group.joinedload(LeagueGroup.organizer)]
+    league = db.session.get(League, league_id, options=options)
+    if league is None:
+        raise RefusalError(NOT_FOUND)
+    return league
+
+
 def build_league_detail(
     league: League, viewer: User, season_number: int | None = None
 ) -> LeagueDetail:
@@ -59,7 +70,7 @@ def build_league_detail(
         league=league,
         table=table,
         divisions=list_viewable_divisions(league, table.season),
-        challengeable_player_ids=[row.entry.user_id for row in rows_in_range],
+        challengeable_player_ids=[row.user.id for row in rows_in_range],
         own_season=own_season,
         join_season=get_join_season(group, entry) if can_join else None,
     )

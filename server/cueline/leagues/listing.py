@@ -124,7 +124,7 @@ def list_own_seasons(user: User) -> list[OwnSeason]:
     own_seasons = []
     for table in list_entered_tables(user):
         if table.season.is_running:
-            ids_in_range = {row.entry.user_id for row in table.list_rows_in_range(user.id)}
+            ids_in_range = {row.user.id for row in table.list_rows_in_range(user.id)}
             opponents = [
                 Opponent(player, player.id in ids_in_range)
                 for player in table.users

@@ -53,12 +53,12 @@ class SeasonSchema(ResponseSchema):
 
 
 class TableRowSchema(ResponseSchema):
-    player = fields.Nested(PlayerSummarySchema, attribute="entry.user")
+    player = fields.Nested(PlayerSummarySchema, attribute="user")
     position = fields.Integer()
     rating = fields.Integer()
-    points = fields.Integer(attribute="entry.points")
-    played_count = fields.Integer(attribute="entry.played_count")
-    won_count = fields.Integer(attribute="entry.won_count")
+    points = fields.Integer()
+    played_count = fields.Integer()
+    won_count = fields.Integer()
     movement = fields.Enum(Movement, by_value=True)
 
 
@@ -73,7 +73,7 @@ class TableRows(fields.List[Any]):
 
 
 def dump_table_row(row: TableRow) -> dict[str, object]:
-    entry, user = row.entry, row.entry.user
+    user = row.user
     return {
         "player": {
             "id": str(user.id),
@@ -83,9 +83,9 @@ def dump_table_row(row: TableRow) -> dict[str, object]:
         },
         "position": row.position,
         "rating": row.rating,
-        "points": entry.points,
-        "playedCount": entry.played_count,
-        "wonCount": entry.won_count,
+        "points": row.points,
+        "playedCount": row.played_count,
+        "wonCount": row.won_count,
         "movement": row.movement.value,
     }
 

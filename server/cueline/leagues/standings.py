@@ -3,10 +3,12 @@
 from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
+from datetime import datetime
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import and_, func, select
-from sqlalchemy.orm import joinedload
+from sqlalchemy.orm import load_only
 
 from cueline.accounts.models import User
 from cueline.core.database import db
@@ -20,12 +22,30 @@ from cueline.rules.leagues import (
     is_within_challenge_range,
 )
 
+# What a table and a notification read. The other columns only slow a long table down.
+USER_COLUMNS = (User.display_name, User.photo_key, User.status, User.language)
+
+
+class EntryValues(NamedTuple):
+    season_id: UUID
+    user: User
+    rating: int
+    points: int
+    played_count: int
+    won_count: int
+    joined_at: datetime
+    final_position: int | None
+    final_movement: Movement | None
+
 
 @dataclass(frozen=True)
 class TableRow:
-    entry: SeasonEntry
+    user: User
     position: int
     rating: int
+    points: int
+    played_count: int
+    won_count: int
     movement: Movement
     """Where the player went, or would go if the season closed now."""
 
@@ -37,10 +57,10 @@ class SeasonTable:
 
     @property
     def users(self) -> list[User]:
-        return [row.entry.user for row in self.rows]
+        return [row.user for row in self.rows]
 
     def find_row(self, user_id: UUID) -> TableRow | None:
-        return next((row for row in self.rows if row.entry.user_id == user_id), None)
+        return next((row for row in self.rows if row.user.id == user_id), None)
 
     def list_rows_in_range(self, user_id: UUID) -> list[TableRow]:
         """Return the rows within the challenge range of `user_id`; none for a non-entrant."""
@@ -55,7 +75,7 @@ class SeasonTable:
         return all(self.find_row(user_id) is not None for user_id in user_ids)
 
     def is_pair_in_range(self, user_id: UUID, opponent_id: UUID) -> bool:
-        return any(row.entry.user_id == opponent_id for row in self.list_rows_in_range(user_id))
+        return any(row.user.id == opponent_id for row in self.list_rows_in_range(user_id))
 
 
 def build_table(season: Season) -> SeasonTable:
@@ -65,7 +85,18 @@ def build_table(season: Season) -> SeasonTable:
 def build_tables(seasons: Sequence[Season]) -> list[SeasonTable]:
     """Return one table per season, in the order of `seasons`, with one query."""
     statement = (
-        select(SeasonEntry, func.coalesce(SeasonEntry.final_rating, Rating.value, INITIAL_RATING))
+        select(
+            SeasonEntry.season_id,
+            User,
+            func.coalesce(SeasonEntry.final_rating, Rating.value, INITIAL_RATING),
+            SeasonEntry.points,
+            SeasonEntry.played_count,
+            SeasonEntry.won_count,
+            SeasonEntry.joined_at,
+            SeasonEntry.position,
+            SeasonEntry.movement,
+        )
+        .join(SeasonEntry.user)
         .join(SeasonEntry.season)
         .join(Season.league)
         .join(League.group)
@@ -77,25 +108,25 @@ def build_tables(seasons: Sequence[Season]) -> list[SeasonTable]:
             SeasonEntry.season_id.in_([season.id for season in seasons]),
             SeasonEntry.left_at.is_(None),
         )
-        .options(joinedload(SeasonEntry.user, innerjoin=True))
+        .options(load_only(*USER_COLUMNS))
     )
-    rating_by_entry_by_season: dict[UUID, dict[SeasonEntry, int]] = defaultdict(dict)
-    for entry, rating in db.session.execute(statement):
-        rating_by_entry_by_season[entry.season_id][entry] = rating
-    return [rank_entries(season, rating_by_entry_by_season[season.id]) for season in seasons]
+    entries_by_season: dict[UUID, list[EntryValues]] = defaultdict(list)
+    for entry in map(EntryValues._make, db.session.execute(statement)):
+        entries_by_season[entry.season_id].append(entry)
+    return [rank_entries(season, entries_by_season[season.id]) for season in seasons]
 
 
-def rank_entries(season: Season, rating_by_entry: dict[SeasonEntry, int]) -> SeasonTable:
+def rank_entries(season: Season, entries: list[EntryValues]) -> SeasonTable:
     """Order the entries. A closed season keeps its stored positions and movements."""
-    entries = sorted(
-        rating_by_entry,
+    ordered_entries = sorted(
+        entries,
         key=lambda entry: (
-            entry.position
+            entry.final_position
             or build_position_key(
                 points=entry.points,
-                rating=rating_by_entry[entry],
+                rating=entry.rating,
                 joined_at=entry.joined_at,
-                user_id=entry.user_id,
+                user_id=entry.user.id,
             )
         ),
     )
@@ -108,8 +139,14 @@ def rank_entries(season: Season, rating_by_entry: dict[SeasonEntry, int]) -> Sea
     )
     rows = [
         TableRow(
-            entry, position, rating_by_entry[entry], entry.movement or zones.get_movement(position)
+            user=entry.user,
+            position=position,
+            rating=entry.rating,
+            points=entry.points,
+            played_count=entry.played_count,
+            won_count=entry.won_count,
+            movement=entry.final_movement or zones.get_movement(position),
         )
-        for position, entry in enumerate(entries, start=1)
+        for position, entry in enumerate(ordered_entries, start=1)
     ]
     return SeasonTable(season, rows)

@@ -61,10 +61,9 @@ def build_league_content(group: LeagueGroup, labels: Labels) -> PageContent:
 def build_table_panels(table: SeasonTable, labels: Labels) -> list[StandingsPanel]:
     rows = []
     for row in table.rows:
-        entry = row.entry
-        lost_count = entry.played_count - entry.won_count
-        cells = [entry.played_count, entry.won_count, lost_count, entry.points]
-        name = labels.get_player_name(entry.user)
+        lost_count = row.played_count - row.won_count
+        cells = [row.played_count, row.won_count, lost_count, row.points]
+        name = labels.get_player_name(row.user)
         rows.append(StandingsRow(row.position, name, cells, ZONE_BY_MOVEMENT.get(row.movement)))
     title_key = "division" if table.season.group.division_count > 1 else "standings"
     title = labels.render(title_key, number=table.season.league.division)

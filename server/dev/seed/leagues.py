@@ -30,7 +30,7 @@ PAST_SEASON_ROUND_COUNT = 3
 CURRENT_SEASON_ROUND_COUNT = 5
 MIRA_DIVISION = 2
 # Mira is promoted in the first season and then stays in the middle of her division.
-MIRA_WON_ROUNDS_BY_SEASON = {1: {0, 1, 2}, 2: {1}, 3: {2}, 4: {0, 2, 4}}
+MIRA_WON_ROUNDS_BY_SEASON = {1: {0, 1, 2}, 2: {1}, 3: {2}, 4: {1, 4}}
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -134,12 +134,10 @@ class LeagueSeeder:
         """Play one round of a round-robin in every division. Ratings decide the odds."""
         mira = self.context.users["mira"]
         for season in self.list_current_seasons():
-            first, *others = sorted(
-                build_table(season).rows, key=lambda row: row.entry.user.display_name
-            )
+            first, *others = sorted(build_table(season).rows, key=lambda row: row.user.display_name)
             rows = [first, *others[round_index:], *others[:round_index]]
             for row, other_row in zip(rows[: len(rows) // 2], reversed(rows), strict=False):
-                players = [row.entry.user, other_row.entry.user]
+                players = [row.user, other_row.user]
                 if self.random.random() > calculate_expected_score(row.rating, other_row.rating):
                     players.reverse()
                 if mira in players:

@@ -85,7 +85,7 @@ def list_entrants(season):
 
 def get_points(season, player):
     db.session.expire_all()
-    return build_table(season).find_row(player.id).entry.points
+    return build_table(season).find_row(player.id).points
 
 
 def create_league_win(season, winner, loser, **options):

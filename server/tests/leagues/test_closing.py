@@ -10,6 +10,7 @@ from cueline.achievements.models import UserAchievement
 from cueline.core.database import db
 from cueline.league_management.tasks import close_due_seasons
 from cueline.leagues.models import Season, SeasonEntry, SeasonStatus
+from tests.concurrency import send_concurrently
 from tests.leagues.factories import (
     close_season,
     create_league,
@@ -183,3 +184,26 @@ def test_each_entrant_is_in_one_next_season_at_most_one_division_away(services):
         )
 
     check_closing()
+
+
+def test_adjacent_divisions_closed_concurrently_keep_one_entry_per_player(client):
+    group = create_running_league(4, 4)
+    paths = [f"/seasons/{get_season(group, division).id}/close" for division in (1, 2, 1, 2)]
+
+    responses = send_concurrently(
+        client, [{"path": path, "user": group.organizer} for path in paths]
+    )
+
+    assert {response.status_code for response in responses} == {200}
+    assert [len(list_entrants(get_season(group, division))) for division in (1, 2)] == [4, 4]
+
+
+def test_concurrent_joiner_is_entered_in_the_next_season(client, group, season, user):
+    requests = [
+        {"path": f"/seasons/{season.id}/close", "user": group.organizer},
+        {"path": f"/leagues/{season.league_id}/join", "user": user},
+    ]
+
+    send_concurrently(client, requests)
+
+    assert user in list_entrants(get_season(group, number=2))

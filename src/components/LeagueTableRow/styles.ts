@@ -4,14 +4,18 @@ export const useStyles = createStyles(({colors}) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    // A wide action, as with large text, moves under the name.
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
     paddingLeft: spacing.sm,
     paddingRight: spacing.md,
   },
   ownRow: {backgroundColor: colors.selectedRow},
   zoneMarker: {position: 'absolute', top: 0, bottom: 0, left: 0, width: 4},
   content: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: '62%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
