@@ -54,7 +54,7 @@ export function MatchScoreCard({
       </Row>
       {own.frames !== null && opponent.frames !== null && (
         <Text
-          variant="score"
+          variant={Math.min(own.frames, opponent.frames) > 9 ? 'hero' : 'score'}
           tone={isAnnulled ? 'mutedText' : 'text'}
           align="center"
           numberOfLines={1}

@@ -1,4 +1,4 @@
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 
 import {Avatar, type AvatarPlayer} from '@/components/Avatar';
 import {Column} from '@/components/Column';
@@ -26,6 +26,9 @@ interface ScorePanelProps {
 
 const MAX_MARKER_COUNT = 15;
 const MAX_FONT_SIZE = 180;
+const COMPACT_FONT_SIZE = 76;
+/** Below this window height, full-size panels would push the shot clock off the screen. */
+const COMPACT_HEIGHT = 780;
 
 /** The whole panel is one button, so that a frame can be scored without looking closely. */
 export function ScorePanel({
@@ -36,12 +39,19 @@ export function ScorePanel({
 }: ScorePanelProps) {
   const styles = useStyles();
   const {width, onLayout} = useMeasuredWidth();
+  const {height, fontScale} = useWindowDimensions();
   const {rules} = scoreboard;
   const {raceTo} = rules;
   const score = countFrames(scoreboard, side);
   const winner = getMatchWinner(scoreboard);
   const isBreaker = !winner && getBreaker(scoreboard) === side;
-  const fontSize = Math.min(width * (raceTo > 9 ? 0.66 : 1), MAX_FONT_SIZE);
+  const isActive = isBreaker || winner === side;
+  const hasClock = rules.shotSeconds > 0;
+  const isCompact = hasClock && height / fontScale < COMPACT_HEIGHT;
+  const fontSize = Math.min(
+    width * (raceTo > 9 ? 0.66 : 1),
+    isCompact ? COMPACT_FONT_SIZE : MAX_FONT_SIZE,
+  );
   const label = translateMessage('liveScore.frameTo', {
     name: player.displayName,
     score,
@@ -56,10 +66,11 @@ export function ScorePanel({
       onPress={onPress}
       style={[
         styles.panel,
-        (isBreaker || winner === side) && styles.activePanel,
+        isCompact && styles.compactPanel,
+        isActive && styles.activePanel,
       ]}>
       <Column gap="xs" align="center" style={styles.identity}>
-        <Avatar player={player} size={rules.shotSeconds > 0 ? 44 : 72} />
+        {!isCompact && <Avatar player={player} size={hasClock ? 44 : 72} />}
         <Text
           variant="heading"
           align="center"
@@ -85,19 +96,19 @@ export function ScorePanel({
             ))}
           </View>
         )}
-        <View style={styles.tag}>
-          {isBreaker && (
-            <Tag
-              icon="billiards-rack"
-              tone="link"
-              label={translateMessage('liveScore.toBreak')}
-            />
-          )}
-          {winner === side && (
+        {/* A hidden tag keeps both panels aligned. */}
+        <View aria-hidden={!isActive} style={!isActive && styles.hidden}>
+          {winner ? (
             <Tag
               icon="trophy"
               tone="gold"
               label={translateMessage('matches.winner')}
+            />
+          ) : (
+            <Tag
+              icon="billiards-rack"
+              tone="link"
+              label={translateMessage('liveScore.toBreak')}
             />
           )}
         </View>

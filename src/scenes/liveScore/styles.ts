@@ -19,6 +19,7 @@ export const useStyles = createStyles(({colors}) => ({
     paddingVertical: spacing.lg,
     borderRadius: radii.header,
   },
+  compactPanel: {gap: 0, paddingVertical: spacing.sm},
   activePanel: getGlowSurface(colors),
   identity: {alignSelf: 'stretch'},
   name: {maxWidth: '100%'},
@@ -36,7 +37,7 @@ export const useStyles = createStyles(({colors}) => ({
     borderColor: colors.mutedText,
   },
   wonMarker: {borderColor: colors.link, backgroundColor: colors.link},
-  tag: {minHeight: 26},
+  hidden: {opacity: 0},
   clock: {gap: spacing.sm, paddingVertical: spacing.md},
   segments: {flex: 1, flexDirection: 'row', gap: 3},
   segment: {
