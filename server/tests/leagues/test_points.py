@@ -225,3 +225,9 @@ def test_organizer_cannot_approve_a_friendly(client, season, players):
     match = create_pending_match(*players[:2])
 
     assert approve_result(client, season, match.id).status_code == 404
+
+
+def test_match_detail_names_its_league(client, season, players):
+    match = report_for_season(client, season, *players[:2]).json
+
+    assert match["league"] == {"id": str(season.league_id), "name": season.league.group.name}
