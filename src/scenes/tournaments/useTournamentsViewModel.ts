@@ -17,9 +17,8 @@ export function useTournamentsViewModel() {
   const [chosenStatus, setStatus] = useState<ListedStatus>();
   const [scope, setScope] = useState<TournamentScope | null>(null);
   const [gameType, setGameType] = useState<GameType>();
-  const liveTournaments = usePageItems(
-    useTournamentPagesInfiniteQuery({status: 'live'}),
-  );
+  const liveQuery = useTournamentPagesInfiniteQuery({status: 'live'});
+  const liveTournaments = usePageItems(liveQuery);
   const isPlaying = liveTournaments?.some(({isEntered}) => isEntered);
   const status = chosenStatus ?? (isPlaying ? 'live' : 'registration');
   const query = useTournamentPagesInfiniteQuery({
