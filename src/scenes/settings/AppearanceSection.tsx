@@ -45,7 +45,7 @@ export function AppearanceSection() {
         <ListRow
           icon="translate"
           title={translateMessage('settings.appearance.language')}
-          value={currentLanguage?.label}
+          subtitle={currentLanguage?.label}
           onPress={() => setIsSheetVisible(true)}
         />
       </ListGroup>
