@@ -59,10 +59,12 @@ export function formatDay(value: DateInput): string {
 
 /** "Yesterday", "Today", "Tomorrow" or "Fri 8 Jan". */
 export function formatWeekday(value: DateInput): string {
-  return (
-    formatAdjacentDay(value) ??
-    `${localizeDate(value).format('ddd')} ${formatDate(value)}`
+  // Russian abbreviates weekdays to two letters, which dayjs writes in lower case.
+  const weekday = localizeDate(value).format(
+    getLanguage() === 'ru' ? 'dd' : 'ddd',
   );
+  const label = weekday.charAt(0).toUpperCase() + weekday.slice(1);
+  return formatAdjacentDay(value) ?? `${label} ${formatDate(value)}`;
 }
 
 /** "Tomorrow, 19:30". */

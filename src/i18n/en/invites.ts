@@ -17,7 +17,8 @@ export const invites = {
     theirOffer: 'Suggested: {{offer}}',
     timePassed: 'That time has passed. Choose a later one.',
     unchanged: 'Change the time or the club, or go back and accept.',
-    expiryNote: 'They have 7 days to accept, decline or suggest another time.',
+    expiryNote:
+      'They can accept, decline or suggest another time. Unanswered invites expire after 7 days.',
     alreadyOpen: 'You two already have an open invite for this game.',
     viewOpen: 'View that invite',
     unavailableTitle: 'You can’t invite this player',
