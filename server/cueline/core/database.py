@@ -1,9 +1,11 @@
 import enum
+from collections.abc import Mapping, Sequence
 from datetime import datetime
-from typing import Any, TypeVar
+from typing import Any, TypeVar, cast
 from uuid import UUID
 
 from flask_sqlalchemy import SQLAlchemy
+from psycopg import Connection, sql
 from sqlalchemy import DateTime, Enum, MetaData, Text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import DeclarativeBase
@@ -60,3 +62,16 @@ def lock_row(model: type[Model], row_id: UUID) -> Model:
     if row is None:
         raise RefusalError(NOT_FOUND)
     return row
+
+
+def copy_records(model: type[Base], records: Sequence[Mapping[str, Any]]) -> None:
+    """Insert `records`, which have equal keys in equal order, with COPY and no model default."""
+    db.session.flush()
+    statement = sql.SQL("COPY {} ({}) FROM STDIN").format(
+        sql.Identifier(model.__tablename__), sql.SQL(", ").join(map(sql.Identifier, records[0]))
+    )
+    connection = cast(Connection[Any], db.session.connection().connection.driver_connection)
+    with connection.cursor() as cursor, cursor.copy(statement) as copy:
+        for record in records:
+            values = record.values()
+            copy.write_row([item.value if isinstance(item, enum.Enum) else item for item in values])

@@ -1,15 +1,12 @@
 """Seeding, and the draft bracket that is built from the seeds."""
 
 import secrets
-from collections.abc import Mapping, Sequence
-from enum import Enum
-from typing import Any, cast
+from collections.abc import Sequence
 from uuid import UUID, uuid4
 
-from psycopg import Connection, sql
 from sqlalchemy import delete
 
-from cueline.core.database import db
+from cueline.core.database import copy_records, db
 from cueline.core.errors import RefusalError
 from cueline.core.realtime import publish_change
 from cueline.core.transaction import Transaction
@@ -119,19 +116,5 @@ def _insert_rows(tournament: Tournament) -> None:
         }
         for node, row_id, values in zip(nodes, row_ids, resolved_values, strict=True)
     ]
-    _copy_records(records)
-
-
-def _copy_records(records: Sequence[Mapping[str, Any]]) -> None:
-    """Insert with COPY, since binding parameters for the 8,128 rows of a round-robin is slow."""
-    db.session.flush()
-    statement = sql.SQL("COPY {} ({}) FROM STDIN").format(
-        sql.Identifier(TournamentMatch.__tablename__),
-        sql.SQL(", ").join(map(sql.Identifier, records[0])),
-    )
-    connection = cast(Connection[Any], db.session.connection().connection.driver_connection)
-    with connection.cursor() as cursor, cursor.copy(statement) as copy:
-        for record in records:
-            copy.write_row(
-                [value.value if isinstance(value, Enum) else value for value in record.values()]
-            )
+    # Binding parameters for the 8,128 rows of a round-robin would be several times slower.
+    copy_records(TournamentMatch, records)
