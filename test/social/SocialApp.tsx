@@ -86,7 +86,9 @@ export class SocialApp {
 
   /** Runs `action`, then the requests, debounces and animations that follow it. */
   async perform(action: () => unknown) {
-    await act(async () => void action());
+    await act(async () => {
+      action();
+    });
     await act(() => advanceTime(SETTLE_DELAY_MS));
     await act(() => advanceTime(SETTLE_DELAY_MS));
   }
