@@ -2,7 +2,7 @@
 
 from io import BytesIO
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 
 from cueline.core.errors import Refusal, RefusalError
 from cueline.core.localization import LocalizedText
@@ -41,7 +41,7 @@ def process_photo(content: bytes) -> bytes:
         square = decode_square(content)
     except Image.DecompressionBombError as error:
         raise RefusalError(PHOTO_TOO_LARGE) from error
-    except (OSError, SyntaxError, ValueError) as error:
+    except (IndexError, OSError, SyntaxError, ValueError) as error:
         raise RefusalError(INVALID_PHOTO) from error
     # A new image receives only the pixels, and gives transparent ones a background.
     photo = Image.new("RGB", STORED_SIZE, "white")
@@ -57,5 +57,16 @@ def decode_square(content: bytes) -> Image.Image:
         if image.width * image.height > MAX_PHOTO_MEGAPIXELS * 1_000_000:
             raise RefusalError(PHOTO_TOO_LARGE)
         image.draft("RGB", STORED_SIZE)
-        ImageOps.exif_transpose(image, in_place=True)
-        return ImageOps.fit(image.convert("RGBA"), STORED_SIZE, Image.Resampling.LANCZOS)
+        square = ImageOps.fit(convert_to_rgba(image), STORED_SIZE, Image.Resampling.LANCZOS)
+        orientation = image.getexif().get(ExifTags.Base.Orientation)
+    # exif_transpose rewrites every tag and fails on a malformed one, so it receives only this tag.
+    square.info.clear()
+    square.getexif()[ExifTags.Base.Orientation] = orientation
+    return ImageOps.exif_transpose(square)
+
+
+def convert_to_rgba(image: Image.Image) -> Image.Image:
+    if image.mode == "I;16":
+        # A direct conversion clips 16-bit grey to white.
+        image = image.point(lambda value: value / 256)
+    return image.convert("RGBA")

@@ -31,6 +31,21 @@ def test_rotated_phone_photo_comes_back_upright(client, user):
     assert photo.getpixel((10, 500)) == pytest.approx((0, 0, 255), abs=3)
 
 
+def test_malformed_metadata_is_ignored(client, user):
+    exif = Image.Exif()
+    exif.update({ExifTags.Base.Orientation: ROTATE_90_CLOCKWISE, ExifTags.Base.Make: "Phone"})
+    make_tag, resolution_tag = b"\x01\x0f", b"\x01\x1a"
+    content = encode_image(exif=exif.tobytes().replace(make_tag, resolution_tag))
+
+    assert upload_photo(client, user, content).status_code == 200
+
+
+def test_16_bit_grey_keeps_its_brightness(client, user):
+    content = encode_image(Image.new("I;16", (8, 8), 100 * 256), "PNG")
+
+    assert fetch_stored_photo(client, user, content).getpixel((0, 0)) == (100, 100, 100)
+
+
 def test_stored_photo_has_no_metadata(client, user):
     photo = fetch_stored_photo(client, user, encode_phone_photo())
 
