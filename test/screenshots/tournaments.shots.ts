@@ -119,6 +119,13 @@ defineShots('tournaments', {
   upcoming: {path: '/tournaments', prepare: openList('registration')},
   live: {path: '/tournaments', prepare: openList('live')},
   finished: {path: '/tournaments', prepare: openList('finished')},
+  area: {
+    path: '/tournaments',
+    prepare: ({page, messages}) =>
+      page
+        .getByRole('button', {name: messages.tournaments.areas.label})
+        .click(),
+  },
   empty: {path: '/tournaments', user: createOutsider},
   loading: {path: '/tournaments', state: 'loading'},
   error: {path: '/tournaments', state: 'error'},

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import Animated, {FadeInLeft} from 'react-native-reanimated';
 
 import type {TournamentMatch} from '@/data/api';
+import {translateMessage} from '@/i18n';
 import {describeMatch, formatSideName} from '@/i18n/brackets';
 import {
   getScoredSides,
@@ -96,7 +97,11 @@ export const BracketCard = memo(function BracketCardContent({
   const isOwnOpenMatch = hasEntrant(match, ownEntryId) && isMatchOpen(match);
   return (
     <>
-      {hasHiddenSource && <View style={[styles.sourceLine, {top}]} />}
+      {hasHiddenSource && (
+        <View
+          style={[styles.line, styles.straightLine, styles.sourceLine, {top}]}
+        />
+      )}
       {nextOffset !== null && (
         <Connector
           left={left + width}
@@ -117,7 +122,9 @@ export const BracketCard = memo(function BracketCardContent({
           <MatchStatusLine
             {...TEXT_LIMITS}
             match={match}
-            detail={String(match.number)}
+            detail={translateMessage('brackets.matchNumber', {
+              number: match.number,
+            })}
           />
         </View>
         <SideLine {...sideA} ownEntryId={ownEntryId} />

@@ -25,7 +25,7 @@ export interface CardPlacement {
   match: TournamentMatch;
   left: number;
   top: number;
-  /** The vertical distance to the card in which the winner plays; null in the last column. */
+  /** The vertical distance to the winner's next card: 0 if it is off the screen, null if there is none. */
   nextOffset: number | null;
 }
 
@@ -74,6 +74,9 @@ export function placeCards(
         const top = computeCardTop(rowIndex, column.length, canvasHeight);
         if (nextRowCount === undefined) {
           return {match, left, top, nextOffset: null};
+        }
+        if (columnIndex === grid.columnCount - 1) {
+          return {match, left, top, nextOffset: 0};
         }
         const nextIndex = Math.floor((rowIndex * nextRowCount) / column.length);
         const nextTop = computeCardTop(nextIndex, nextRowCount, canvasHeight);

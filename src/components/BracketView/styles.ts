@@ -74,11 +74,8 @@ export const useStyles = createStyles(({colors}) => ({
     borderBottomRightRadius: spacing.sm,
   },
   sourceLine: {
-    position: 'absolute',
     left: -spacing.lg,
     width: spacing.lg,
-    height: LINE_WIDTH,
     marginTop: (CARD_HEIGHT - LINE_WIDTH) / 2,
-    backgroundColor: colors.strongBorder,
   },
 }));

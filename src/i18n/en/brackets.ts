@@ -1,5 +1,6 @@
 export const brackets = {
   match: 'Match {{number}}',
+  matchNumber: '#{{number}}',
   won: '{{text}}, won',
   winnerOf: 'Winner of {{number}}',
   loserOf: 'Loser of {{number}}',

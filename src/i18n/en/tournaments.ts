@@ -23,8 +23,13 @@ export const tournaments = {
     finished: 'Finished',
   },
   areas: {
-    label: 'Where',
+    label: 'City or region',
     all: 'Near you',
+    hints: {
+      all: 'Your city, regional events and any that you’ve entered',
+      local: 'Events in your city',
+      regional: 'Events open to the whole region',
+    },
   },
   empty: {
     registration: 'No tournaments coming up',

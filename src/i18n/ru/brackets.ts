@@ -3,6 +3,7 @@ import type {Translation} from '../types';
 
 export const brackets: Translation<typeof source> = {
   match: 'Матч {{number}}',
+  matchNumber: '№{{number}}',
   won: '{{text}}, победа',
   winnerOf: 'Победитель {{number}}',
   loserOf: 'Проигравший {{number}}',

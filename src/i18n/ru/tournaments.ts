@@ -30,8 +30,13 @@ export const tournaments: Translation<typeof source> = {
     finished: 'Завершены',
   },
   areas: {
-    label: 'Где',
+    label: 'Город или регион',
     all: 'Рядом с вами',
+    hints: {
+      all: 'Ваш город, региональные турниры и те, где вы участвуете',
+      local: 'Турниры вашего города',
+      regional: 'Турниры для всего региона',
+    },
   },
   empty: {
     registration: 'Ближайших турниров нет',

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {ScrollView} from 'react-native';
+import {ScrollView, View} from 'react-native';
 
 import {useRefreshControl} from '@/components/Screen/useRefreshControl';
 
@@ -13,13 +13,15 @@ interface ScrollingTabProps {
 /** A tab that is not a list. */
 export function ScrollingTab({children, onRefresh}: ScrollingTabProps) {
   const styles = useStyles();
+  const refreshControl = useRefreshControl(onRefresh);
   return (
-    <ScrollView
-      tabIndex={0}
-      refreshControl={useRefreshControl(onRefresh)}
-      style={styles.scroll}
-      contentContainerStyle={styles.scrollContent}>
-      {children}
-    </ScrollView>
+    <View style={styles.scrollFrame}>
+      <ScrollView
+        tabIndex={0}
+        refreshControl={refreshControl}
+        contentContainerStyle={styles.scrollContent}>
+        {children}
+      </ScrollView>
+    </View>
   );
 }

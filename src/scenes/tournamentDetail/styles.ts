@@ -2,7 +2,7 @@ import {createStyles, getCardSurface, radii, spacing} from '@/theme';
 
 export const useStyles = createStyles(({colors}) => ({
   // Cancels the padding of `Screen`, so that glows and the scroll bar reach its edges.
-  scroll: {marginHorizontal: -spacing.lg, marginTop: -spacing.sm},
+  scrollFrame: {flex: 1, marginHorizontal: -spacing.lg, marginTop: -spacing.sm},
   scrollContent: {
     gap: spacing.md,
     paddingHorizontal: spacing.lg,

@@ -93,7 +93,10 @@ export function useTournamentDetailViewModel({
     ),
     openHistory: closeSheetBefore<void>(() => navigation.push('MatchHistory')),
     openLiveScore: closeSheetBefore((match: TournamentMatch) =>
-      navigation.navigate('LiveScore', buildMatchParams(match)),
+      navigation.navigate('LiveScore', {
+        ...buildMatchParams(match),
+        raceTo: tournament?.raceTo,
+      }),
     ),
     openRecordMatch: closeSheetBefore((match: TournamentMatch) =>
       navigation.navigate('RecordMatch', buildMatchParams(match)),

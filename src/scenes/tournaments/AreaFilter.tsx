@@ -1,24 +1,47 @@
-import {ChipRow} from '@/components/ChipRow';
+import {useState} from 'react';
+
+import {OptionSheet} from '@/components/OptionSheet';
+import {SectionHeader} from '@/components/SectionHeader';
+import type {TournamentScope} from '@/data/api';
 import {translateMessage} from '@/i18n';
 
 import type {TournamentsViewModel} from './useTournamentsViewModel';
 
+const SCOPES: (TournamentScope | null)[] = [null, 'local', 'regional'];
+
+/** The list's heading, which names the selected area. */
 export function AreaFilter({viewModel}: {viewModel: TournamentsViewModel}) {
-  const {city} = viewModel;
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const {city, scope} = viewModel;
+  const areaNames = {
+    all: translateMessage('tournaments.areas.all'),
+    local: city.name,
+    regional: city.region ?? translateMessage('tournaments.regional'),
+  };
   return (
-    <ChipRow
-      label={translateMessage('tournaments.areas.label')}
-      options={[
-        {value: null, label: translateMessage('tournaments.areas.all')},
-        {value: 'local', label: city.name, icon: 'map-marker-outline'},
-        {
-          value: 'regional',
-          label: city.region ?? translateMessage('tournaments.regional'),
-          icon: 'map-outline',
-        },
-      ]}
-      value={viewModel.scope}
-      onChange={viewModel.setScope}
-    />
+    <>
+      <SectionHeader
+        title={areaNames[scope ?? 'all']}
+        action={{
+          icon: 'map-marker-outline',
+          label: translateMessage('tournaments.areas.label'),
+          onPress: () => setIsSheetVisible(true),
+        }}
+      />
+      <OptionSheet
+        isVisible={isSheetVisible}
+        title={translateMessage('tournaments.areas.label')}
+        options={SCOPES.map(value => ({
+          value,
+          label: areaNames[value ?? 'all'],
+          description: translateMessage(
+            `tournaments.areas.hints.${value ?? 'all'}`,
+          ),
+        }))}
+        value={scope}
+        onChange={viewModel.setScope}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </>
   );
 }

@@ -24,13 +24,6 @@ function Tags({tournament}: TournamentProps) {
   const {status, isEntered, entrantCount} = tournament;
   return (
     <Row gap="sm" isWrapping>
-      {status === 'live' && (
-        <Tag
-          icon="access-point"
-          tone="link"
-          label={translateMessage('tournaments.live')}
-        />
-      )}
       {isEntered && (
         <Tag
           icon="check"
@@ -111,7 +104,17 @@ export function TournamentCard({
         gameType={tournament.gameType}
         title={tournament.name}
         subtitle={`${time} · ${club?.name ?? tournament.city}`}
-        trailing={<Icon name="chevron-right" tone="mutedText" />}
+        trailing={
+          status === 'live' ? (
+            <Tag
+              icon="access-point"
+              tone="link"
+              label={translateMessage('tournaments.live')}
+            />
+          ) : (
+            <Icon name="chevron-right" tone="mutedText" />
+          )
+        }
       />
       <Tags tournament={tournament} />
       {status === 'registration' && <Capacity tournament={tournament} />}

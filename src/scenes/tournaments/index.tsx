@@ -53,11 +53,11 @@ export function TournamentsScene() {
               value={status}
               onChange={viewModel.setStatus}
             />
-            <AreaFilter viewModel={viewModel} />
             <GameTypeFilter
               value={viewModel.gameType}
               onChange={viewModel.setGameType}
             />
+            <AreaFilter viewModel={viewModel} />
           </>
         }
         skeleton={[0, 1, 2].map(index => (
