@@ -1,6 +1,7 @@
 import type {Page} from '@playwright/test';
+import dayjs from 'dayjs';
 
-import {expect, goOffline, test, type TestUser} from '../harness';
+import {expect, goOffline, pickDateTime, test, type TestUser} from '../harness';
 import {createRunningLeague} from './leagueSteps';
 import {
   addFrames,
@@ -122,6 +123,43 @@ test('a visited table opens after an offline restart, marked as stale', async ({
 
   await expect(getRow(page, '1st', player)).toBeVisible();
   await expect(page.getByText(/Offline · last synced/).last()).toBeVisible();
+});
+
+test('an organizer changes the last day of a season', async ({
+  createUser,
+  openApp,
+}) => {
+  const organizer = await createUser();
+  const league = await createRunningLeague(organizer, []);
+  const lastDay = dayjs().add(45, 'day');
+  const page = await openApp(organizer, `/leagues/${league.id}/console`);
+
+  await pressButton(page, 'Dates and rules');
+  await pressButton(page, /^Last day/);
+  await pickDateTime(page, lastDay.format('YYYY-MM-DD'));
+  await pressButton(page, 'Save');
+
+  await expect(page.getByText(`– ${lastDay.format('D MMM')}`)).toBeVisible();
+});
+
+test('an organizer adds a division and moves a player to it', async ({
+  createUser,
+  openApp,
+}) => {
+  const [organizer, player] = await createPlayers(createUser, 2);
+  const league = await createRunningLeague(organizer, [player]);
+  const page = await openApp(organizer, `/leagues/${league.id}/console`);
+
+  await pressButton(page, 'More');
+  await pressButton(page, 'Edit league');
+  await pressButton(page, 'Increase: Divisions');
+  await pressButton(page, 'Save');
+  await pressButton(page, `Move or remove ${player.displayName}`);
+  await pressAndConfirm(page, 'Move to Division 2');
+
+  await expect(page.getByText('No players yet')).toBeVisible();
+  await selectDivision(page, 'Division 2');
+  await expect(getRow(page, '1st', player)).toBeVisible();
 });
 
 test('an organizer runs three divisions for two seasons through the screens', async ({
