@@ -1,0 +1,70 @@
+import type {PlayerRecord} from '@/data/api';
+import {formatDate, translateMessage} from '@/i18n';
+import type {Tone} from '@/theme';
+
+import {Avatar} from '../Avatar';
+import {Card} from '../Card';
+import {Column} from '../Column';
+import {Divider} from '../Divider';
+import {Icon} from '../Icon';
+import {Quote} from '../Quote';
+import {Row} from '../Row';
+import {Tag} from '../Tag';
+import {Text} from '../Text';
+import {useStyles} from './styles';
+
+interface PlayerRecordCardProps {
+  record: PlayerRecord;
+  isGlowing?: boolean;
+  onPress?: () => void;
+}
+
+interface CountProps {
+  label: 'reputation' | 'warnings' | 'upheldDisputes' | 'dismissedDisputes';
+  value: number;
+  /** Applies unless `value` is 0. */
+  tone: Tone;
+}
+
+function Count({label, value, tone}: CountProps) {
+  const styles = useStyles();
+  return (
+    <Row gap="sm" style={styles.count}>
+      <Text variant="heading" tone={value === 0 ? 'mutedText' : tone}>{value}</Text>
+      <Text variant="small" tone="mutedText" style={styles.countLabel}>
+        {translateMessage(`moderation.record.${label}`)}
+      </Text>
+    </Row>
+  );
+}
+
+export function PlayerRecordCard({record, ...card}: PlayerRecordCardProps) {
+  const {player, suspensionReason} = record;
+  return (
+    <Card {...card}>
+      <Row>
+        <Avatar player={player} size={48} />
+        <Column isFlexible>
+          <Text variant="heading">{player.displayName}</Text>
+          <Row gap="sm" isWrapping>
+            <Text variant="small" tone="mutedText">
+              {translateMessage('moderation.record.joined', {date: formatDate(record.joinedAt)})}
+            </Text>
+            {suspensionReason !== null && (
+              <Tag tone="negative" icon="lock-outline" label={translateMessage('moderation.record.suspended')} />
+            )}
+          </Row>
+        </Column>
+        {card.onPress && <Icon name="chevron-right" tone="mutedText" />}
+      </Row>
+      <Quote text={suspensionReason} />
+      <Divider />
+      <Row gap="sm" isWrapping>
+        <Count label="reputation" value={record.reputation} tone="text" />
+        <Count label="warnings" value={record.warningCount} tone="gold" />
+        <Count label="upheldDisputes" value={record.upheldDisputeCount} tone="negative" />
+        <Count label="dismissedDisputes" value={record.dismissedDisputeCount} tone="gold" />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,49 @@
+import {DecisionRow} from '@/components/DecisionRow';
+import {EmptyState} from '@/components/EmptyState';
+import {OptionSheet} from '@/components/OptionSheet';
+import {PagedList} from '@/components/PagedList';
+import {Screen} from '@/components/Screen';
+import {SelectField} from '@/components/SelectField';
+import {translateMessage} from '@/i18n';
+import type {SceneProps} from '@/navigation/types';
+
+import {useAuditLogViewModel} from './useAuditLogViewModel';
+
+export function AuditLogScene(props: SceneProps<'AuditLog'>) {
+  const viewModel = useAuditLogViewModel(props);
+  const filterTitle = translateMessage('moderation.audit.filter');
+  return (
+    <Screen isScrollable={false} title={translateMessage('moderation.audit.title')}>
+      <PagedList
+        query={viewModel.query}
+        items={viewModel.entries}
+        getKey={entry => entry.id}
+        header={
+          <SelectField
+            icon="filter-variant"
+            label={filterTitle}
+            placeholder={filterTitle}
+            value={viewModel.filterLabel}
+            onPress={() => viewModel.setIsFilterVisible(true)}
+          />
+        }
+        empty={
+          <EmptyState
+            illustration="shield"
+            title={translateMessage('moderation.audit.emptyTitle')}
+            message={translateMessage('moderation.audit.emptyMessage')}
+          />
+        }
+        renderItem={entry => <DecisionRow decision={entry} onPress={viewModel.getPressHandler(entry)} />}
+      />
+      <OptionSheet
+        isVisible={viewModel.isFilterVisible}
+        title={filterTitle}
+        options={viewModel.filterOptions}
+        value={viewModel.action}
+        onChange={viewModel.setAction}
+        onClose={() => viewModel.setIsFilterVisible(false)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+import {useGetReputationQuery} from '@/data/api';
+import type {SceneProps} from '@/navigation/types';
+
+export function useReputationViewModel({navigation}: SceneProps<'Reputation'>) {
+  return {
+    query: useGetReputationQuery(),
+    openMatch: (matchId: string) => navigation.push('MatchDetail', {matchId}),
+  };
+}
