@@ -10,15 +10,26 @@ export function formatMatchResult(match: Match): string {
 }
 
 /** The club, event, result or players that the case concerns. */
-export function formatCaseSubject({club, event, match, parties}: CaseSummary): string {
+export function formatCaseSubject({
+  club,
+  event,
+  match,
+  parties,
+}: CaseSummary): string {
   if (match) {
     return formatMatchResult(match);
   }
-  return (club ?? event)?.name ?? parties.map(party => party.displayName).join(' · ');
+  return (
+    (club ?? event)?.name ?? parties.map(party => party.displayName).join(' · ')
+  );
 }
 
 /** Why the system opened the case; undefined if a player did. */
-export function formatCaseCause({kind, event, reports}: CaseSummary): string | undefined {
+export function formatCaseCause({
+  kind,
+  event,
+  reports,
+}: CaseSummary): string | undefined {
   const trigger = reports[0]?.trigger;
   if (trigger) {
     return translateMessage(`moderation.triggers.${trigger}`);
@@ -26,5 +37,7 @@ export function formatCaseCause({kind, event, reports}: CaseSummary): string | u
   if (event) {
     return translateMessage('moderation.strandedEvent');
   }
-  return kind === 'held_match' ? translateMessage('moderation.heldMatch') : undefined;
+  return kind === 'held_match'
+    ? translateMessage('moderation.heldMatch')
+    : undefined;
 }

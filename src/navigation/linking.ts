@@ -2,6 +2,7 @@ import type {LinkingOptions} from '@react-navigation/native';
 
 import {DEEP_LINK_PREFIX} from '@/utils/deepLinks';
 import {GAME_TYPES} from '@/utils/gameTypes';
+import {CASE_KINDS} from '@/utils/moderation';
 
 import type {StackParamList} from './types';
 
@@ -10,6 +11,10 @@ const MAXIMUM_COUNT = 50;
 // A link is outside input: a parameter that is not valid is dropped.
 function parseGameType(value: string) {
   return GAME_TYPES.find(gameType => gameType === value);
+}
+
+function parseCaseKind(value: string) {
+  return CASE_KINDS.find(kind => kind === value);
 }
 
 function parseCount(value: string) {
@@ -22,6 +27,7 @@ function parseSeasonNumber(value: string) {
 }
 
 const parse = {
+  kind: parseCaseKind,
   seasonNumber: parseSeasonNumber,
   gameType: parseGameType,
   framesWon: parseCount,
@@ -80,7 +86,10 @@ export const linking: LinkingOptions<StackParamList> = {
       TournamentConsole: 'tournaments/:tournamentId/console',
 
       ModerationQueue: 'moderation',
-      ModerationCase: 'moderation/:caseId',
+      ModerationCase: {path: 'moderation/cases/:caseId', parse},
+      ModerationRecord: 'moderation/players/:playerId',
+      ModerationCities: 'moderation/cities',
+      AuditLog: 'moderation/audit-log',
     },
   },
 };

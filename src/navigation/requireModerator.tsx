@@ -16,7 +16,8 @@ function RestrictedScreen() {
         message={translateMessage('moderation.restricted.message')}
         action={{
           label: translateMessage('moderation.restricted.action'),
-          onPress: () => navigation.navigate('Tabs', {screen: 'Home'}, {pop: true}),
+          onPress: () =>
+            navigation.navigate('Tabs', {screen: 'Home'}, {pop: true}),
         }}
       />
     </Screen>
@@ -24,8 +25,14 @@ function RestrictedScreen() {
 }
 
 /** Mounts `Scene` only for a moderator. Any other account can still reach its route by a link. */
-export function requireModerator<Props extends object>(Scene: ComponentType<Props>) {
+export function requireModerator<Props extends object>(
+  Scene: ComponentType<Props>,
+) {
   return function ModeratorScene(props: Props) {
-    return useAccount().role === 'moderator' ? <Scene {...props} /> : <RestrictedScreen />;
+    return useAccount().role === 'moderator' ? (
+      <Scene {...props} />
+    ) : (
+      <RestrictedScreen />
+    );
   };
 }

@@ -1,6 +1,7 @@
 import type {ComponentType} from 'react';
 
 import {AchievementsScene} from '@/scenes/achievements';
+import {AuditLogScene} from '@/scenes/auditLog';
 import {BlockedPlayersScene} from '@/scenes/blockedPlayers';
 import {ClubDetailScene} from '@/scenes/clubDetail';
 import {ClubsScene} from '@/scenes/clubs';
@@ -18,12 +19,17 @@ import {LeaguesScene} from '@/scenes/leagues';
 import {LiveScoreScene} from '@/scenes/liveScore';
 import {MatchDetailScene} from '@/scenes/matchDetail';
 import {MatchHistoryScene} from '@/scenes/matchHistory';
+import {ModerationCaseScene} from '@/scenes/moderationCase';
+import {ModerationCitiesScene} from '@/scenes/moderationCities';
+import {ModerationQueueScene} from '@/scenes/moderationQueue';
+import {ModerationRecordScene} from '@/scenes/moderationRecord';
 import {OrganizerConsoleScene} from '@/scenes/organizerConsole';
 import {PlayerProfileScene} from '@/scenes/playerProfile';
 import {PlayersScene} from '@/scenes/players';
 import {ProfileScene} from '@/scenes/profile';
 import {RankingsScene} from '@/scenes/rankings';
 import {RecordMatchScene} from '@/scenes/recordMatch';
+import {ReputationScene} from '@/scenes/reputation';
 import {SeasonFormScene} from '@/scenes/seasonForm';
 import {SettingsScene} from '@/scenes/settings';
 import {StatsScene} from '@/scenes/stats';
@@ -31,6 +37,7 @@ import {SuggestClubScene} from '@/scenes/suggestClub';
 import {TournamentDetailScene} from '@/scenes/tournamentDetail';
 import {TournamentsScene} from '@/scenes/tournaments';
 
+import {requireModerator} from './requireModerator';
 import type {SceneParamList, SceneProps, TabParamList} from './types';
 
 export const TAB_SCENES: {[Name in keyof TabParamList]?: ComponentType} = {
@@ -69,4 +76,10 @@ export const STACK_SCENES: {
   InviteForm: InviteFormScene,
   PlayerProfile: PlayerProfileScene,
   Rankings: RankingsScene,
+  Reputation: ReputationScene,
+  ModerationQueue: requireModerator(ModerationQueueScene),
+  ModerationCase: requireModerator(ModerationCaseScene),
+  ModerationRecord: requireModerator(ModerationRecordScene),
+  ModerationCities: requireModerator(ModerationCitiesScene),
+  AuditLog: requireModerator(AuditLogScene),
 };

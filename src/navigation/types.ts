@@ -4,6 +4,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+import type {CaseKind} from '@/data/api';
 import type {GameType} from '@/utils/gameTypes';
 
 export type TabParamList = {
@@ -78,7 +79,10 @@ export type SceneParamList = {
   TournamentConsole: {tournamentId: string};
 
   ModerationQueue: undefined;
-  ModerationCase: {caseId: string};
+  ModerationCase: {kind?: CaseKind; caseId: string};
+  ModerationRecord: {playerId: string};
+  ModerationCities: undefined;
+  AuditLog: undefined;
 };
 
 export type StackParamList = SceneParamList & {

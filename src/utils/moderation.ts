@@ -10,18 +10,29 @@ export const CASE_KINDS = [
   'tournament',
 ] as const satisfies readonly CaseKind[];
 
-const VOIDABLE_STATUSES: readonly Match['status'][] = ['pending_confirmation', 'disputed', 'confirmed'];
+const VOIDABLE_STATUSES: readonly Match['status'][] = [
+  'pending_confirmation',
+  'disputed',
+  'confirmed',
+];
 
 /** True if the moderator neither played `match` nor entered its result. */
 export function canModerateMatch(match: Match, moderatorId: string): boolean {
-  return ![match.playerAId, match.playerBId, match.reporterId].includes(moderatorId);
+  return ![match.playerAId, match.playerBId, match.reporterId].includes(
+    moderatorId,
+  );
 }
 
 export function canVoidMatch(match: Match, moderatorId: string): boolean {
-  return VOIDABLE_STATUSES.includes(match.status) && canModerateMatch(match, moderatorId);
+  return (
+    VOIDABLE_STATUSES.includes(match.status) &&
+    canModerateMatch(match, moderatorId)
+  );
 }
 
 /** Returns `ids` without `id` if it is present, and with it otherwise. */
 export function toggleId(ids: readonly string[], id: string): string[] {
-  return ids.includes(id) ? ids.filter(otherId => otherId !== id) : [...ids, id];
+  return ids.includes(id)
+    ? ids.filter(otherId => otherId !== id)
+    : [...ids, id];
 }

@@ -21,11 +21,19 @@ interface DecisionRowProps {
   onPress?: () => void;
 }
 
-function formatSubject({subjectName, player, match, newOrganizer}: Decision): string {
+function formatSubject({
+  subjectName,
+  player,
+  match,
+  newOrganizer,
+}: Decision): string {
   return [
     [subjectName, player?.displayName].filter(Boolean).join(' · '),
     match && formatMatchResult(match),
-    newOrganizer && translateMessage('moderation.audit.newOrganizer', {name: newOrganizer.displayName}),
+    newOrganizer &&
+      translateMessage('moderation.audit.newOrganizer', {
+        name: newOrganizer.displayName,
+      }),
   ]
     .filter(Boolean)
     .join('\n');
@@ -40,10 +48,17 @@ export function DecisionRow({decision, onPress}: DecisionRowProps) {
       <Row>
         <Icon name={icon} tone={tone} />
         <Column isFlexible>
-          <Text variant="bodyStrong">{translateMessage(`moderationActions.${decision.action}.done`)}</Text>
+          <Text variant="bodyStrong">
+            {translateMessage(`moderationActions.${decision.action}.done`)}
+          </Text>
           {subject !== '' && <Text variant="small">{subject}</Text>}
           <Text variant="small" tone="mutedText">
-            {[formatDateTime(decision.createdAt), decision.moderator?.displayName].filter(Boolean).join(' · ')}
+            {[
+              formatDateTime(decision.createdAt),
+              decision.moderator?.displayName,
+            ]
+              .filter(Boolean)
+              .join(' · ')}
           </Text>
         </Column>
         {onPress && <Icon name="chevron-right" tone="mutedText" />}
@@ -52,7 +67,9 @@ export function DecisionRow({decision, onPress}: DecisionRowProps) {
     </>
   );
   return onPress ? (
-    <Touchable onPress={() => onPress()} style={styles.row}>{content}</Touchable>
+    <Touchable onPress={() => onPress()} style={styles.row}>
+      {content}
+    </Touchable>
   ) : (
     <View style={styles.row}>{content}</View>
   );

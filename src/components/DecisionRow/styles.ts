@@ -1,5 +1,9 @@
 import {createStyles, spacing} from '@/theme';
 
 export const useStyles = createStyles(() => ({
-  row: {gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md},
+  row: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
 }));

@@ -15,8 +15,16 @@ interface ActionTraits {
 export const ACTION_TRAITS: Record<ModerationAction, ActionTraits> = {
   uphold_dispute: {icon: 'gavel', tone: 'negative'},
   dismiss_dispute: {icon: 'check-circle-outline', tone: 'mutedText'},
-  dismiss_report: {icon: 'flag-remove-outline', tone: 'mutedText', isReasonPrivate: true},
-  confirm_match: {icon: 'check-circle-outline', tone: 'positive', isReasonPrivate: true},
+  dismiss_report: {
+    icon: 'flag-remove-outline',
+    tone: 'mutedText',
+    isReasonPrivate: true,
+  },
+  confirm_match: {
+    icon: 'check-circle-outline',
+    tone: 'positive',
+    isReasonPrivate: true,
+  },
   void_match: {icon: 'cancel', tone: 'negative'},
   restore_match: {icon: 'restore', tone: 'positive', isReasonPrivate: true},
   warn: {icon: 'alert-outline', tone: 'gold'},
@@ -25,10 +33,22 @@ export const ACTION_TRAITS: Record<ModerationAction, ActionTraits> = {
   remove_photo: {icon: 'image-off-outline', tone: 'gold'},
   remove_name: {icon: 'account-edit-outline', tone: 'gold'},
   reverse_penalty: {icon: 'undo-variant', tone: 'positive'},
-  approve_club: {icon: 'map-marker-check-outline', tone: 'positive', isReasonPrivate: true},
+  approve_club: {
+    icon: 'map-marker-check-outline',
+    tone: 'positive',
+    isReasonPrivate: true,
+  },
   reject_club: {icon: 'map-marker-remove-outline', tone: 'negative'},
-  reassign_event: {icon: 'account-switch-outline', tone: 'mutedText', isReasonPrivate: true},
-  cancel_event: {icon: 'calendar-remove-outline', tone: 'negative', isReasonPrivate: true},
+  reassign_event: {
+    icon: 'account-switch-outline',
+    tone: 'mutedText',
+    isReasonPrivate: true,
+  },
+  cancel_event: {
+    icon: 'calendar-remove-outline',
+    tone: 'negative',
+    isReasonPrivate: true,
+  },
   edit_city: {icon: 'pencil-outline', tone: 'mutedText', isReasonPrivate: true},
   merge_city: {icon: 'call-merge', tone: 'mutedText', isReasonPrivate: true},
 };

@@ -36,7 +36,9 @@ export function ModerationSheet({
       message={translateMessage(`moderationActions.${action}.effect`)}
       label={translateMessage('moderation.reason.label')}
       placeholder={translateMessage(
-        ACTION_TRAITS[action].isReasonPrivate ? 'moderation.reason.logPlaceholder' : 'moderation.reason.playerPlaceholder',
+        ACTION_TRAITS[action].isReasonPrivate
+          ? 'moderation.reason.logPlaceholder'
+          : 'moderation.reason.playerPlaceholder',
       )}
       minimumLength={MINIMUM_REASON_LENGTH}
     />

@@ -30,7 +30,9 @@ function Count({label, value, tone}: CountProps) {
   const styles = useStyles();
   return (
     <Row gap="sm" style={styles.count}>
-      <Text variant="heading" tone={value === 0 ? 'mutedText' : tone}>{value}</Text>
+      <Text variant="heading" tone={value === 0 ? 'mutedText' : tone}>
+        {value}
+      </Text>
       <Text variant="small" tone="mutedText" style={styles.countLabel}>
         {translateMessage(`moderation.record.${label}`)}
       </Text>
@@ -48,10 +50,16 @@ export function PlayerRecordCard({record, ...card}: PlayerRecordCardProps) {
           <Text variant="heading">{player.displayName}</Text>
           <Row gap="sm" isWrapping>
             <Text variant="small" tone="mutedText">
-              {translateMessage('moderation.record.joined', {date: formatDate(record.joinedAt)})}
+              {translateMessage('moderation.record.joined', {
+                date: formatDate(record.joinedAt),
+              })}
             </Text>
             {suspensionReason !== null && (
-              <Tag tone="negative" icon="lock-outline" label={translateMessage('moderation.record.suspended')} />
+              <Tag
+                tone="negative"
+                icon="lock-outline"
+                label={translateMessage('moderation.record.suspended')}
+              />
             )}
           </Row>
         </Column>
@@ -62,8 +70,16 @@ export function PlayerRecordCard({record, ...card}: PlayerRecordCardProps) {
       <Row gap="sm" isWrapping>
         <Count label="reputation" value={record.reputation} tone="text" />
         <Count label="warnings" value={record.warningCount} tone="gold" />
-        <Count label="upheldDisputes" value={record.upheldDisputeCount} tone="negative" />
-        <Count label="dismissedDisputes" value={record.dismissedDisputeCount} tone="gold" />
+        <Count
+          label="upheldDisputes"
+          value={record.upheldDisputeCount}
+          tone="negative"
+        />
+        <Count
+          label="dismissedDisputes"
+          value={record.dismissedDisputeCount}
+          tone="gold"
+        />
       </Row>
     </Card>
   );

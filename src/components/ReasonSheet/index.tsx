@@ -14,6 +14,7 @@ interface ReasonSheetProps extends SheetProps {
   minimumLength?: number;
   maximumLength?: number;
   isLoading?: boolean;
+  isDisabled?: boolean;
 }
 
 function OpenReasonSheet({
@@ -24,6 +25,8 @@ function OpenReasonSheet({
   minimumLength = 10,
   maximumLength = 500,
   isLoading = false,
+  isDisabled = false,
+  isDismissible = true,
   children,
   ...sheet
 }: ReasonSheetProps) {
@@ -40,7 +43,7 @@ function OpenReasonSheet({
   }
 
   return (
-    <Sheet {...sheet} isDismissible={reason === ''}>
+    <Sheet {...sheet} isDismissible={isDismissible && reason === ''}>
       {children}
       <TextField
         multiline
@@ -60,6 +63,7 @@ function OpenReasonSheet({
         size="large"
         label={submitLabel}
         isLoading={isLoading}
+        isDisabled={isDisabled}
         onPress={submitReason}
       />
     </Sheet>

@@ -31,7 +31,11 @@ function getStatusNote({status}: Match): ResultRowProps['note'] {
 }
 
 /** Another player's result, as a moderator reads it. */
-export function ReviewedMatchRow({match, playerId, onPress}: ReviewedMatchRowProps) {
+export function ReviewedMatchRow({
+  match,
+  playerId,
+  onPress,
+}: ReviewedMatchRowProps) {
   const [side, opponent] = getMatchSides(match, playerId);
   return (
     <ResultRow
@@ -49,7 +53,12 @@ export function ReviewedMatchRow({match, playerId, onPress}: ReviewedMatchRowPro
 }
 
 /** The same row as a checkbox. */
-export function MatchOption({isSelected, isDisabled, onPress, ...row}: MatchOptionProps) {
+export function MatchOption({
+  isSelected,
+  isDisabled,
+  onPress,
+  ...row
+}: MatchOptionProps) {
   const styles = useStyles();
   return (
     <Touchable
@@ -58,7 +67,10 @@ export function MatchOption({isSelected, isDisabled, onPress, ...row}: MatchOpti
       isDisabled={isDisabled}
       onPress={() => onPress()}
       style={[styles.option, isSelected && styles.selected]}>
-      <Icon name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'} tone={isSelected ? 'link' : 'mutedText'} />
+      <Icon
+        name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
+        tone={isSelected ? 'link' : 'mutedText'}
+      />
       <Column isFlexible>
         <ReviewedMatchRow {...row} />
       </Column>

@@ -17,15 +17,27 @@ interface SearchChoiceProps extends OptionListProps<string> {
 const MAXIMUM_SEARCH_LENGTH = 60;
 
 /** A search field with its first results as radio buttons. */
-export function SearchChoice({query, searchText, onChangeSearchText, ...list}: SearchChoiceProps) {
+export function SearchChoice({
+  query,
+  searchText,
+  onChangeSearchText,
+  ...list
+}: SearchChoiceProps) {
   return (
     <>
-      <SearchField label={list.label} value={searchText} maxLength={MAXIMUM_SEARCH_LENGTH} onChangeText={onChangeSearchText} />
+      <SearchField
+        label={list.label}
+        value={searchText}
+        maxLength={MAXIMUM_SEARCH_LENGTH}
+        onChangeText={onChangeSearchText}
+      />
       <QueryBoundary query={query} skeleton={<ListSkeleton rowCount={3} />}>
         {list.options.length > 0 ? (
           <OptionList {...list} />
         ) : (
-          <Text tone="mutedText">{translateMessage('moderation.noSearchResults')}</Text>
+          <Text tone="mutedText">
+            {translateMessage('moderation.noSearchResults')}
+          </Text>
         )}
       </QueryBoundary>
     </>

@@ -28,20 +28,35 @@ function RatingChanges({ratingChanges, replayedMatchCount}: VoidPreview) {
   return (
     <Field
       label={translateMessage('moderation.preview.title')}
-      hint={replayedMatchCount > 0 ? translateMessage('moderation.preview.replayed', {count: replayedMatchCount}) : undefined}>
+      hint={
+        replayedMatchCount > 0
+          ? translateMessage('moderation.preview.replayed', {
+              count: replayedMatchCount,
+            })
+          : undefined
+      }>
       <ListGroup>
-        {ratingChanges.slice(0, rowCount).map(({player, gameType, ratingBefore, ratingAfter}) => (
-          <PlayerRow
-            key={`${player.id}:${gameType}`}
-            player={player}
-            subtitle={`${translateMessage(`gameTypes.${gameType}`)} · ${ratingBefore} → ${ratingAfter}`}
-            trailing={<RatingDelta variant="heading" value={ratingAfter - ratingBefore} />}
-          />
-        ))}
+        {ratingChanges
+          .slice(0, rowCount)
+          .map(({player, gameType, ratingBefore, ratingAfter}) => (
+            <PlayerRow
+              key={`${player.id}:${gameType}`}
+              player={player}
+              subtitle={`${translateMessage(`gameTypes.${gameType}`)} · ${ratingBefore} → ${ratingAfter}`}
+              trailing={
+                <RatingDelta
+                  variant="heading"
+                  value={ratingAfter - ratingBefore}
+                />
+              }
+            />
+          ))}
         {hiddenCount > 0 && (
           <Button
             variant="link"
-            label={translateMessage('moderation.preview.showMore', {count: hiddenCount})}
+            label={translateMessage('moderation.preview.showMore', {
+              count: hiddenCount,
+            })}
             onPress={() => setRowCount(rowCount + ROW_COUNT_STEP)}
           />
         )}
@@ -61,7 +76,9 @@ export function VoidPreviewSection({query}: VoidPreviewSectionProps) {
   return (
     <Banner
       tone="negative"
-      message={query.error?.message ?? translateMessage('common.loadError.message')}
+      message={
+        query.error?.message ?? translateMessage('common.loadError.message')
+      }
       action={{label: translateMessage('common.retry'), onPress: query.refetch}}
     />
   );

@@ -11,12 +11,16 @@ export interface Page<Item> {
 }
 
 /** Defines an infinite query on a list route. `createRequest` receives the argument and the page's cursor. */
-export function buildPagedQuery<Arg, Item>(
+export function buildPagedQuery<
+  Arg,
+  Item,
+  Response extends Page<Item> = Page<Item>,
+>(
   build: EndpointBuilder<ApiBaseQuery, ApiTag, 'api'>,
   tag: ApiTag,
   createRequest: (arg: Arg & {cursor?: string}) => ApiRequest,
 ) {
-  return build.infiniteQuery<Page<Item>, Arg, string | null>({
+  return build.infiniteQuery<Response, Arg, string | null>({
     infiniteQueryOptions: {
       initialPageParam: null,
       getNextPageParam: lastPage => lastPage.nextCursor,

@@ -52,6 +52,7 @@ export const offlineEndpoints: OfflineEndpoint[] = [
   retainQuery(clubsApi.endpoints.clubTournamentPages),
   retainQuery(api.endpoints.getNotificationSettings),
   retainQuery(api.endpoints.getPlayer),
+  retainQuery(api.endpoints.getReputation),
   retainQuery(api.endpoints.getInvite),
   retainQuery(api.endpoints.getRankingStanding),
   retainQuery(playersApi.endpoints.rankingPages),

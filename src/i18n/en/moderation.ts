@@ -111,7 +111,8 @@ export const moderation = {
     timeZone: 'Time zone',
     timeZoneHint: 'For example Europe/London. Seasons end by this clock.',
     mergeTarget: 'Search for the city to keep',
-    mergeSummary: '{{source}} becomes part of {{target}}. This can’t be undone.',
+    mergeSummary:
+      '{{source}} becomes part of {{target}}. This can’t be undone.',
   },
   audit: {
     title: 'Audit log',

@@ -13,7 +13,9 @@ export function AuditLogScene(props: SceneProps<'AuditLog'>) {
   const viewModel = useAuditLogViewModel(props);
   const filterTitle = translateMessage('moderation.audit.filter');
   return (
-    <Screen isScrollable={false} title={translateMessage('moderation.audit.title')}>
+    <Screen
+      isScrollable={false}
+      title={translateMessage('moderation.audit.title')}>
       <PagedList
         query={viewModel.query}
         items={viewModel.entries}
@@ -34,7 +36,12 @@ export function AuditLogScene(props: SceneProps<'AuditLog'>) {
             message={translateMessage('moderation.audit.emptyMessage')}
           />
         }
-        renderItem={entry => <DecisionRow decision={entry} onPress={viewModel.getPressHandler(entry)} />}
+        renderItem={entry => (
+          <DecisionRow
+            decision={entry}
+            onPress={viewModel.getPressHandler(entry)}
+          />
+        )}
       />
       <OptionSheet
         isVisible={viewModel.isFilterVisible}

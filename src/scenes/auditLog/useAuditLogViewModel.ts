@@ -10,7 +10,9 @@ import type {SceneProps} from '@/navigation/types';
 const FILTERS = [null, ...(Object.keys(ACTION_TRAITS) as ModerationAction[])];
 
 function formatFilter(action: ModerationAction | null): string {
-  return translateMessage(action ? `moderationActions.${action}.done` : 'moderation.audit.allActions');
+  return translateMessage(
+    action ? `moderationActions.${action}.done` : 'moderation.audit.allActions',
+  );
 }
 
 export function useAuditLogViewModel({navigation}: SceneProps<'AuditLog'>) {
@@ -22,7 +24,9 @@ export function useAuditLogViewModel({navigation}: SceneProps<'AuditLog'>) {
     if (matchId) {
       return () => navigation.push('MatchDetail', {matchId});
     }
-    return player ? () => navigation.push('ModerationRecord', {playerId: player.id}) : undefined;
+    return player
+      ? () => navigation.push('ModerationRecord', {playerId: player.id})
+      : undefined;
   }
 
   return {

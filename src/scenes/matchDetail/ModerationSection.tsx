@@ -17,10 +17,15 @@ import {useMatchModeration} from './useMatchModeration';
 export function ModerationSection({match}: {match: CachedMatch}) {
   const navigation = useNavigation();
   const account = useAccount();
-  const {action, setAction, isVoid, previewQuery, isSubmitting, submitAction} = useMatchModeration(match);
-  const canRestore = match.status === 'voided' && canModerateMatch(match, account.id);
+  const {action, setAction, isVoid, previewQuery, isSubmitting, submitAction} =
+    useMatchModeration(match);
+  const canRestore =
+    match.status === 'voided' && canModerateMatch(match, account.id);
 
-  if (account.role !== 'moderator' || !(canRestore || canVoidMatch(match, account.id))) {
+  if (
+    account.role !== 'moderator' ||
+    !(canRestore || canVoidMatch(match, account.id))
+  ) {
     return null;
   }
   const availableAction = canRestore ? 'restore_match' : 'void_match';
@@ -29,11 +34,17 @@ export function ModerationSection({match}: {match: CachedMatch}) {
     <>
       <SectionHeader title={translateMessage('moderation.match.title')} />
       <ListGroup>
-        {match.isUnderReview && (
+        {(kind === 'dispute' || match.isUnderReview) && (
           <ListRow
             icon="gavel"
             title={translateMessage('moderation.match.openCase')}
-            onPress={() => navigation.navigate('ModerationCase', {kind, caseId: match.id}, {pop: true})}
+            onPress={() =>
+              navigation.navigate(
+                'ModerationCase',
+                {kind, caseId: match.id},
+                {pop: true},
+              )
+            }
           />
         )}
         <ListRow
@@ -41,7 +52,9 @@ export function ModerationSection({match}: {match: CachedMatch}) {
           icon={ACTION_TRAITS[availableAction].icon}
           tone={ACTION_TRAITS[availableAction].tone}
           title={translateMessage(`moderationActions.${availableAction}.label`)}
-          subtitle={translateMessage(`moderationActions.${availableAction}.effect`)}
+          subtitle={translateMessage(
+            `moderationActions.${availableAction}.effect`,
+          )}
           onPress={() => setAction(availableAction)}
         />
       </ListGroup>

@@ -12,6 +12,7 @@ import {translateMessage} from '@/i18n';
 import type {SceneProps} from '@/navigation/types';
 
 import {MatchActions} from './MatchActions';
+import {ModerationSection} from './ModerationSection';
 import {StatusNotice} from './StatusNotice';
 import {Timeline} from './Timeline';
 import {useMatchDetailViewModel} from './useMatchDetailViewModel';
@@ -59,6 +60,7 @@ export function MatchDetailScene(props: SceneProps<'MatchDetail'>) {
               onCancel={setCancellation}
             />
             <MatchFacts match={match} />
+            <ModerationSection match={match} />
             <Timeline match={match} />
           </>
         )}

@@ -1,6 +1,11 @@
 import {useState} from 'react';
 
-import {type Match, type MatchDetail, useRestoreMatchMutation, useVoidMatchMutation} from '@/data/api';
+import {
+  type Match,
+  type MatchDetail,
+  useRestoreMatchMutation,
+  useVoidMatchMutation,
+} from '@/data/api';
 import {useMatchUpdate} from '@/data/matches/useMatchUpdate';
 import {useVoidPreview} from '@/data/moderation/useVoidPreview';
 import {useSubmit} from '@/data/useSubmit';
@@ -10,7 +15,8 @@ export function useMatchModeration({id: matchId}: Match) {
   const updateMatch = useMatchUpdate();
   const [action, setAction] = useState<'void_match' | 'restore_match'>();
   const options = {
-    successMessage: action && translateMessage(`moderationActions.${action}.done`),
+    successMessage:
+      action && translateMessage(`moderationActions.${action}.done`),
     onSuccess(match: MatchDetail) {
       setAction(undefined);
       updateMatch(match);
@@ -26,6 +32,7 @@ export function useMatchModeration({id: matchId}: Match) {
     isVoid,
     previewQuery: useVoidPreview(isVoid ? [matchId] : []),
     isSubmitting: submission.isSubmitting,
-    submitAction: (reason: string) => submission.submit({matchId, moderationReason: {reason}}),
+    submitAction: (reason: string) =>
+      submission.submit({matchId, moderationReason: {reason}}),
   };
 }

@@ -15,16 +15,25 @@ function formatPartyHeading({club, event}: CaseSummary): string {
   if (club) {
     return translateMessage('moderation.case.suggestedBy');
   }
-  return translateMessage(event ? 'moderation.case.organizer' : 'moderation.case.parties');
+  return translateMessage(
+    event ? 'moderation.case.organizer' : 'moderation.case.parties',
+  );
 }
 
-export function PartySection({detail: {summary, records}, viewModel}: CaseSectionProps) {
+export function PartySection({
+  detail: {summary, records},
+  viewModel,
+}: CaseSectionProps) {
   return (
     records.length > 0 && (
       <>
         <SectionHeader title={formatPartyHeading(summary)} />
         {records.map(record => (
-          <PlayerRecordCard key={record.player.id} record={record} onPress={() => viewModel.openRecord(record.player.id)} />
+          <PlayerRecordCard
+            key={record.player.id}
+            record={record}
+            onPress={() => viewModel.openRecord(record.player.id)}
+          />
         ))}
       </>
     )
@@ -32,27 +41,40 @@ export function PartySection({detail: {summary, records}, viewModel}: CaseSectio
 }
 
 export function DecisionSection({detail}: Pick<CaseSectionProps, 'detail'>) {
-  const decisions = detail.records.flatMap(({history}) => history.slice(0, DECISIONS_PER_PARTY));
+  const decisions = detail.records.flatMap(({history}) =>
+    history.slice(0, DECISIONS_PER_PARTY),
+  );
   return (
     decisions.length > 0 && (
       <>
         <SectionHeader title={translateMessage('moderation.record.history')} />
         <ListGroup>
-          {decisions.map(decision => <DecisionRow key={decision.id} decision={decision} />)}
+          {decisions.map(decision => (
+            <DecisionRow key={decision.id} decision={decision} />
+          ))}
         </ListGroup>
       </>
     )
   );
 }
 
-export function MatchSection({detail: {summary, matches, headToHead}, viewModel}: CaseSectionProps) {
+export function MatchSection({
+  detail: {summary, matches, headToHead},
+  viewModel,
+}: CaseSectionProps) {
   const [player] = summary.parties;
   if (!player || matches.length === 0) {
     return null;
   }
   return (
     <>
-      <SectionHeader title={translateMessage(headToHead ? 'moderation.case.pairMatches' : 'moderation.case.playerMatches')} />
+      <SectionHeader
+        title={translateMessage(
+          headToHead
+            ? 'moderation.case.pairMatches'
+            : 'moderation.case.playerMatches',
+        )}
+      />
       {headToHead && (
         <Text variant="small" tone="mutedText">
           {translateMessage('moderation.case.headToHead', {
@@ -63,7 +85,12 @@ export function MatchSection({detail: {summary, matches, headToHead}, viewModel}
       )}
       <ListGroup>
         {matches.map(match => (
-          <ReviewedMatchRow key={match.id} match={match} playerId={player.id} onPress={() => viewModel.openMatch(match.id)} />
+          <ReviewedMatchRow
+            key={match.id}
+            match={match}
+            playerId={player.id}
+            onPress={() => viewModel.openMatch(match.id)}
+          />
         ))}
       </ListGroup>
     </>

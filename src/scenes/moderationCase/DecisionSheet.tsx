@@ -20,12 +20,17 @@ function FaultyPlayerChoice({draft}: {draft: DecisionDraft}) {
     label: player.displayName,
     description: translateMessage('moderation.case.penalty'),
   }));
-  const nobodyOption = {value: null, label: translateMessage('moderation.case.nobody')};
+  const nobodyOption = {
+    value: null,
+    label: translateMessage('moderation.case.nobody'),
+  };
   return (
     <Field label={label}>
       <OptionList<string | null>
         label={label}
-        options={draft.isVoid ? [...playerOptions, nobodyOption] : playerOptions}
+        options={
+          draft.isVoid ? [...playerOptions, nobodyOption] : playerOptions
+        }
         value={draft.faultyPlayerId}
         onChange={draft.setFaultyPlayerId}
       />
@@ -48,25 +53,40 @@ function ReportChoice({draft}: {draft: DecisionDraft}) {
   );
 }
 
-export function DecisionSheet({detail, viewModel, action}: CaseSectionProps & {action: ModerationAction}) {
+export function DecisionSheet({
+  detail,
+  viewModel,
+  action,
+}: CaseSectionProps & {action: ModerationAction}) {
   const draft = useDecisionDraft(detail, action);
   const [firstParty] = detail.summary.parties;
   const matchCount = draft.matchIds.length;
   return (
     <ModerationSheet
       action={action}
-      label={matchCount > 1 ? translateMessage('moderation.record.voidSelected', {count: matchCount}) : undefined}
+      label={
+        matchCount > 1
+          ? translateMessage('moderation.record.voidSelected', {
+              count: matchCount,
+            })
+          : undefined
+      }
       isDisabled={!draft.isComplete}
       isLoading={viewModel.isDeciding}
       onSubmit={reason => viewModel.decideCase({...draft.request, reason})}
       onClose={() => viewModel.setAction(undefined)}>
       <Text variant="bodyStrong">{formatCaseSubject(detail.summary)}</Text>
-      {draft.canChooseMatches && firstParty && <MatchChoice draft={draft} playerId={firstParty.id} />}
+      {draft.canChooseMatches && firstParty && (
+        <MatchChoice draft={draft} playerId={firstParty.id} />
+      )}
       {matchCount > 0 && <VoidPreviewSection query={draft.previewQuery} />}
       {draft.hasFaultyPlayer && <FaultyPlayerChoice draft={draft} />}
       {draft.otherReports.length > 0 && <ReportChoice draft={draft} />}
       {draft.organizerChoice && (
-        <SearchChoice {...draft.organizerChoice} label={translateMessage('moderation.case.newOrganizer')} />
+        <SearchChoice
+          {...draft.organizerChoice}
+          label={translateMessage('moderation.case.newOrganizer')}
+        />
       )}
     </ModerationSheet>
   );

@@ -20,17 +20,30 @@ interface MatchChoiceProps {
 export function MatchChoice({draft, playerId}: MatchChoiceProps) {
   const {voidableMatches, matchIds, setMatchIds} = draft;
   const [isExpanded, setIsExpanded] = useState(matchIds.length === 0);
-  const unselectedIds = voidableMatches.map(({id}) => id).filter(id => !matchIds.includes(id));
+  const unselectedIds = voidableMatches
+    .map(({id}) => id)
+    .filter(id => !matchIds.includes(id));
 
   if (!isExpanded) {
     return (
       unselectedIds.length > 0 && (
-        <Button variant="outline" icon="playlist-plus" label={translateMessage('moderation.case.voidMore')} onPress={() => setIsExpanded(true)} />
+        <Button
+          variant="outline"
+          icon="playlist-plus"
+          label={translateMessage('moderation.case.voidMore')}
+          onPress={() => setIsExpanded(true)}
+        />
       )
     );
   }
   if (voidableMatches.length === 0) {
-    return <EmptyState isCompact illustration="rack" title={translateMessage('moderation.record.noMatches')} />;
+    return (
+      <EmptyState
+        isCompact
+        illustration="rack"
+        title={translateMessage('moderation.record.noMatches')}
+      />
+    );
   }
   return (
     <>

@@ -18,17 +18,33 @@ interface Statement {
   author?: PlayerSummary;
 }
 
-function listResultStatements({match, parties, disputeReason}: CaseSummary): Statement[] {
+function listResultStatements({
+  match,
+  parties,
+  disputeReason,
+}: CaseSummary): Statement[] {
   const steps = [
-    {key: 'reportedBy', authorId: match?.reporterId, time: match?.reportedAt, text: null},
-    {key: 'disputedBy', authorId: match?.confirmerId, time: match?.disputedAt, text: disputeReason},
+    {
+      key: 'reportedBy',
+      authorId: match?.reporterId,
+      time: match?.reportedAt,
+      text: null,
+    },
+    {
+      key: 'disputedBy',
+      authorId: match?.confirmerId,
+      time: match?.disputedAt,
+      text: disputeReason,
+    },
   ] as const;
   return steps.flatMap(({key, authorId, time, text}) => {
     const author = parties.find(({id}) => id === authorId);
     if (!author || !time) {
       return [];
     }
-    const title = translateMessage(`moderation.case.${key}`, {name: author.displayName});
+    const title = translateMessage(`moderation.case.${key}`, {
+      name: author.displayName,
+    });
     return [{key, title, time, text, author}];
   });
 }
@@ -45,7 +61,10 @@ function listReportStatements({reports}: CaseSummary): Statement[] {
 }
 
 export function StatementSection({summary}: {summary: CaseSummary}) {
-  const statements = [...listResultStatements(summary), ...listReportStatements(summary)];
+  const statements = [
+    ...listResultStatements(summary),
+    ...listReportStatements(summary),
+  ];
   if (statements.length === 0) {
     return null;
   }
@@ -56,10 +75,16 @@ export function StatementSection({summary}: {summary: CaseSummary}) {
         {statements.map(({key, title, time, text, author}) => (
           <Column key={key} gap="sm">
             <Row>
-              {author ? <Avatar player={author} size={32} /> : <Icon name="incognito-circle" size={32} tone="mutedText" />}
+              {author ? (
+                <Avatar player={author} size={32} />
+              ) : (
+                <Icon name="incognito-circle" size={32} tone="mutedText" />
+              )}
               <Column isFlexible>
                 <Text variant="bodyStrong">{title}</Text>
-                <Text variant="small" tone="mutedText">{formatDateTime(time)}</Text>
+                <Text variant="small" tone="mutedText">
+                  {formatDateTime(time)}
+                </Text>
               </Column>
             </Row>
             <Quote text={text} />

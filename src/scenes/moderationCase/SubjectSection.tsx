@@ -26,10 +26,17 @@ function ClubSubject({club}: {club: Club}) {
           title={club.address ?? translateMessage('moderation.case.noAddress')}
           subtitle={[city.name, city.region].filter(Boolean).join(', ')}
         />
-        {tables !== null && <ListRow icon="billiards-rack" title={translateMessage('clubs.tables', {count: tables})} />}
+        {tables !== null && (
+          <ListRow
+            icon="billiards-rack"
+            title={translateMessage('clubs.tables', {count: tables})}
+          />
+        )}
         <ListRow
           icon="crosshairs-gps"
-          title={translateMessage(isPinned ? 'moderation.case.pinned' : 'moderation.case.notPinned')}
+          title={translateMessage(
+            isPinned ? 'moderation.case.pinned' : 'moderation.case.notPinned',
+          )}
           subtitle={isPinned && `${lat.toFixed(4)}, ${lng.toFixed(4)}`}
         />
       </ListGroup>
@@ -37,16 +44,25 @@ function ClubSubject({club}: {club: Club}) {
   );
 }
 
-function EventSubject({event, isTournament}: {event: CaseEvent; isTournament: boolean}) {
+function EventSubject({
+  event,
+  isTournament,
+}: {
+  event: CaseEvent;
+  isTournament: boolean;
+}) {
   const navigation = useNavigation();
-  const openTournament = () => navigation.navigate('TournamentDetail', {tournamentId: event.id});
+  const openTournament = () =>
+    navigation.navigate('TournamentDetail', {tournamentId: event.id});
   return (
     <Card isGlowing onPress={isTournament ? openTournament : undefined}>
       <EventSummary
         gameType={event.gameType}
         title={event.name}
         subtitle={`${translateMessage(`gameTypes.${event.gameType}`)} · ${event.city.name}`}
-        trailing={isTournament && <Icon name="chevron-right" tone="mutedText" />}
+        trailing={
+          isTournament && <Icon name="chevron-right" tone="mutedText" />
+        }
       />
     </Card>
   );
@@ -58,15 +74,23 @@ export function SubjectSection({detail, viewModel}: CaseSectionProps) {
   return (
     <>
       {club && <ClubSubject club={club} />}
-      {event && <EventSubject event={event} isTournament={kind === 'tournament'} />}
+      {event && (
+        <EventSubject event={event} isTournament={kind === 'tournament'} />
+      )}
       {match && (
         <>
-          <MatchScoreCard match={match} playerId={match.playerAId} onPressPlayer={viewModel.openRecord} />
+          <MatchScoreCard
+            match={match}
+            playerId={match.playerAId}
+            onPressPlayer={viewModel.openRecord}
+          />
           <ListGroup>
             <ListRow
               icon="calendar"
               title={translateMessage('moderation.case.openMatch')}
-              subtitle={[formatDateTime(match.playedAt), match.club?.name].filter(Boolean).join(' · ')}
+              subtitle={[formatDateTime(match.playedAt), match.club?.name]
+                .filter(Boolean)
+                .join(' · ')}
               onPress={() => viewModel.openMatch(match.id)}
             />
           </ListGroup>

@@ -11,7 +11,11 @@ import {formatRelativeTime, translateMessage} from '@/i18n';
 import {formatCaseCause, formatCaseSubject} from '@/i18n/moderation';
 import type {SceneProps} from '@/navigation/types';
 
-import {DecisionSection, MatchSection, PartySection} from './BackgroundSections';
+import {
+  DecisionSection,
+  MatchSection,
+  PartySection,
+} from './BackgroundSections';
 import {DecisionSheet} from './DecisionSheet';
 import {StatementSection} from './StatementSection';
 import {SubjectSection} from './SubjectSection';
@@ -19,14 +23,25 @@ import {useModerationCaseViewModel} from './useModerationCaseViewModel';
 
 function CaseNotice({summary}: {summary: CaseSummary}) {
   if (!summary.isOpen) {
-    return <Banner tone="positive" message={translateMessage('moderation.case.closed')} />;
+    return (
+      <Banner
+        tone="positive"
+        message={translateMessage('moderation.case.closed')}
+      />
+    );
   }
   if (summary.isOwn) {
     return <Banner message={translateMessage('moderation.case.own')} />;
   }
   const cause = formatCaseCause(summary);
-  const title = translateMessage('moderation.case.opened', {time: formatRelativeTime(summary.openedAt)});
-  return cause !== undefined && <Banner tone="warning" title={title} message={cause} />;
+  const title = translateMessage('moderation.case.opened', {
+    time: formatRelativeTime(summary.openedAt),
+  });
+  return (
+    cause !== undefined && (
+      <Banner tone="warning" title={title} message={cause} />
+    )
+  );
 }
 
 export function ModerationCaseScene(props: SceneProps<'ModerationCase'>) {
@@ -39,7 +54,10 @@ export function ModerationCaseScene(props: SceneProps<'ModerationCase'>) {
         <EmptyState
           illustration="shield"
           title={translateMessage('moderation.case.goneTitle')}
-          action={{label: translateMessage('moderation.case.backToQueue'), onPress: viewModel.openQueue}}
+          action={{
+            label: translateMessage('moderation.case.backToQueue'),
+            onPress: viewModel.openQueue,
+          }}
         />
       </Screen>
     );
@@ -79,7 +97,13 @@ export function ModerationCaseScene(props: SceneProps<'ModerationCase'>) {
               actions={buildSheetActions(detail.actions, viewModel.setAction)}
               onClose={() => viewModel.setIsMenuVisible(false)}
             />
-            {action && <DecisionSheet detail={detail} viewModel={viewModel} action={action} />}
+            {action && (
+              <DecisionSheet
+                detail={detail}
+                viewModel={viewModel}
+                action={action}
+              />
+            )}
           </>
         )}
       </QueryBoundary>

@@ -1,7 +1,11 @@
 import {skipToken} from '@reduxjs/toolkit/query';
 import {useState} from 'react';
 
-import {type CaseDetail, type ModerationAction, useSearchPlayersQuery} from '@/data/api';
+import {
+  type CaseDetail,
+  type ModerationAction,
+  useSearchPlayersQuery,
+} from '@/data/api';
 import {useVoidPreview} from '@/data/moderation/useVoidPreview';
 import {useAccount} from '@/data/session/hooks';
 import {canVoidMatch, toggleId} from '@/utils/moderation';
@@ -12,11 +16,18 @@ const CANDIDATE_COUNT = 5;
 function useOrganizerChoice({summary}: CaseDetail, isActive: boolean) {
   const [searchText, setSearchText] = useState('');
   const [chosenId, setChosenId] = useState<string>();
-  const search = {query: useDebouncedValue(searchText.trim()), limit: CANDIDATE_COUNT};
+  const search = {
+    query: useDebouncedValue(searchText.trim()),
+    limit: CANDIDATE_COUNT,
+  };
   const query = useSearchPlayersQuery(isActive ? search : skipToken);
   const options = (query.currentData?.items ?? [])
     .filter(player => !summary.parties.some(({id}) => id === player.id))
-    .map(player => ({value: player.id, label: player.displayName, description: player.cityName}));
+    .map(player => ({
+      value: player.id,
+      label: player.displayName,
+      description: player.cityName,
+    }));
   return {
     query,
     options,
@@ -39,10 +50,12 @@ export function useDecisionDraft(detail: CaseDetail, action: ModerationAction) {
   const faultyCandidates = records
     .filter(record => isVoid || record.actions.includes(action))
     .map(record => record.player);
-  const [faultyPlayerId, setFaultyPlayerId] = useState<string | null | undefined>(
-    faultyCandidates.length === 1 ? faultyCandidates[0]?.id : undefined,
+  const [faultyPlayerId, setFaultyPlayerId] = useState<
+    string | null | undefined
+  >(faultyCandidates.length === 1 ? faultyCandidates[0]?.id : undefined);
+  const [matchIds, setMatchIds] = useState(
+    isVoid && summary.match ? [summary.match.id] : [],
   );
-  const [matchIds, setMatchIds] = useState(isVoid && summary.match ? [summary.match.id] : []);
   // A report that arrives while the sheet is open stays unselected, so none closes unread.
   const [reportIds, setReportIds] = useState(summary.reports.map(({id}) => id));
   const previewQuery = useVoidPreview(matchIds);
@@ -63,11 +76,18 @@ export function useDecisionDraft(detail: CaseDetail, action: ModerationAction) {
     setFaultyPlayerId,
     otherReports: summary.reports.filter(({id}) => id !== summary.id),
     reportIds,
-    toggleReport: (reportId: string) => setReportIds(toggleId(reportIds, reportId)),
+    toggleReport: (reportId: string) =>
+      setReportIds(toggleId(reportIds, reportId)),
     organizerChoice: isReassignment ? organizerChoice : undefined,
     isComplete:
-      (!needsPlayer || playerId !== undefined) && (!isVoid || previewQuery.currentData !== undefined),
-    request: {action, matchIds, reportIds, playerId: needsPlayer ? playerId : undefined},
+      (!needsPlayer || playerId !== undefined) &&
+      (!isVoid || previewQuery.currentData !== undefined),
+    request: {
+      action,
+      matchIds,
+      reportIds,
+      playerId: needsPlayer ? playerId : undefined,
+    },
   };
 }
 

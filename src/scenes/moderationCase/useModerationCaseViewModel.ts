@@ -1,5 +1,6 @@
 import {useState} from 'react';
 
+import {isRefused} from '@/components/QueryBoundary/queryStatus';
 import {
   type CaseDetail,
   type DecisionRequest,
@@ -11,14 +12,18 @@ import {useSubmit} from '@/data/useSubmit';
 import {translateMessage} from '@/i18n';
 import type {SceneProps} from '@/navigation/types';
 
-export function useModerationCaseViewModel({navigation, route}: SceneProps<'ModerationCase'>) {
+export function useModerationCaseViewModel({
+  navigation,
+  route,
+}: SceneProps<'ModerationCase'>) {
   // A link with an unknown kind has none. The lookup of its id as a dispute then finds nothing.
   const {caseId, kind = 'dispute'} = route.params;
   const query = useGetModerationCaseQuery({caseId, kind});
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const [action, setAction] = useState<ModerationAction>();
   const decision = useSubmit(useDecideModerationCaseMutation(), {
-    successMessage: action && translateMessage(`moderationActions.${action}.done`),
+    successMessage:
+      action && translateMessage(`moderationActions.${action}.done`),
     onSuccess() {
       setAction(undefined);
       navigation.goBack();
@@ -34,7 +39,7 @@ export function useModerationCaseViewModel({navigation, route}: SceneProps<'Mode
   return {
     query,
     title: translateMessage(`moderation.kinds.${kind}.name`),
-    isGone: query.isError && query.error.status === 404,
+    isGone: isRefused(query),
     isMenuVisible,
     setIsMenuVisible,
     action,
@@ -43,7 +48,8 @@ export function useModerationCaseViewModel({navigation, route}: SceneProps<'Mode
     decideCase: (request: Omit<DecisionRequest, 'kind'>) =>
       decision.submit({caseId, decisionRequest: {...request, kind}}),
     openQueue: () => navigation.popTo('ModerationQueue'),
-    openRecord: (playerId: string) => navigation.push('ModerationRecord', {playerId}),
+    openRecord: (playerId: string) =>
+      navigation.push('ModerationRecord', {playerId}),
     openMatch: (matchId: string) => navigation.push('MatchDetail', {matchId}),
   };
 }

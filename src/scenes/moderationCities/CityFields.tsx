@@ -7,7 +7,10 @@ import {translateMessage} from '@/i18n';
 
 import type {CityForm} from './useCityChange';
 
-interface CityTextFieldProps extends Omit<ComponentProps<typeof TextField>, 'label'> {
+interface CityTextFieldProps extends Omit<
+  ComponentProps<typeof TextField>,
+  'label'
+> {
   control: Control<CityForm>;
   name: keyof CityForm;
   validate?: (text: string) => true | string;
@@ -17,14 +20,24 @@ const LIMITS = schemaLimits.CityEditRequest;
 
 function validateName(text: string): true | string {
   const count = LIMITS.name.minLength;
-  return text.trim().length >= count || translateMessage('common.tooShort', {count});
+  return (
+    text.trim().length >= count || translateMessage('common.tooShort', {count})
+  );
 }
 
 function validateCountry(text: string): true | string {
-  return /^([a-z]{2})?$/i.test(text) || translateMessage('moderation.cities.countryError');
+  return (
+    /^([a-z]{2})?$/i.test(text) ||
+    translateMessage('moderation.cities.countryError')
+  );
 }
 
-function CityTextField({control, name, validate, ...input}: CityTextFieldProps) {
+function CityTextField({
+  control,
+  name,
+  validate,
+  ...input
+}: CityTextFieldProps) {
   const {field, fieldState} = useController({control, name, rules: {validate}});
   return (
     <TextField
@@ -41,10 +54,32 @@ function CityTextField({control, name, validate, ...input}: CityTextFieldProps) 
 export function CityFields({control}: {control: Control<CityForm>}) {
   return (
     <>
-      <CityTextField control={control} name="name" autoCapitalize="words" maxLength={LIMITS.name.maxLength} validate={validateName} />
-      <CityTextField control={control} name="region" autoCapitalize="words" maxLength={LIMITS.region.maxLength} />
-      <CityTextField control={control} name="country" autoCapitalize="characters" maxLength={2} validate={validateCountry} />
-      <CityTextField control={control} name="timeZone" autoCapitalize="none" hint={translateMessage('moderation.cities.timeZoneHint')} />
+      <CityTextField
+        control={control}
+        name="name"
+        autoCapitalize="words"
+        maxLength={LIMITS.name.maxLength}
+        validate={validateName}
+      />
+      <CityTextField
+        control={control}
+        name="region"
+        autoCapitalize="words"
+        maxLength={LIMITS.region.maxLength}
+      />
+      <CityTextField
+        control={control}
+        name="country"
+        autoCapitalize="characters"
+        maxLength={2}
+        validate={validateCountry}
+      />
+      <CityTextField
+        control={control}
+        name="timeZone"
+        autoCapitalize="none"
+        hint={translateMessage('moderation.cities.timeZoneHint')}
+      />
     </>
   );
 }

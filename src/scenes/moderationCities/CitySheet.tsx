@@ -15,7 +15,15 @@ interface CitySheetProps {
 
 /** An edit to the name of an existing city turns into a merge, and keeps the typed reason. */
 export function CitySheet({change, onClose}: CitySheetProps) {
-  const {action, control, isDirty, target, targetChoice, isSubmitting, submitChange} = useCityChange(change, onClose);
+  const {
+    action,
+    control,
+    isDirty,
+    target,
+    targetChoice,
+    isSubmitting,
+    submitChange,
+  } = useCityChange(change, onClose);
   const isMerge = action === 'merge_city';
   return (
     <ModerationSheet
@@ -28,7 +36,10 @@ export function CitySheet({change, onClose}: CitySheetProps) {
       {isMerge ? (
         <>
           <Text variant="bodyStrong">{change.city.name}</Text>
-          <SearchChoice {...targetChoice} label={translateMessage('moderation.cities.mergeTarget')} />
+          <SearchChoice
+            {...targetChoice}
+            label={translateMessage('moderation.cities.mergeTarget')}
+          />
         </>
       ) : (
         <CityFields control={control} />
@@ -36,7 +47,10 @@ export function CitySheet({change, onClose}: CitySheetProps) {
       {target && (
         <Banner
           tone="warning"
-          message={translateMessage('moderation.cities.mergeSummary', {source: change.city.name, target: target.name})}
+          message={translateMessage('moderation.cities.mergeSummary', {
+            source: change.city.name,
+            target: target.name,
+          })}
         />
       )}
     </ModerationSheet>

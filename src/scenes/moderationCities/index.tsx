@@ -10,12 +10,26 @@ import {translateMessage} from '@/i18n';
 
 import {CitySheet} from './CitySheet';
 import {describeCity} from './describeCity';
-import {CITY_ACTIONS, useModerationCitiesViewModel} from './useModerationCitiesViewModel';
+import {
+  CITY_ACTIONS,
+  useModerationCitiesViewModel,
+} from './useModerationCitiesViewModel';
 
 export function ModerationCitiesScene() {
-  const {query, cities, searchText, setSearchText, menuCity, setMenuCity, change, setChange} = useModerationCitiesViewModel();
+  const {
+    query,
+    cities,
+    searchText,
+    setSearchText,
+    menuCity,
+    setMenuCity,
+    change,
+    setChange,
+  } = useModerationCitiesViewModel();
   return (
-    <Screen isScrollable={false} title={translateMessage('moderation.cities.title')}>
+    <Screen
+      isScrollable={false}
+      title={translateMessage('moderation.cities.title')}>
       <SearchField
         label={translateMessage('moderation.cities.search')}
         value={searchText}
@@ -30,22 +44,35 @@ export function ModerationCitiesScene() {
           <EmptyState
             illustration="map"
             title={translateMessage('moderation.cities.emptyTitle')}
-            action={{label: translateMessage('common.clearSearch'), variant: 'outline', onPress: () => setSearchText('')}}
+            action={{
+              label: translateMessage('common.clearSearch'),
+              variant: 'outline',
+              onPress: () => setSearchText(''),
+            }}
           />
         }
         renderItem={usage => (
-          <ListRow icon="city-variant-outline" title={usage.city.name} subtitle={describeCity(usage)} onPress={() => setMenuCity(usage.city)} />
+          <ListRow
+            icon="city-variant-outline"
+            title={usage.city.name}
+            subtitle={describeCity(usage)}
+            onPress={() => setMenuCity(usage.city)}
+          />
         )}
       />
       {menuCity && (
         <ActionSheet
           isVisible
           title={menuCity.name}
-          actions={buildSheetActions(CITY_ACTIONS, action => setChange({city: menuCity, action}))}
+          actions={buildSheetActions(CITY_ACTIONS, action =>
+            setChange({city: menuCity, action}),
+          )}
           onClose={() => setMenuCity(undefined)}
         />
       )}
-      {change && <CitySheet change={change} onClose={() => setChange(undefined)} />}
+      {change && (
+        <CitySheet change={change} onClose={() => setChange(undefined)} />
+      )}
     </Screen>
   );
 }

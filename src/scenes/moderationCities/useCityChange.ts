@@ -2,7 +2,11 @@ import {skipToken} from '@reduxjs/toolkit/query';
 import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 
-import {useEditCityMutation, useListCityUsageQuery, useMergeCityMutation} from '@/data/api';
+import {
+  useEditCityMutation,
+  useListCityUsageQuery,
+  useMergeCityMutation,
+} from '@/data/api';
 import {showFieldErrors} from '@/data/api/formErrors';
 import {useSubmit} from '@/data/useSubmit';
 import {translateMessage} from '@/i18n';
@@ -16,16 +20,30 @@ const TARGET_COUNT = 6;
 
 export type CityForm = Record<(typeof FIELD_NAMES)[number], string>;
 
-export function useCityChange({city, action: initialAction}: CityChange, onDone: () => void) {
+export function useCityChange(
+  {city, action: initialAction}: CityChange,
+  onDone: () => void,
+) {
   const [action, setAction] = useState(initialAction);
   const [searchText, setSearchText] = useState('');
   const [targetId, setTargetId] = useState<unknown>();
   const form = useForm<CityForm>({
-    defaultValues: {name: city.name, region: city.region ?? '', country: city.country ?? '', timeZone: city.timeZone},
+    defaultValues: {
+      name: city.name,
+      region: city.region ?? '',
+      country: city.country ?? '',
+      timeZone: city.timeZone,
+    },
   });
-  const search = {query: useDebouncedValue(searchText.trim()), limit: TARGET_COUNT};
-  const query = useListCityUsageQuery(action === 'merge_city' ? search : skipToken);
-  const candidates = query.currentData?.items.filter(usage => usage.city.id !== city.id) ?? [];
+  const search = {
+    query: useDebouncedValue(searchText.trim()),
+    limit: TARGET_COUNT,
+  };
+  const query = useListCityUsageQuery(
+    action === 'merge_city' ? search : skipToken,
+  );
+  const candidates =
+    query.currentData?.items.filter(usage => usage.city.id !== city.id) ?? [];
   const target = candidates.find(usage => usage.city.id === targetId)?.city;
 
   const editing = useSubmit(useEditCityMutation(), {
@@ -49,13 +67,25 @@ export function useCityChange({city, action: initialAction}: CityChange, onDone:
     return form.handleSubmit(({name, region, country, timeZone}) =>
       editing.submit({
         cityId: city.id,
-        cityEditRequest: {reason, name, region, country: country.toUpperCase() || null, timeZone: timeZone.trim()},
+        cityEditRequest: {
+          reason,
+          name,
+          region,
+          country: country.toUpperCase() || null,
+          timeZone: timeZone.trim(),
+        },
       }),
     )();
   }
 
   function submitMerge(reason: string) {
-    return target && merging.submit({cityId: city.id, cityMergeRequest: {reason, targetCityId: target.id}});
+    return (
+      target &&
+      merging.submit({
+        cityId: city.id,
+        cityMergeRequest: {reason, targetCityId: target.id},
+      })
+    );
   }
 
   return {
@@ -67,7 +97,11 @@ export function useCityChange({city, action: initialAction}: CityChange, onDone:
       query,
       searchText,
       onChangeSearchText: setSearchText,
-      options: candidates.map(usage => ({value: usage.city.id, label: usage.city.name, description: describeCity(usage)})),
+      options: candidates.map(usage => ({
+        value: usage.city.id,
+        label: usage.city.name,
+        description: describeCity(usage),
+      })),
       value: target?.id,
       onChange: setTargetId,
     },

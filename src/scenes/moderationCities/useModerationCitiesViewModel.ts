@@ -16,6 +16,17 @@ export function useModerationCitiesViewModel() {
   const [searchText, setSearchText] = useState('');
   const [menuCity, setMenuCity] = useState<City>();
   const [change, setChange] = useState<CityChange>();
-  const query = useCityUsagePagesInfiniteQuery({query: useDebouncedValue(searchText.trim())});
-  return {query, cities: usePageItems(query), searchText, setSearchText, menuCity, setMenuCity, change, setChange};
+  const query = useCityUsagePagesInfiniteQuery({
+    query: useDebouncedValue(searchText.trim()),
+  });
+  return {
+    query,
+    cities: usePageItems(query),
+    searchText,
+    setSearchText,
+    menuCity,
+    setMenuCity,
+    change,
+    setChange,
+  };
 }

@@ -33,7 +33,9 @@ function formatExcerpt(summary: CaseSummary): string | undefined {
   if (club) {
     return [club.address, club.city.name].filter(Boolean).join(', ');
   }
-  return formatCaseCause(summary) ?? reports[0]?.reason ?? disputeReason ?? undefined;
+  return (
+    formatCaseCause(summary) ?? reports[0]?.reason ?? disputeReason ?? undefined
+  );
 }
 
 function CasePicture({match, event, club, parties: [party]}: CaseSummary) {
@@ -52,14 +54,17 @@ export function CaseCard({summary, onPress}: CaseCardProps) {
   const excerpt = formatExcerpt(summary);
   const kindLabel =
     reports.length > 1
-      ? translateMessage('moderation.queue.reportCount', {count: reports.length})
+      ? translateMessage('moderation.queue.reportCount', {
+          count: reports.length,
+        })
       : translateMessage(`moderation.kinds.${kind}.name`);
   return (
     <Card onPress={onPress}>
       <Row gap="sm" justify="space-between" isWrapping>
         <Tag {...KIND_TAGS[kind]} label={kindLabel} />
         <Text variant="small" tone="mutedText">
-          {summary.isOwn && `${translateMessage('moderation.queue.ownCase')} · `}
+          {summary.isOwn &&
+            `${translateMessage('moderation.queue.ownCase')} · `}
           {formatRelativeTime(summary.openedAt)}
         </Text>
       </Row>
@@ -68,7 +73,9 @@ export function CaseCard({summary, onPress}: CaseCardProps) {
         <Column isFlexible>
           <Text variant="bodyStrong">{formatCaseSubject(summary)}</Text>
           {excerpt !== undefined && (
-            <Text variant="small" tone="mutedText" numberOfLines={2}>{excerpt}</Text>
+            <Text variant="small" tone="mutedText" numberOfLines={2}>
+              {excerpt}
+            </Text>
           )}
         </Column>
         <Icon name="chevron-right" tone="mutedText" />

@@ -20,11 +20,28 @@ export function ModerationQueueScene(props: SceneProps<'ModerationQueue'>) {
   const header = (
     <>
       <Row gap="sm" align="stretch">
-        <Button isFlexible variant="outline" icon="history" label={translateMessage('moderation.audit.title')} onPress={viewModel.openAuditLog} />
-        <Button isFlexible variant="outline" icon="city-variant-outline" label={translateMessage('moderation.cities.title')} onPress={viewModel.openCities} />
+        <Button
+          isFlexible
+          variant="outline"
+          icon="history"
+          label={translateMessage('moderation.audit.title')}
+          onPress={viewModel.openAuditLog}
+        />
+        <Button
+          isFlexible
+          variant="outline"
+          icon="city-variant-outline"
+          label={translateMessage('moderation.cities.title')}
+          onPress={viewModel.openCities}
+        />
       </Row>
       {viewModel.hasFilters && (
-        <ChipRow<typeof kind> label={translateMessage('moderation.queue.filter')} options={viewModel.filterOptions} value={kind} onChange={setKind} />
+        <ChipRow<typeof kind>
+          label={translateMessage('moderation.queue.filter')}
+          options={viewModel.filterOptions}
+          value={kind}
+          onChange={setKind}
+        />
       )}
     </>
   );
@@ -32,7 +49,10 @@ export function ModerationQueueScene(props: SceneProps<'ModerationQueue'>) {
     <EmptyState
       illustration="shield"
       title={translateMessage('moderation.queue.emptyFilterTitle')}
-      action={{label: translateMessage('moderation.queue.showAll'), onPress: () => setKind(undefined)}}
+      action={{
+        label: translateMessage('moderation.queue.showAll'),
+        onPress: () => setKind(undefined),
+      }}
     />
   ) : (
     <EmptyState
@@ -42,7 +62,9 @@ export function ModerationQueueScene(props: SceneProps<'ModerationQueue'>) {
     />
   );
   return (
-    <Screen isScrollable={false} title={translateMessage('moderation.queue.title')}>
+    <Screen
+      isScrollable={false}
+      title={translateMessage('moderation.queue.title')}>
       <PagedList
         appearance="cards"
         query={viewModel.query}
@@ -50,8 +72,19 @@ export function ModerationQueueScene(props: SceneProps<'ModerationQueue'>) {
         getKey={summary => `${summary.kind}:${summary.id}`}
         header={header}
         empty={empty}
-        skeleton={<Column gap="md">{SKELETON_KEYS.map(key => <CardSkeleton key={key} height={124} />)}</Column>}
-        renderItem={summary => <CaseCard summary={summary} onPress={() => viewModel.openCase(summary)} />}
+        skeleton={
+          <Column gap="md">
+            {SKELETON_KEYS.map(key => (
+              <CardSkeleton key={key} height={124} />
+            ))}
+          </Column>
+        }
+        renderItem={summary => (
+          <CaseCard
+            summary={summary}
+            onPress={() => viewModel.openCase(summary)}
+          />
+        )}
       />
     </Screen>
   );

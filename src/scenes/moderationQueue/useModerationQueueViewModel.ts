@@ -6,7 +6,9 @@ import {useCasePagesInfiniteQuery} from '@/data/moderation/moderationApi';
 import {translateMessage} from '@/i18n';
 import type {SceneProps} from '@/navigation/types';
 
-export function useModerationQueueViewModel({navigation}: SceneProps<'ModerationQueue'>) {
+export function useModerationQueueViewModel({
+  navigation,
+}: SceneProps<'ModerationQueue'>) {
   const [kind, setKind] = useState<CaseKind>();
   const query = useCasePagesInfiniteQuery({kind});
   // `data` keeps the previous filter's counts while the next one loads.
@@ -26,11 +28,17 @@ export function useModerationQueueViewModel({navigation}: SceneProps<'Moderation
     setKind,
     hasFilters: kindOptions.length > 0,
     filterOptions: [
-      {value: undefined, label: `${translateMessage('common.all')} · ${totalCount}`},
+      {
+        value: undefined,
+        label: `${translateMessage('common.all')} · ${totalCount}`,
+      },
       ...kindOptions,
     ],
     openCase: (summary: CaseSummary) =>
-      navigation.navigate('ModerationCase', {kind: summary.kind, caseId: summary.id}),
+      navigation.navigate('ModerationCase', {
+        kind: summary.kind,
+        caseId: summary.id,
+      }),
     openCities: () => navigation.navigate('ModerationCities'),
     openAuditLog: () => navigation.navigate('AuditLog'),
   };

@@ -17,21 +17,37 @@ export function RecordHeader({record, viewModel}: RecordSectionProps) {
   };
   return (
     <>
-      <PlayerRecordCard isGlowing record={record} onPress={record.player.isDeleted ? undefined : viewModel.openProfile} />
+      <PlayerRecordCard
+        isGlowing
+        record={record}
+        onPress={record.player.isDeleted ? undefined : viewModel.openProfile}
+      />
       {record.history.length > 0 && (
         <>
-          <SectionHeader title={translateMessage('moderation.record.history')} />
+          <SectionHeader
+            title={translateMessage('moderation.record.history')}
+          />
           <ListGroup>
             {record.history.map(({player: _player, ...decision}) => {
               const {id, matchId} = decision;
-              return <DecisionRow key={id} decision={decision} onPress={matchId === null ? undefined : () => openMatch(matchId)} />;
+              return (
+                <DecisionRow
+                  key={id}
+                  decision={decision}
+                  onPress={
+                    matchId === null ? undefined : () => openMatch(matchId)
+                  }
+                />
+              );
             })}
           </ListGroup>
         </>
       )}
       {record.penalties.length > 0 && (
         <>
-          <SectionHeader title={translateMessage('moderation.record.penalties')} />
+          <SectionHeader
+            title={translateMessage('moderation.record.penalties')}
+          />
           <ListGroup>
             {record.penalties.map(penalty => (
               <PenaltyRow
@@ -45,7 +61,9 @@ export function RecordHeader({record, viewModel}: RecordSectionProps) {
                       variant="outline"
                       size="small"
                       label={translateMessage('moderation.record.reverse')}
-                      onPress={() => viewModel.setSheet({type: 'penalty', penalty})}
+                      onPress={() =>
+                        viewModel.setSheet({type: 'penalty', penalty})
+                      }
                     />
                   )
                 }
@@ -56,7 +74,11 @@ export function RecordHeader({record, viewModel}: RecordSectionProps) {
       )}
       <SectionHeader
         title={translateMessage('moderation.record.matches')}
-        action={selection.isAvailable && !selection.isActive ? selectAction : undefined}
+        action={
+          selection.isAvailable && !selection.isActive
+            ? selectAction
+            : undefined
+        }
       />
     </>
   );

@@ -8,16 +8,28 @@ import {translateMessage} from '@/i18n';
 import type {RecordSectionProps} from './useModerationRecordViewModel';
 
 export function RecordSheets({record, viewModel}: RecordSectionProps) {
-  const {sheet, closeSheet, playerId, playerAction, penaltyReversal, voiding, previewQuery} = viewModel;
+  const {
+    sheet,
+    closeSheet,
+    playerId,
+    playerAction,
+    penaltyReversal,
+    voiding,
+    previewQuery,
+  } = viewModel;
   const {matchIds} = viewModel.selection;
-  const playerName = <Text variant="bodyStrong">{record.player.displayName}</Text>;
+  const playerName = (
+    <Text variant="bodyStrong">{record.player.displayName}</Text>
+  );
   switch (sheet?.type) {
     case 'menu':
       return (
         <ActionSheet
           isVisible
           title={record.player.displayName}
-          actions={buildSheetActions(record.actions, action => viewModel.setSheet({type: 'playerAction', action}))}
+          actions={buildSheetActions(record.actions, action =>
+            viewModel.setSheet({type: 'playerAction', action}),
+          )}
           onClose={closeSheet}
         />
       );
@@ -26,7 +38,12 @@ export function RecordSheets({record, viewModel}: RecordSectionProps) {
         <ModerationSheet
           action={sheet.action}
           isLoading={playerAction.isSubmitting}
-          onSubmit={reason => playerAction.submit({playerId, playerActionRequest: {action: sheet.action, reason}})}
+          onSubmit={reason =>
+            playerAction.submit({
+              playerId,
+              playerActionRequest: {action: sheet.action, reason},
+            })
+          }
           onClose={closeSheet}>
           {playerName}
         </ModerationSheet>
@@ -36,7 +53,12 @@ export function RecordSheets({record, viewModel}: RecordSectionProps) {
         <ModerationSheet
           action="reverse_penalty"
           isLoading={penaltyReversal.isSubmitting}
-          onSubmit={reason => penaltyReversal.submit({penaltyId: sheet.penalty.id, moderationReason: {reason}})}
+          onSubmit={reason =>
+            penaltyReversal.submit({
+              penaltyId: sheet.penalty.id,
+              moderationReason: {reason},
+            })
+          }
           onClose={closeSheet}>
           {playerName}
         </ModerationSheet>
@@ -45,7 +67,9 @@ export function RecordSheets({record, viewModel}: RecordSectionProps) {
       return (
         <ModerationSheet
           action="void_match"
-          label={translateMessage('moderation.record.voidSelected', {count: matchIds.length})}
+          label={translateMessage('moderation.record.voidSelected', {
+            count: matchIds.length,
+          })}
           isDisabled={previewQuery.currentData === undefined}
           isLoading={voiding.isSubmitting}
           onSubmit={reason => voiding.submit({voidRequest: {matchIds, reason}})}

@@ -22,7 +22,14 @@ export function ModerationRecordScene(props: SceneProps<'ModerationRecord'>) {
   const title = translateMessage('moderation.record.title');
 
   if (!record || isRefused(query)) {
-    return <PendingScreen title={title} query={query} cardHeights={SKELETON_CARD_HEIGHTS} rowCount={4} />;
+    return (
+      <PendingScreen
+        title={title}
+        query={query}
+        cardHeights={SKELETON_CARD_HEIGHTS}
+        rowCount={4}
+      />
+    );
   }
 
   function renderMatch(match: Match) {
@@ -35,17 +42,28 @@ export function ModerationRecordScene(props: SceneProps<'ModerationRecord'>) {
         onPress={() => selection.toggle(match.id)}
       />
     ) : (
-      <ReviewedMatchRow match={match} playerId={playerId} onPress={() => viewModel.openMatch(match.id)} />
+      <ReviewedMatchRow
+        match={match}
+        playerId={playerId}
+        onPress={() => viewModel.openMatch(match.id)}
+      />
     );
   }
 
   const selectionFooter = (
     <Row gap="sm" align="stretch">
-      <Button size="large" variant="outline" label={translateMessage('common.cancel')} onPress={selection.stop} />
+      <Button
+        size="large"
+        variant="outline"
+        label={translateMessage('common.cancel')}
+        onPress={selection.stop}
+      />
       <Button
         isFlexible
         size="large"
-        label={translateMessage('moderation.record.voidSelected', {count: selection.matchIds.length})}
+        label={translateMessage('moderation.record.voidSelected', {
+          count: selection.matchIds.length,
+        })}
         isDisabled={selection.matchIds.length === 0}
         onPress={() => setSheet({type: 'void'})}
       />
@@ -61,13 +79,22 @@ export function ModerationRecordScene(props: SceneProps<'ModerationRecord'>) {
     />
   );
   return (
-    <Screen isScrollable={false} title={title} footer={selection.isActive ? selectionFooter : actionFooter}>
+    <Screen
+      isScrollable={false}
+      title={title}
+      footer={selection.isActive ? selectionFooter : actionFooter}>
       <PagedList
         query={query}
         items={viewModel.matches}
         getKey={match => match.id}
         header={<RecordHeader record={record} viewModel={viewModel} />}
-        empty={<EmptyState isCompact illustration="rack" title={translateMessage('moderation.record.noMatches')} />}
+        empty={
+          <EmptyState
+            isCompact
+            illustration="rack"
+            title={translateMessage('moderation.record.noMatches')}
+          />
+        }
         renderItem={renderMatch}
       />
       <RecordSheets record={record} viewModel={viewModel} />

@@ -29,7 +29,9 @@ const MAXIMUM_SELECTION_SIZE = schemaLimits.VoidRequest.matchIds.maxItems;
 
 function useMatchSelection(matches: readonly Match[], moderatorId: string) {
   const [chosenIds, setChosenIds] = useState<string[]>();
-  const voidableIds = matches.filter(match => canVoidMatch(match, moderatorId)).map(({id}) => id);
+  const voidableIds = matches
+    .filter(match => canVoidMatch(match, moderatorId))
+    .map(({id}) => id);
   const matchIds = chosenIds?.filter(id => voidableIds.includes(id)) ?? [];
   const isFull = matchIds.length >= MAXIMUM_SELECTION_SIZE;
   return {
@@ -43,7 +45,10 @@ function useMatchSelection(matches: readonly Match[], moderatorId: string) {
   };
 }
 
-export function useModerationRecordViewModel({navigation, route}: SceneProps<'ModerationRecord'>) {
+export function useModerationRecordViewModel({
+  navigation,
+  route,
+}: SceneProps<'ModerationRecord'>) {
   const {playerId} = route.params;
   const moderatorId = useAccount().id;
   const query = usePlayerReviewPagesInfiniteQuery({playerId});
@@ -62,13 +67,20 @@ export function useModerationRecordViewModel({navigation, route}: SceneProps<'Mo
     sheet,
     setSheet,
     closeSheet,
-    previewQuery: useVoidPreview(sheet?.type === 'void' ? selection.matchIds : []),
+    previewQuery: useVoidPreview(
+      sheet?.type === 'void' ? selection.matchIds : [],
+    ),
     playerAction: useSubmit(useApplyPlayerActionMutation(), {
-      successMessage: sheet?.type === 'playerAction' ? translateMessage(`moderationActions.${sheet.action}.done`) : undefined,
+      successMessage:
+        sheet?.type === 'playerAction'
+          ? translateMessage(`moderationActions.${sheet.action}.done`)
+          : undefined,
       onSuccess: closeSheet,
     }),
     penaltyReversal: useSubmit(useReversePenaltyMutation(), {
-      successMessage: translateMessage('moderationActions.reverse_penalty.done'),
+      successMessage: translateMessage(
+        'moderationActions.reverse_penalty.done',
+      ),
       onSuccess: closeSheet,
     }),
     voiding: useSubmit(useVoidMatchesMutation(), {

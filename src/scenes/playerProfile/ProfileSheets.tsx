@@ -12,6 +12,11 @@ export function ProfileSheets({player, viewModel}: ProfileSectionProps) {
     icon: 'share-variant',
     onPress: () => viewModel.shareProfile(player),
   };
+  const recordAction: SheetAction = {
+    label: translateMessage('moderation.record.title'),
+    icon: 'shield-account-outline',
+    onPress: viewModel.openModerationRecord,
+  };
   const opponentActions: SheetAction[] = [
     {
       label: translateMessage('players.profile.record'),
@@ -39,7 +44,11 @@ export function ProfileSheets({player, viewModel}: ProfileSectionProps) {
       <ActionSheet
         isVisible={viewModel.visibleSheet === 'menu'}
         title={player.displayName}
-        actions={[shareAction, ...(viewModel.isOwn ? [] : opponentActions)]}
+        actions={[
+          shareAction,
+          ...(viewModel.isModerator ? [recordAction] : []),
+          ...(viewModel.isOwn ? [] : opponentActions),
+        ]}
         onClose={closeSheet}
       />
       <ConfirmSheet

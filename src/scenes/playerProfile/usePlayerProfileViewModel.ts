@@ -24,7 +24,8 @@ export function usePlayerProfileViewModel({
   route,
 }: SceneProps<'PlayerProfile'>) {
   const {playerId} = route.params;
-  const isOwn = useAccount().id === playerId;
+  const account = useAccount();
+  const isOwn = account.id === playerId;
   const query = useGetPlayerQuery({playerId});
   const tournamentQuery = useListPastTournamentsQuery({
     playerId,
@@ -48,6 +49,7 @@ export function usePlayerProfileViewModel({
   return {
     query,
     isOwn,
+    isModerator: account.role === 'moderator',
     tournaments: tournamentQuery.currentData?.items ?? [],
     openInvites:
       inviteQuery.currentData?.items.filter(invite =>
@@ -67,6 +69,7 @@ export function usePlayerProfileViewModel({
       navigation.push('InviteForm', {opponentId: playerId, gameType}),
     openRecordMatch: () =>
       navigation.push('RecordMatch', {opponentId: playerId, gameType}),
+    openModerationRecord: () => navigation.push('ModerationRecord', {playerId}),
     openInvite: (inviteId: string) =>
       navigation.push('InviteDetail', {inviteId}),
     openMatch: (matchId: string) => navigation.push('MatchDetail', {matchId}),

@@ -22,10 +22,13 @@ export function BreakdownSection({totals}: {totals: ReputationTotal[]}) {
             key={reason}
             icon={REASON_ICONS[reason]}
             title={translateMessage(`reputation.totals.${reason}`)}
-            subtitle={translateMessage(entryCount > 0 ? 'reputation.calculation' : 'reputation.perEntry', {
-              entryCount,
-              points: formatSignedNumber(pointsPerEntry),
-            })}
+            subtitle={translateMessage(
+              entryCount > 0 ? 'reputation.calculation' : 'reputation.perEntry',
+              {
+                entryCount,
+                points: formatSignedNumber(pointsPerEntry),
+              },
+            )}
             trailing={<RatingDelta variant="heading" value={points} />}
           />
         ))}

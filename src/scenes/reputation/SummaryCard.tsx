@@ -25,10 +25,17 @@ export function SummaryCard({reputation}: {reputation: Reputation}) {
     <Card isGlowing>
       <Row justify="space-between" isWrapping>
         <AnimatedNumber variant="hero" value={reputation.value} />
-        <Tag {...STANDING_TAGS[standing]} label={translateMessage(`reputation.standing.${standing}`)} />
+        <Tag
+          {...STANDING_TAGS[standing]}
+          label={translateMessage(`reputation.standing.${standing}`)}
+        />
       </Row>
       <Text variant="small" tone="mutedText">
-        {translateMessage(standing === 'suspended' ? 'reputation.suspension' : 'reputation.summary')}
+        {translateMessage(
+          standing === 'suspended'
+            ? 'reputation.suspension'
+            : 'reputation.summary',
+        )}
       </Text>
     </Card>
   );

@@ -25,11 +25,19 @@ export function ReputationScene(props: SceneProps<'Reputation'>) {
 
   function renderNotice(notice: ModerationNotice) {
     const {id, matchId} = notice;
-    return <DecisionRow key={id} decision={notice} onPress={matchId === null ? undefined : () => openMatch(matchId)} />;
+    return (
+      <DecisionRow
+        key={id}
+        decision={notice}
+        onPress={matchId === null ? undefined : () => openMatch(matchId)}
+      />
+    );
   }
 
   return (
-    <Screen title={translateMessage('reputation.title')} onRefresh={query.refetch}>
+    <Screen
+      title={translateMessage('reputation.title')}
+      onRefresh={query.refetch}>
       <QueryBoundary query={query} skeleton={skeleton}>
         {reputation => (
           <>
@@ -48,9 +56,17 @@ export function ReputationScene(props: SceneProps<'Reputation'>) {
             )}
             {reputation.penalties.length > 0 && (
               <>
-                <SectionHeader title={translateMessage('reputation.penalties')} />
+                <SectionHeader
+                  title={translateMessage('reputation.penalties')}
+                />
                 <ListGroup>
-                  {reputation.penalties.map(penalty => <PenaltyRow key={penalty.id} penalty={penalty} onPressMatch={openMatch} />)}
+                  {reputation.penalties.map(penalty => (
+                    <PenaltyRow
+                      key={penalty.id}
+                      penalty={penalty}
+                      onPressMatch={openMatch}
+                    />
+                  ))}
                 </ListGroup>
               </>
             )}
