@@ -40,7 +40,7 @@ async function mountQuery(useQuery, resource: 'bracket' | 'schedule') {
     disconnect: jest.fn(),
     addListener(event, listener) {
       events.on(event, listener);
-      return () => void events.off(event, listener);
+      return () => events.off(event, listener);
     },
     joinRoom: (_room, onJoin) => client.addListener('join', onJoin),
   };
@@ -66,7 +66,9 @@ async function mountQuery(useQuery, resource: 'bracket' | 'schedule') {
   }
 
   async function emitEvent(event: string, payload?: object) {
-    act(() => void events.emit(event, payload));
+    act(() => {
+      events.emit(event, payload);
+    });
     await flushRequests();
   }
 
