@@ -34,7 +34,9 @@ import {SeasonFormScene} from '@/scenes/seasonForm';
 import {SettingsScene} from '@/scenes/settings';
 import {StatsScene} from '@/scenes/stats';
 import {SuggestClubScene} from '@/scenes/suggestClub';
+import {TournamentConsoleScene} from '@/scenes/tournamentConsole';
 import {TournamentDetailScene} from '@/scenes/tournamentDetail';
+import {TournamentFormScene} from '@/scenes/tournamentForm';
 import {TournamentsScene} from '@/scenes/tournaments';
 
 import {requireModerator} from './requireModerator';
@@ -64,7 +66,9 @@ export const STACK_SCENES: {
   LeagueResultForm: LeagueResultFormScene,
   OrganizerConsole: OrganizerConsoleScene,
   SeasonForm: SeasonFormScene,
+  TournamentConsole: TournamentConsoleScene,
   TournamentDetail: TournamentDetailScene,
+  TournamentForm: TournamentFormScene,
   Clubs: ClubsScene,
   ClubDetail: ClubDetailScene,
   SuggestClub: SuggestClubScene,

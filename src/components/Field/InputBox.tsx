@@ -15,6 +15,8 @@ export interface InputBoxProps extends Omit<TextInputProps, 'style'> {
   icon?: IconName;
   trailing?: ReactNode;
   isInvalid?: boolean;
+  /** Lets a form focus the input, which scrolls its error into view. */
+  ref?: (input: Pick<TextInput, 'focus'> | null | undefined) => void;
 }
 
 export function InputBox({

@@ -12,7 +12,7 @@ import {useRealtimeEvent, useRealtimeRoom} from '../realtime/hooks';
 import {useAppDispatch} from '../store/hooks';
 import {applyBracketUpdate, type BracketUpdate} from './bracketUpdates';
 
-const TOURNAMENT_TAGS = ['tournaments', 'entries', 'brackets'];
+export const TOURNAMENT_TAGS = ['tournaments', 'entries', 'brackets'];
 
 interface VersionedQuery {
   currentData?: {version: number};

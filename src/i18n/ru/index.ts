@@ -31,5 +31,7 @@ export {settings} from './settings';
 export {signIn} from './signIn';
 export {stats} from './stats';
 export {tabs} from './tabs';
+export {tournamentConsole} from './tournamentConsole';
 export {tournamentDetail} from './tournamentDetail';
+export {tournamentForm} from './tournamentForm';
 export {tournaments} from './tournaments';

@@ -1,0 +1,34 @@
+import type {ReactNode} from 'react';
+
+import {ListGroup} from '@/components/ListGroup';
+import {TournamentMatchRow} from '@/components/TournamentMatchRow';
+import type {TournamentMatch} from '@/data/api';
+
+import type {ConsoleProps} from './useTournamentConsoleViewModel';
+
+interface MatchListProps extends ConsoleProps {
+  matches: TournamentMatch[];
+  onPress?: (match: TournamentMatch) => void;
+  renderAction?: (match: TournamentMatch) => ReactNode;
+}
+
+export function MatchList({
+  viewModel,
+  matches,
+  onPress,
+  renderAction,
+}: MatchListProps) {
+  return (
+    <ListGroup>
+      {matches.map(match => (
+        <TournamentMatchRow
+          key={match.id}
+          match={match}
+          roundName={viewModel.formatMatchRound(match)}
+          action={renderAction?.(match)}
+          onPress={onPress}
+        />
+      ))}
+    </ListGroup>
+  );
+}

@@ -1,0 +1,55 @@
+import {View} from 'react-native';
+
+import {Button} from '@/components/Button';
+import {Card} from '@/components/Card';
+import {Column} from '@/components/Column';
+import {Icon} from '@/components/Icon';
+import {Text} from '@/components/Text';
+import {useShareTournament} from '@/data/tournaments/useShareTournament';
+import {translateMessage} from '@/i18n';
+
+import {describeStep} from './describeStep';
+import {selectNextStep} from './nextStep';
+import {useStyles} from './styles';
+import type {ConsoleProps} from './useTournamentConsoleViewModel';
+
+export function NextStepCard({viewModel}: ConsoleProps) {
+  const styles = useStyles();
+  const {tournament, scheduleQuery} = viewModel;
+  const shareTournament = useShareTournament();
+  const step = selectNextStep(tournament, scheduleQuery.currentData);
+  const {icon, titleValues, detail, action} = describeStep(
+    step,
+    viewModel,
+    () => shareTournament(tournament),
+  );
+  return (
+    <View
+      role="region"
+      aria-label={translateMessage('tournamentConsole.steps.label')}>
+      <Card isGlowing style={styles.stepCard}>
+        <Icon name={icon} size={26} tone="gold" />
+        <Column isFlexible aria-live="polite" style={styles.stepTexts}>
+          <Text variant="bodyStrong">
+            {translateMessage(
+              `tournamentConsole.steps.${step.name}.title`,
+              titleValues,
+            )}
+          </Text>
+          <Text variant="small" tone="mutedText" numberOfLines={2}>
+            {detail}
+          </Text>
+        </Column>
+        <View style={styles.stepAction}>
+          <Button
+            requiresWriteAccess
+            label={translateMessage(
+              `tournamentConsole.steps.${step.name}.action`,
+            )}
+            {...action}
+          />
+        </View>
+      </Card>
+    </View>
+  );
+}

@@ -1,0 +1,73 @@
+import {Column} from '@/components/Column';
+import {EntrantAvatar} from '@/components/EntrantAvatar';
+import {Row} from '@/components/Row';
+import {Text} from '@/components/Text';
+import {Touchable} from '@/components/Touchable';
+import type {TournamentMatch} from '@/data/api';
+import {formatScore} from '@/i18n';
+
+import {useStyles} from '../styles';
+import {
+  describeDecision,
+  isSameScore,
+  listEntrants,
+  type Score,
+} from './decision';
+
+interface ScoreOptionsProps {
+  match: TournamentMatch;
+  raceTo: number;
+  value: Score;
+  onChange: (score: Score) => void;
+}
+
+/** Every score by which each entrant can win the race, so that one tap sets winner and frames. */
+export function ScoreOptions({
+  match,
+  raceTo,
+  value,
+  onChange,
+}: ScoreOptionsProps) {
+  const styles = useStyles();
+
+  function renderOption(isSideA: boolean, loserFrames: number) {
+    const score = isSideA
+      ? {framesA: raceTo, framesB: loserFrames}
+      : {framesA: loserFrames, framesB: raceTo};
+    const isSelected = isSameScore(score, value);
+    return (
+      <Touchable
+        requiresWriteAccess
+        key={loserFrames}
+        role="radio"
+        aria-checked={isSelected}
+        aria-label={describeDecision(match, {type: 'score', ...score})}
+        onPress={() => onChange(score)}
+        style={[styles.scoreOption, isSelected && styles.selectedScoreOption]}>
+        <Text variant="heading" tone={isSelected ? 'onPrimary' : 'text'}>
+          {formatScore(raceTo, loserFrames)}
+        </Text>
+      </Touchable>
+    );
+  }
+
+  return listEntrants(match).map((entrant, sideIndex) => (
+    <Column key={entrant.id} gap="sm">
+      <Row gap="sm">
+        <EntrantAvatar entrant={entrant} size={30} />
+        <Text variant="bodyStrong" style={styles.flexibleText}>
+          {entrant.displayName}
+        </Text>
+      </Row>
+      <Row
+        isWrapping
+        role="radiogroup"
+        aria-label={entrant.displayName}
+        gap="sm">
+        {Array.from({length: raceTo}, (_item, loserFrames) =>
+          renderOption(sideIndex === 0, loserFrames),
+        )}
+      </Row>
+    </Column>
+  ));
+}

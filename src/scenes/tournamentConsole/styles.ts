@@ -1,0 +1,51 @@
+import {createStyles, radii, sizes, spacing} from '@/theme';
+
+export const useStyles = createStyles(({colors}) => ({
+  // The minimum height fits three lines, so a new step does not shift the rows below.
+  stepCard: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    minHeight: 84,
+    padding: spacing.md,
+  },
+  stepTexts: {minWidth: 120},
+  stepAction: {marginLeft: 'auto', maxWidth: '100%'},
+  scroll: {marginHorizontal: -spacing.lg},
+  scrollContent: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.lg,
+  },
+  position: {minWidth: 22},
+  checkIn: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    marginRight: -spacing.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  seedButtons: {flexDirection: 'row', marginRight: -spacing.sm},
+  table: {flexDirection: 'row'},
+  tableNumber: {
+    minWidth: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.control,
+  },
+  occupiedTableNumber: {backgroundColor: colors.primary},
+  scoreOption: {
+    flexGrow: 1,
+    flexBasis: '17%',
+    minWidth: 'auto',
+    minHeight: sizes.header,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.button,
+    backgroundColor: colors.control,
+  },
+  selectedScoreOption: {backgroundColor: colors.primary},
+  flexibleText: {flex: 1},
+}));
