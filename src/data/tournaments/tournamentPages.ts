@@ -1,4 +1,9 @@
-import {api, type ListTournamentsApiArg, type TournamentListItem} from '../api';
+import {
+  api,
+  type ListOrganizedTournamentsApiArg,
+  type ListTournamentsApiArg,
+  type TournamentListItem,
+} from '../api';
 import {buildPagedQuery} from '../api/pagination';
 
 export const tournamentPagesApi = api.injectEndpoints({
@@ -8,10 +13,20 @@ export const tournamentPagesApi = api.injectEndpoints({
       'tournaments',
       params => ({url: '/tournaments', params}),
     ),
+    organizedTournamentPages: buildPagedQuery<
+      ListOrganizedTournamentsApiArg,
+      TournamentListItem
+    >(build, 'tournaments', params => ({
+      url: '/tournaments/organized',
+      params,
+    })),
   }),
 });
 
-export const {useTournamentPagesInfiniteQuery} = tournamentPagesApi;
+export const {
+  useTournamentPagesInfiniteQuery,
+  useOrganizedTournamentPagesInfiniteQuery,
+} = tournamentPagesApi;
 
 /** The lists of the Tournaments tab, in its order. */
 export const LISTED_STATUSES = ['registration', 'live', 'finished'] as const;

@@ -4,7 +4,7 @@ import {useState} from 'react';
 import type {TournamentListItem} from '@/data/api';
 import {usePageItems} from '@/data/api/pagination';
 import {useOrganizedLeaguePagesInfiniteQuery} from '@/data/leagues/pagedQueries';
-import {useOrganizedTournamentPagesInfiniteQuery} from '@/data/organizer/organizedTournaments';
+import {useOrganizedTournamentPagesInfiniteQuery} from '@/data/tournaments/tournamentPages';
 
 export type EventKind = 'leagues' | 'tournaments';
 
