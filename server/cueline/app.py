@@ -14,6 +14,7 @@ from cueline.core.database import db
 from cueline.core.error_handlers import register_error_handlers
 from cueline.core.jobs import create_celery
 from cueline.core.json_provider import OrjsonProvider
+from cueline.core.log_context import enable_request_logging
 from cueline.core.openapi import create_api
 from cueline.core.rate_limits import limiter
 from cueline.core.services import Services
@@ -33,7 +34,8 @@ def create_app(config: Config, services: Services) -> Flask:
     Mail(app)
     app.extensions["celery"] = create_celery(app, features.INTERVAL_BY_PERIODIC_TASK)
 
-    # Authentication runs first, because the limiter counts per user.
+    enable_request_logging(app)
+    # Authentication precedes the limiter, which counts per user.
     app.before_request(authenticate_request)
     limiter.init_app(app)
     register_features(app)

@@ -4,6 +4,8 @@ import psycopg
 from psycopg import sql
 from sqlalchemy import make_url
 
+from cueline.core.database_locale import ASCII_LOCALES
+
 
 def derive_database_url(database_url: str, suffix: str) -> str:
     """Return the address of the database named like that of `database_url` plus `_suffix`."""
@@ -17,8 +19,13 @@ def create_database(database_url: str) -> None:
     with connect_to_server(database_url) as connection:
         if connection.execute("SELECT 1 FROM pg_database WHERE datname = %s", [name]).fetchone():
             return
-        statement = sql.SQL("CREATE DATABASE {} ENCODING 'UTF8' TEMPLATE template0")
-        connection.execute(statement.format(sql.Identifier(name)))
+        statement = sql.SQL("CREATE DATABASE {} ENCODING 'UTF8' TEMPLATE template0 {}")
+        has_ascii_locale = connection.execute(
+            "SELECT 1 FROM pg_database WHERE datname = 'template0' AND datctype = ANY(%s)",
+            [list(ASCII_LOCALES)],
+        ).fetchone()
+        locale_option = sql.SQL("LOCALE 'C.UTF-8'" if has_ascii_locale else "")
+        connection.execute(statement.format(sql.Identifier(name), locale_option))
 
 
 def drop_database(database_url: str) -> None:

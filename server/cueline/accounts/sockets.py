@@ -16,9 +16,10 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from cueline.accounts.errors import UNAUTHORIZED
 from cueline.accounts.models import AuthSession
 from cueline.accounts.sessions import decode_claims, load_session
-from cueline.core.config import MAX_BODY_BYTES
-from cueline.core.database import db
-from cueline.core.errors import RefusalError
+from cueline.core.config import MAX_BODY_BYTES, REDIS_TIMEOUT_SECONDS
+from cueline.core.database import DATABASE_FAILURES, db
+from cueline.core.errors import SERVICE_UNAVAILABLE, RefusalError
+from cueline.core.message_queue import PUBLISH_SUSPENSION_SECONDS, RedisMessageQueue
 from cueline.core.realtime import get_user_room
 
 logger = logging.getLogger(__name__)
@@ -55,6 +56,9 @@ class PlayerNamespace(Namespace):
             auth_session = load_session(claims)
         except RefusalError as error:
             raise HandshakeRefusedError(error.refusal.code) from error
+        except DATABASE_FAILURES as error:
+            logger.exception("Socket handshake failed")
+            raise HandshakeRefusedError(SERVICE_UNAVAILABLE.code) from error
         self._connection_by_socket_id[get_socket_id()] = Connection(auth_session.id, claims["exp"])
         join_room(get_user_room(auth_session.user_id))
 
@@ -87,6 +91,13 @@ class PlayerNamespace(Namespace):
             if is_expired or connection.session_id not in valid_session_ids:
                 self.disconnect(socket_id)
 
+    def disconnect_stale_sockets(self) -> None:
+        """Make the clients that may have missed events reconnect, on which they refetch."""
+        # Publishers resume up to this long after Redis does, and a refetch must come later.
+        self.socketio.sleep(PUBLISH_SUSPENSION_SECONDS + REDIS_TIMEOUT_SECONDS)
+        for socket_id in list(self._connection_by_socket_id):
+            self.disconnect(socket_id)
+
 
 def get_socket_id() -> str:
     socket_id: str = vars(request)["sid"]
@@ -99,15 +110,25 @@ def parse_joinable_room(payload: Any) -> str | None:
 
 
 def create_socket_server(app: Flask) -> SocketIO:
-    socket_server = SocketIO(
+    namespace = app.extensions["player_namespace"] = PlayerNamespace()
+    queue_url = app.config["SOCKETIO_MESSAGE_QUEUE"]
+    message_queue = queue_url and RedisMessageQueue(
+        queue_url,
+        app.config["SOCKETIO_CHANNEL"],
+        on_resubscribe=lambda: socket_server.start_background_task(
+            namespace.disconnect_stale_sockets
+        ),
+    )
+    socket_server: SocketIO = SocketIO(
         app,
         async_mode=app.config["SOCKETIO_ASYNC_MODE"],
-        message_queue=app.config["SOCKETIO_MESSAGE_QUEUE"],
-        channel=app.config["SOCKETIO_CHANNEL"],
+        client_manager=message_queue,
+        # Without loggers of ours, the libraries add handlers that bypass the log format.
+        logger=logging.getLogger("socketio"),
+        engineio_logger=logging.getLogger("engineio"),
         cors_allowed_origins=app.config["SOCKETIO_ALLOWED_ORIGINS"],
         **ENGINE_OPTIONS,
     )
-    namespace = app.extensions["player_namespace"] = PlayerNamespace()
     socket_server.on_namespace(namespace)
     return socket_server
 

@@ -2,17 +2,23 @@ from uuid import UUID
 
 from celery import shared_task
 from sqlalchemy import delete
-from sqlalchemy.exc import OperationalError
 
 from cueline.accounts.models import AuthSession, SignInCode
 from cueline.accounts.sign_in import generate_code_message
 from cueline.core.clock import get_current_time
-from cueline.core.database import db
+from cueline.core.database import DATABASE_FAILURES, db
 from cueline.core.services import get_services
 from cueline.core.transaction import open_transaction
 
 
-@shared_task(autoretry_for=(OSError, OperationalError), retry_backoff=2, max_retries=6)
+@shared_task(
+    autoretry_for=(OSError, *DATABASE_FAILURES),
+    retry_backoff=2,
+    retry_backoff_max=30,
+    max_retries=20,
+    acks_late=True,
+    reject_on_worker_lost=True,
+)
 def send_sign_in_code(request_id: str) -> None:
     """Generate and send the code here, so that neither it nor the address is stored in Redis."""
     with open_transaction():

@@ -9,14 +9,18 @@ from marshmallow import Schema, ValidationError, missing
 from webargs.flaskparser import FlaskParser
 
 from cueline.core.access import AccessLevel, get_access_level
-from cueline.core.errors import VALIDATION_FAILED, RefusalError
+from cueline.core.errors import PAYLOAD_TOO_LARGE, VALIDATION_FAILED, RefusalError
 from cueline.core.schemas import convert_to_camel_case
 
 
 class RequestParser(FlaskParser):
     def load_json(self, req: Request, schema: Schema) -> Any:
         """Parse with the app's JSON provider. An empty body counts as an empty object."""
-        return req.get_json(force=True) if req.get_data() else missing
+        body = req.get_data()
+        # Werkzeug truncates a chunked body at the limit without an error.
+        if req.content_length is None and len(body) == req.max_content_length:
+            raise RefusalError(PAYLOAD_TOO_LARGE)
+        return req.get_json(force=True) if body else missing
 
     def handle_error(self, error: ValidationError, *args: Any, **kwargs: Any) -> NoReturn:
         (location_messages,) = error.messages_dict.values()

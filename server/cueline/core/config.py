@@ -49,11 +49,20 @@ def build_config(
         "RATELIMIT_STORAGE_OPTIONS": dict(REDIS_TIMEOUT_OPTIONS),
         "RATELIMIT_KEY_PREFIX": redis_prefix,
         "RATELIMIT_IN_MEMORY_FALLBACK_ENABLED": True,
+        # Only the first failing request falls back; without this, concurrent ones answer 500.
+        "RATELIMIT_SWALLOW_ERRORS": True,
         "CELERY": {
             "broker_url": redis_url,
-            "broker_transport_options": {"global_keyprefix": redis_prefix, **REDIS_TIMEOUT_OPTIONS},
+            "broker_transport_options": {
+                "global_keyprefix": redis_prefix,
+                # A killed worker's task runs again while its sign-in code is still valid.
+                "visibility_timeout": 120,
+                **REDIS_TIMEOUT_OPTIONS,
+            },
             "broker_connection_retry_on_startup": True,
             "broker_connection_max_retries": None,
+            # A sign-in code must not wait in the prefetch buffer of a busy process.
+            "worker_prefetch_multiplier": 1,
             "task_publish_retry": False,
             "task_ignore_result": True,
         },

@@ -5,12 +5,16 @@ from typing import Any, TypeVar, cast
 from uuid import UUID
 
 from flask_sqlalchemy import SQLAlchemy
-from psycopg import Connection, sql
-from sqlalchemy import DateTime, Enum, MetaData, Text
+from psycopg import Connection, OperationalError, sql
+from sqlalchemy import DateTime, Enum, MetaData, Text, exc
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import DeclarativeBase
 
 from cueline.core.errors import NOT_FOUND, RefusalError
+
+# Failures that a later attempt may not meet: connections, timeouts, deadlocks, an exhausted pool.
+# PostgreSQL reports a terminated idle transaction as InternalError; COPY raises psycopg's class.
+DATABASE_FAILURES = (exc.OperationalError, exc.InternalError, exc.TimeoutError, OperationalError)
 
 
 class Base(DeclarativeBase):

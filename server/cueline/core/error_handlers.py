@@ -5,11 +5,10 @@ from typing import Any
 
 from flask import Flask, Response, jsonify
 from flask.typing import ResponseReturnValue
-from sqlalchemy.exc import OperationalError
-from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from werkzeug.exceptions import HTTPException
 
 from cueline.core import errors
+from cueline.core.database import DATABASE_FAILURES
 from cueline.core.errors import RefusalError
 from cueline.core.localization import localize_text
 
@@ -32,8 +31,8 @@ REFUSAL_BY_STATUS_CODE = {
 def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(RefusalError, build_refusal_response)
     app.register_error_handler(HTTPException, handle_http_exception)
-    app.register_error_handler(OperationalError, handle_database_failure)
-    app.register_error_handler(PoolTimeoutError, handle_database_failure)
+    for error_class in DATABASE_FAILURES:
+        app.register_error_handler(error_class, handle_database_failure)
 
 
 def build_refusal_response(error: RefusalError) -> Response:

@@ -4,9 +4,7 @@ from collections.abc import Iterable, Sequence
 from typing import Any
 from uuid import UUID
 
-from socketio import RedisManager
-
-from cueline.core.config import REDIS_TIMEOUT_OPTIONS
+from cueline.core.message_queue import RedisMessageQueue
 from cueline.core.services import get_services
 from cueline.core.transaction import Transaction
 
@@ -15,9 +13,7 @@ class RedisEventPublisher:
     """`EventPublisher` that reaches the sockets of every API process, also from a worker."""
 
     def __init__(self, redis_url: str, channel: str) -> None:
-        self._manager = RedisManager(
-            redis_url, channel=channel, write_only=True, redis_options=dict(REDIS_TIMEOUT_OPTIONS)
-        )
+        self._manager = RedisMessageQueue(redis_url, channel)
 
     def publish(self, event: str, payload: Any, rooms: Sequence[str]) -> None:
         self._manager.emit(event, payload, namespace="/", to=list(rooms))

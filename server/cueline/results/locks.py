@@ -12,6 +12,7 @@ from sqlalchemy import func, select
 
 from cueline.accounts.models import User
 from cueline.core.database import db, lock_row
+from cueline.core.database_timeouts import extend_database_timeouts
 from cueline.core.errors import NOT_FOUND, RefusalError
 from cueline.leagues.models import Season
 from cueline.matches.models import Match
@@ -28,6 +29,8 @@ def lock_results(*, is_replay: bool = False) -> None:
     """
     lock = func.pg_advisory_xact_lock if is_replay else func.pg_advisory_xact_lock_shared
     db.session.execute(select(lock(RESULTS_LOCK_KEY)))
+    if is_replay:
+        extend_database_timeouts()
 
 
 def lock_event(league_season_id: UUID | None, tournament_match_id: UUID | None) -> None:
