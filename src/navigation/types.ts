@@ -39,7 +39,6 @@ export type SceneParamList = {
         opponentId?: string;
         gameType?: GameType;
         scheduledMatchId?: string;
-        tournamentId?: string;
         tournamentMatchId?: string;
         raceTo?: number;
       }

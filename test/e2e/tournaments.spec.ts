@@ -280,3 +280,24 @@ test('a visited bracket opens offline and is marked stale', async ({
     page.getByRole('status').getByText(/Offline · last synced/),
   ).toBeVisible();
 });
+
+test('a profile lists a finished tournament with its place and prize', async ({
+  createUser,
+  openApp,
+}) => {
+  const [organizer, player] = await Promise.all([createUser(), createUser()]);
+  const {path, matches} = await startTournament(organizer, {
+    players: [player],
+    guestNames: ['Ann'],
+  });
+  await organizer.api.put(`${path}/prizes`, {
+    prizes: [{place: 2, description: 'A new cue'}],
+  });
+  await recordResult(organizer, matches[0], [2, 5]);
+  await organizer.api.post(`${path}/finish`);
+  const page = await openApp(organizer, `/players/${player.id}`);
+
+  await getButton(page, /Saturday Open.*A new cue.*2nd/).click();
+
+  await expect(getButton(page, '1st: Ann')).toBeVisible();
+});

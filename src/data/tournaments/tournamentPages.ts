@@ -1,10 +1,16 @@
 import {
   api,
-  type ListOrganizedTournamentsApiArg,
+  type ListPastTournamentsApiArg,
   type ListTournamentsApiArg,
+  type PastTournament,
   type TournamentListItem,
 } from '../api';
 import {buildPagedQuery} from '../api/pagination';
+
+/** The lists of the Tournaments tab, in its order. */
+export const LISTED_STATUSES = ['registration', 'live', 'finished'] as const;
+
+export type ListedStatus = (typeof LISTED_STATUSES)[number];
 
 export const tournamentPagesApi = api.injectEndpoints({
   endpoints: build => ({
@@ -13,11 +19,11 @@ export const tournamentPagesApi = api.injectEndpoints({
       'tournaments',
       params => ({url: '/tournaments', params}),
     ),
-    organizedTournamentPages: buildPagedQuery<
-      ListOrganizedTournamentsApiArg,
-      TournamentListItem
-    >(build, 'tournaments', params => ({
-      url: '/tournaments/organized',
+    pastTournamentPages: buildPagedQuery<
+      ListPastTournamentsApiArg,
+      PastTournament
+    >(build, 'tournaments', ({playerId, ...params}) => ({
+      url: `/players/${encodeURIComponent(playerId)}/tournaments`,
       params,
     })),
   }),
@@ -25,10 +31,5 @@ export const tournamentPagesApi = api.injectEndpoints({
 
 export const {
   useTournamentPagesInfiniteQuery,
-  useOrganizedTournamentPagesInfiniteQuery,
+  usePastTournamentPagesInfiniteQuery,
 } = tournamentPagesApi;
-
-/** The lists of the Tournaments tab, in its order. */
-export const LISTED_STATUSES = ['registration', 'live', 'finished'] as const;
-
-export type ListedStatus = (typeof LISTED_STATUSES)[number];

@@ -45,6 +45,7 @@ export const players = {
     noMatchesTitle: 'No matches yet',
     noMatchesMessage: 'Confirmed results will appear here.',
     tournaments: 'Tournaments',
+    earlierTournaments: 'Earlier tournaments',
     champion: 'Champion',
     share: 'Share profile',
     shareMessage: '{{name}} on Cueline',

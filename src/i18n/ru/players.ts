@@ -58,6 +58,7 @@ export const players: Translation<typeof source> = {
     noMatchesTitle: 'Матчей пока нет',
     noMatchesMessage: 'Здесь появятся подтверждённые результаты.',
     tournaments: 'Турниры',
+    earlierTournaments: 'Прошлые турниры',
     champion: 'Чемпион',
     share: 'Поделиться профилем',
     shareMessage: '{{name}} в Cueline',

@@ -1,3 +1,4 @@
+import {Button} from '@/components/Button';
 import {EmptyState} from '@/components/EmptyState';
 import {GameBall} from '@/components/GameBall';
 import {ListGroup} from '@/components/ListGroup';
@@ -59,6 +60,7 @@ export function TournamentSection({
 }: {
   viewModel: PlayerProfileViewModel;
 }) {
+  const {tournamentQuery} = viewModel;
   if (viewModel.tournaments.length === 0) {
     return null;
   }
@@ -82,6 +84,14 @@ export function TournamentSection({
           />
         ))}
       </ListGroup>
+      {tournamentQuery.hasNextPage && (
+        <Button
+          variant="link"
+          label={translateMessage('players.profile.earlierTournaments')}
+          isLoading={tournamentQuery.isFetchingNextPage}
+          onPress={tournamentQuery.fetchNextPage}
+        />
+      )}
     </>
   );
 }

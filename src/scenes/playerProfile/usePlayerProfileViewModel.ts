@@ -5,19 +5,20 @@ import {
   useBlockPlayerMutation,
   useGetPlayerQuery,
   useListOpenInvitesQuery,
-  useListPastTournamentsQuery,
 } from '@/data/api';
+import {usePageItems} from '@/data/api/pagination';
 import {useFollows} from '@/data/players/useFollows';
 import {useShareProfile} from '@/data/players/useShareProfile';
 import {useReportForm} from '@/data/reports/useReportForm';
 import {useAccount} from '@/data/session/hooks';
+import {usePastTournamentPagesInfiniteQuery} from '@/data/tournaments/tournamentPages';
 import {useSubmit} from '@/data/useSubmit';
 import {translateMessage} from '@/i18n';
 import type {SceneProps} from '@/navigation/types';
 import type {GameType} from '@/utils/gameTypes';
 import {getMostPlayedGameType} from '@/utils/ratings';
 
-const TOURNAMENT_COUNT = 5;
+const TOURNAMENT_PAGE_SIZE = 5;
 
 export function usePlayerProfileViewModel({
   navigation,
@@ -27,9 +28,9 @@ export function usePlayerProfileViewModel({
   const account = useAccount();
   const isOwn = account.id === playerId;
   const query = useGetPlayerQuery({playerId});
-  const tournamentQuery = useListPastTournamentsQuery({
+  const tournamentQuery = usePastTournamentPagesInfiniteQuery({
     playerId,
-    limit: TOURNAMENT_COUNT,
+    limit: TOURNAMENT_PAGE_SIZE,
   });
   const inviteQuery = useListOpenInvitesQuery(undefined, {skip: isOwn});
   const [chosenGameType, setGameType] = useState<GameType>();
@@ -50,7 +51,8 @@ export function usePlayerProfileViewModel({
     query,
     isOwn,
     isModerator: account.role === 'moderator',
-    tournaments: tournamentQuery.currentData?.items ?? [],
+    tournamentQuery,
+    tournaments: usePageItems(tournamentQuery) ?? [],
     openInvites:
       inviteQuery.currentData?.items.filter(invite =>
         [invite.fromId, invite.toId].includes(playerId),
