@@ -26,8 +26,8 @@ test('a tournament created from the hub is listed there', async ({
 }) => {
   const page = await openApp(await createUser(), '/organizer');
 
-  await selectTab(page, 'Tournaments');
-  await pressButton(page, /tournament$/);
+  await selectTab(page, 'My tournaments');
+  await pressButton(page, 'Create tournament');
   await page.getByRole('textbox', {name: 'Name'}).fill('Friday Flyer');
   await pressButton(page, 'Create tournament');
   await page.getByRole('alert').click();

@@ -22,6 +22,7 @@ export const tournamentConsole = {
     label: 'Next step',
     startsAt: 'Starts: {{time}}',
     invite: {title: 'Entries are open', action: 'Share'},
+    full: {title: 'Every spot is taken', action: 'Seeds'},
     addEntrants: {
       title: 'Waiting for players',
       detail: 'A draw needs at least 2 entrants.',

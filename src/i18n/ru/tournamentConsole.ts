@@ -25,6 +25,7 @@ export const tournamentConsole: Translation<typeof source> = {
     label: 'Следующий шаг',
     startsAt: 'Начало: {{time}}',
     invite: {title: 'Запись открыта', action: 'Позвать'},
+    full: {title: 'Все места заняты', action: 'Посев'},
     addEntrants: {
       title: 'Ждём игроков',
       detail: 'Для сетки нужны хотя бы 2 участника.',

@@ -31,6 +31,12 @@ export function describeStep(
         detail: startTime,
         action: {requiresWriteAccess: false, onPress: shareTournament},
       };
+    case 'full':
+      return {
+        icon: 'account-multiple-check-outline',
+        detail: startTime,
+        action: {requiresWriteAccess: false, onPress: () => selectTab('seeds')},
+      };
     case 'addEntrants':
       return {
         icon: 'account-multiple-plus-outline',

@@ -7,6 +7,7 @@ export type NextStep =
       name:
         | 'addEntrants'
         | 'invite'
+        | 'full'
         | 'openCheckIn'
         | 'removeAbsent'
         | 'generate'
@@ -29,7 +30,7 @@ function selectRegistrationStep(tournament: Tournament): NextStep {
     return {name: 'start'};
   }
   if (isEarly && !isCheckInOpen) {
-    return {name: 'invite'};
+    return {name: entrantCount < tournament.maxEntrants ? 'invite' : 'full'};
   }
   if (entrantCount < MINIMUM_ENTRANT_COUNT) {
     return {name: 'addEntrants'};
