@@ -6,6 +6,7 @@ import {EmptyState} from '@/components/EmptyState';
 import {PagedList} from '@/components/PagedList';
 import {QueryBoundary} from '@/components/QueryBoundary';
 import {RoundPicker} from '@/components/RoundPicker';
+import {ScrollingTab} from '@/components/ScrollingTab';
 import {ListSkeleton} from '@/components/Skeleton';
 import {Text} from '@/components/Text';
 import {TournamentMatchRow} from '@/components/TournamentMatchRow';
@@ -16,7 +17,6 @@ import {getBracketShape} from '@/utils/brackets';
 
 import {MINIMUM_ENTRANT_COUNT} from './nextStep';
 import {getPreviewFilter} from './previewFilter';
-import {ScrollingTab} from './ScrollingTab';
 import type {ConsoleProps} from './useTournamentConsoleViewModel';
 
 function DraftNotice({

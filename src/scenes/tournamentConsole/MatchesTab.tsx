@@ -3,6 +3,7 @@ import {Button} from '@/components/Button';
 import {EmptyState} from '@/components/EmptyState';
 import {ListGroup} from '@/components/ListGroup';
 import {QueryBoundary} from '@/components/QueryBoundary';
+import {ScrollingTab} from '@/components/ScrollingTab';
 import {SectionHeader} from '@/components/SectionHeader';
 import {ListSkeleton} from '@/components/Skeleton';
 import {Text} from '@/components/Text';
@@ -11,7 +12,6 @@ import {translateMessage} from '@/i18n';
 
 import {formatReport} from './descriptions';
 import {MatchList} from './MatchList';
-import {ScrollingTab} from './ScrollingTab';
 import {TableRow} from './TableRow';
 import type {ConsoleProps} from './useTournamentConsoleViewModel';
 

@@ -5,6 +5,7 @@ import {ListGroup} from '@/components/ListGroup';
 import {ListRow} from '@/components/ListRow';
 import {PublicLinkSection} from '@/components/PublicLinkSection';
 import {useIsStale} from '@/components/QueryBoundary/queryStatus';
+import {ScrollingTab} from '@/components/ScrollingTab';
 import {SectionHeader} from '@/components/SectionHeader';
 import {SyncLabel} from '@/components/SyncLabel';
 import type {Prize, Tournament} from '@/data/api';
@@ -12,7 +13,6 @@ import {schemaLimits} from '@/data/api/generated/limits';
 import {formatDateTime, formatOrdinal, translateMessage} from '@/i18n';
 
 import {formatRules} from './descriptions';
-import {ScrollingTab} from './ScrollingTab';
 import type {ConsoleProps} from './useTournamentConsoleViewModel';
 
 function formatTables({tableCount, autoAssignTables}: Tournament): string {

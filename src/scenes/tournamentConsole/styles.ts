@@ -12,13 +12,6 @@ export const useStyles = createStyles(({colors}) => ({
   },
   stepTexts: {minWidth: 120},
   stepAction: {marginLeft: 'auto', maxWidth: '100%'},
-  scroll: {marginHorizontal: -spacing.lg},
-  scrollContent: {
-    flexGrow: 1,
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.lg,
-  },
   position: {minWidth: 22},
   checkIn: {
     width: sizes.touchTarget,

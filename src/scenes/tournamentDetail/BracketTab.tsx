@@ -2,13 +2,13 @@ import {BracketView} from '@/components/BracketView';
 import {QueryFallback} from '@/components/QueryBoundary/QueryFallback';
 import {useIsStale} from '@/components/QueryBoundary/queryStatus';
 import {Row} from '@/components/Row';
+import {ScrollingTab} from '@/components/ScrollingTab';
 import {CardSkeleton} from '@/components/Skeleton';
 import {SyncLabel} from '@/components/SyncLabel';
 import {useLiveBracket} from '@/data/tournaments/liveQueries';
 
 import {combineRefresh} from './combineRefresh';
 import {MatchSheet} from './MatchSheet';
-import {ScrollingTab} from './ScrollingTab';
 import {TournamentHeader} from './TournamentHeader';
 import type {TournamentSectionProps} from './useTournamentDetailViewModel';
 

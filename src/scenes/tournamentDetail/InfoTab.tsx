@@ -6,6 +6,7 @@ import {ListRow} from '@/components/ListRow';
 import {PlayerRow} from '@/components/PlayerRow';
 import {PublicLinkSection} from '@/components/PublicLinkSection';
 import {useIsStale} from '@/components/QueryBoundary/queryStatus';
+import {ScrollingTab} from '@/components/ScrollingTab';
 import {SectionHeader} from '@/components/SectionHeader';
 import {SyncLabel} from '@/components/SyncLabel';
 import {Text} from '@/components/Text';
@@ -18,7 +19,6 @@ import {
 } from '@/i18n/tournaments';
 
 import {PrizeSection} from './PrizeSection';
-import {ScrollingTab} from './ScrollingTab';
 import {TournamentHeader} from './TournamentHeader';
 import type {TournamentSectionProps} from './useTournamentDetailViewModel';
 

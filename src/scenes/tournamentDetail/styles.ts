@@ -1,14 +1,6 @@
 import {createStyles, getCardSurface, radii, spacing} from '@/theme';
 
 export const useStyles = createStyles(({colors}) => ({
-  // Cancels the padding of `Screen`, so that glows and the scroll bar reach its edges.
-  scrollFrame: {flex: 1, marginHorizontal: -spacing.lg, marginTop: -spacing.sm},
-  scrollContent: {
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.xl,
-  },
   nextMatch: {gap: spacing.xs, paddingVertical: spacing.md},
   placeBadge: {
     alignItems: 'center',

@@ -9,11 +9,9 @@ import {
 import {useOfflineQueue} from '@/data/offlineQueue/useOfflineQueue';
 import {useAccount} from '@/data/session/hooks';
 import {useTournamentUpdates} from '@/data/tournaments/liveQueries';
-import {useAsyncSubmit} from '@/data/useSubmit';
+import {useShareTournament} from '@/data/tournaments/useShareTournament';
 import {translateMessage} from '@/i18n';
 import type {SceneProps} from '@/navigation/types';
-import {useServices} from '@/services';
-import {buildDeepLink} from '@/utils/deepLinks';
 
 import {listTabs, type TournamentTab} from './tabs';
 import {useEntryActions} from './useEntryActions';
@@ -24,7 +22,7 @@ export function useTournamentDetailViewModel({
 }: SceneProps<'TournamentDetail'>) {
   const {tournamentId} = route.params;
   const accountId = useAccount().id;
-  const {shareSheet} = useServices();
+  const shareTournament = useShareTournament();
   const {queuedMatches} = useOfflineQueue();
   const query = useGetTournamentQuery({tournamentId});
   const tournament = query.currentData;
@@ -37,13 +35,6 @@ export function useTournamentDetailViewModel({
   const selectMatch = useCallback(
     (match: TournamentMatch) => setSelectedMatchId(match.id),
     [],
-  );
-  const sharing = useAsyncSubmit((name: string) =>
-    shareSheet.share({
-      title: name,
-      message: translateMessage('tournamentDetail.shareMessage', {name}),
-      url: buildDeepLink(`tournaments/${tournamentId}`),
-    }),
   );
 
   /** Wraps a navigation, because the match sheet would stay above the next screen. */
@@ -82,7 +73,7 @@ export function useTournamentDetailViewModel({
     closeMatchSheet: () => setSelectedMatchId(undefined),
     isResultQueued: (match: TournamentMatch) =>
       queuedMatches.some(({report}) => report.tournamentMatchId === match.id),
-    shareTournament: () => sharing.submit(title),
+    shareTournament: () => shareTournament({id: tournamentId, name: title}),
     /** Returns undefined for a guest or a deleted player, who have no profile. */
     getProfileOpener: ({player}: Pick<Entrant, 'player'>) =>
       player && !player.isDeleted ? () => openPlayer(player.id) : undefined,

@@ -1,8 +1,7 @@
 import type {ReactNode} from 'react';
 import {ScrollView, View} from 'react-native';
 
-import {useRefreshControl} from '@/components/Screen/useRefreshControl';
-
+import {useRefreshControl} from '../Screen/useRefreshControl';
 import {useStyles} from './styles';
 
 interface ScrollingTabProps {
@@ -15,11 +14,11 @@ export function ScrollingTab({children, onRefresh}: ScrollingTabProps) {
   const styles = useStyles();
   const refreshControl = useRefreshControl(onRefresh);
   return (
-    <View style={styles.scrollFrame}>
+    <View style={styles.frame}>
       <ScrollView
         tabIndex={0}
         refreshControl={refreshControl}
-        contentContainerStyle={styles.scrollContent}>
+        contentContainerStyle={styles.content}>
         {children}
       </ScrollView>
     </View>
