@@ -19,6 +19,11 @@ export const tournamentPagesApi = api.injectEndpoints({
       'tournaments',
       params => ({url: '/tournaments', params}),
     ),
+    organizedTournamentPages: buildPagedQuery<object, TournamentListItem>(
+      build,
+      'tournaments',
+      params => ({url: '/tournaments/organized', params}),
+    ),
     pastTournamentPages: buildPagedQuery<
       ListPastTournamentsApiArg,
       PastTournament
@@ -31,5 +36,6 @@ export const tournamentPagesApi = api.injectEndpoints({
 
 export const {
   useTournamentPagesInfiniteQuery,
+  useOrganizedTournamentPagesInfiniteQuery,
   usePastTournamentPagesInfiniteQuery,
 } = tournamentPagesApi;
