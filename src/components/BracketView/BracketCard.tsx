@@ -8,6 +8,7 @@ import {describeMatch, formatSideName} from '@/i18n/brackets';
 import {
   getScoredSides,
   hasEntrant,
+  isMatchInProgress,
   isMatchOpen,
   type ScoredSide,
 } from '@/utils/brackets';
@@ -32,6 +33,9 @@ const TEXT_LIMITS = {
   numberOfLines: 1,
   maxFontSizeMultiplier: MAXIMUM_FONT_SCALE,
 };
+
+/** A narrower card has no room for both the table and the match number. */
+const FULL_STATUS_WIDTH = 150;
 
 // Reanimated skips it when the system asks for reduced motion.
 const ADVANCE_ANIMATION = FadeInLeft.duration(450);
@@ -95,6 +99,7 @@ export const BracketCard = memo(function BracketCardContent({
   const styles = useStyles();
   const [sideA, sideB] = getScoredSides(match);
   const isOwnOpenMatch = hasEntrant(match, ownEntryId) && isMatchOpen(match);
+  const isNumberShown = !isMatchInProgress(match) || width >= FULL_STATUS_WIDTH;
   return (
     <>
       {hasHiddenSource && (
@@ -122,9 +127,13 @@ export const BracketCard = memo(function BracketCardContent({
           <MatchStatusLine
             {...TEXT_LIMITS}
             match={match}
-            detail={translateMessage('brackets.matchNumber', {
-              number: match.number,
-            })}
+            detail={
+              isNumberShown
+                ? translateMessage('brackets.matchNumber', {
+                    number: match.number,
+                  })
+                : ''
+            }
           />
         </View>
         <SideLine {...sideA} ownEntryId={ownEntryId} />

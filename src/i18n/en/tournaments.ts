@@ -4,7 +4,7 @@ export const tournaments = {
     double_elim: 'Double elimination',
     round_robin: 'Round-robin',
   },
-  raceTo: 'Race to {{count}}',
+  raceTo: 'Race\u00a0to\u00a0{{count}}',
   guest: 'Guest',
   seed: 'Seed {{seed}}',
   create: 'Create tournament',

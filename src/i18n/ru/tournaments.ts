@@ -7,7 +7,7 @@ export const tournaments: Translation<typeof source> = {
     double_elim: 'До двух поражений',
     round_robin: 'Круговая система',
   },
-  raceTo: 'Игра до {{count}}',
+  raceTo: 'Игра\u00a0до\u00a0{{count}}',
   guest: 'Гость',
   seed: 'Посев {{seed}}',
   create: 'Создать турнир',
