@@ -18,6 +18,7 @@ from cueline.core.log_context import enable_request_logging
 from cueline.core.openapi import create_api
 from cueline.core.rate_limits import limiter
 from cueline.core.services import Services
+from cueline.core.transaction import finish_read_transaction
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
@@ -38,6 +39,7 @@ def create_app(config: Config, services: Services) -> Flask:
     # Authentication precedes the limiter, which counts per user.
     app.before_request(authenticate_request)
     limiter.init_app(app)
+    app.after_request(finish_read_transaction)
     register_features(app)
     register_error_handlers(app)
 

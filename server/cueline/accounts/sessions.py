@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import datetime
+from functools import cache
 from typing import Any, Literal
 from uuid import UUID
 
@@ -9,7 +10,7 @@ from flask import current_app
 from flask_jwt_extended import create_access_token, create_refresh_token, decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import ExpiredSignatureError, PyJWTError
-from sqlalchemy import delete
+from sqlalchemy import Select, bindparam, delete, select
 from sqlalchemy.orm import joinedload
 
 from cueline.accounts.errors import TOKEN_EXPIRED, UNAUTHORIZED
@@ -47,13 +48,18 @@ def refresh_session(refresh_token: str) -> Tokens:
     return create_tokens(auth_session)
 
 
+@cache
+def select_session() -> Select[AuthSession]:
+    return (
+        select(AuthSession)
+        .where(AuthSession.id == bindparam("session_id"))
+        .options(joinedload(AuthSession.user, innerjoin=True).joinedload(User.city))
+    )
+
+
 def load_session(access_claims: dict[str, Any]) -> AuthSession:
     """Load the session with its user and city, or refuse with 401 if it was revoked."""
-    auth_session = db.session.get(
-        AuthSession,
-        UUID(access_claims["sid"]),
-        options=[joinedload(AuthSession.user, innerjoin=True).joinedload(User.city)],
-    )
+    auth_session = db.session.scalar(select_session(), {"session_id": UUID(access_claims["sid"])})
     if auth_session is None or auth_session.user.is_deleted:
         raise RefusalError(UNAUTHORIZED)
     return auth_session

@@ -1,9 +1,10 @@
 """Granting and revoking of achievements."""
 
 from collections.abc import Iterable, Sequence
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import Select, bindparam, delete, select
 
 from cueline.accounts.models import User
 from cueline.achievements.definitions import ACHIEVEMENT_BY_CODE, ACHIEVEMENTS, AchievementCode
@@ -23,13 +24,18 @@ ACHIEVEMENT_EARNED = NotificationTemplate(
 )
 
 
+@cache
+def select_earned_achievements() -> Select[UserAchievement]:
+    return (
+        select(UserAchievement)
+        .where(UserAchievement.user_id == bindparam("user_id"))
+        .order_by(UserAchievement.earned_at.desc(), UserAchievement.code)
+    )
+
+
 def list_earned_achievements(user_id: UUID) -> Sequence[UserAchievement]:
     """Return the user's achievements, newest first."""
-    return db.session.scalars(
-        select(UserAchievement)
-        .where(UserAchievement.user_id == user_id)
-        .order_by(UserAchievement.earned_at.desc(), UserAchievement.code)
-    ).all()
+    return db.session.scalars(select_earned_achievements(), {"user_id": user_id}).all()
 
 
 def update_achievements(transaction: Transaction, users: Iterable[User]) -> None:

@@ -6,7 +6,7 @@ from uuid import UUID
 
 from flask_sqlalchemy import SQLAlchemy
 from psycopg import Connection, OperationalError, sql
-from sqlalchemy import DateTime, Enum, MetaData, Text, exc
+from sqlalchemy import BindParameter, DateTime, Enum, MetaData, Text, exc
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import DeclarativeBase
 
@@ -44,6 +44,9 @@ class Base(DeclarativeBase):
 db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
 
 Model = TypeVar("Model", bound=Base)
+# Building a statement costs more than executing it, so a frequent one is built once, under `cache`,
+# with bind parameters in place of the values.
+IdOrParameter = UUID | BindParameter[UUID]
 
 
 def get_row(model: type[Model], row_id: UUID) -> Model:

@@ -1,6 +1,6 @@
 """Keyset pagination: lists are `{items, nextCursor}`, and a page costs the same at any depth."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from functools import cache
@@ -64,6 +64,7 @@ def fetch_page(
     limit: int,
     *,
     descending: bool = False,
+    parameters: Mapping[str, Any] | None = None,
 ) -> Page[Item]:
     """Fetch a page of `statement` in the order of `sort_keys`: non-null and unique together."""
     if cursor is not None:
@@ -73,7 +74,7 @@ def fetch_page(
         )
     ordering = [key.desc() if descending else key for key in sort_keys]
     rows = db.session.execute(
-        statement.add_columns(*sort_keys).order_by(*ordering).limit(limit + 1)
+        statement.add_columns(*sort_keys).order_by(*ordering).limit(limit + 1), parameters
     ).all()
     next_cursor = encode_cursor(rows[limit - 1][1:], sort_keys) if len(rows) > limit else None
     return Page([row[0] for row in rows[:limit]], next_cursor)

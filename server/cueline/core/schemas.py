@@ -2,10 +2,13 @@
 
 import unicodedata
 from datetime import UTC, datetime
+from functools import cached_property
+from types import SimpleNamespace
 from typing import Any
 
 from marshmallow import EXCLUDE, Schema, ValidationError, fields, validate
 
+from cueline.core.dumping import FieldDumper, build_field_dumper
 from cueline.core.localization import LocalizedText, get_request_language, localize_text
 
 EARLIEST_TIME = datetime(2000, 1, 1, tzinfo=UTC)
@@ -41,6 +44,27 @@ class ResponseSchema(RequestSchema):
     def on_bind_field(self, field_name: str, field_obj: fields.Field[Any]) -> None:
         super().on_bind_field(field_name, field_obj)
         field_obj.required = True
+
+    def get_attribute_path(self, attribute: str) -> str:
+        """Return the dotted path from the dumped object to `attribute` of a field."""
+        return attribute
+
+    def dump(self, obj: Any, *, many: bool | None = None) -> Any:
+        """Dump as marshmallow does, but without hooks, and fail on a missing attribute."""
+        if self.many if many is None else many:
+            return [self.dump(item, many=False) for item in obj]
+        source = SimpleNamespace(**obj) if isinstance(obj, dict) else obj
+        return {
+            key: None if (value := get_value(source)) is None else convert(value)
+            for key, get_value, convert in self._field_dumpers
+        }
+
+    @cached_property
+    def _field_dumpers(self) -> list[FieldDumper]:
+        return [
+            build_field_dumper(name, field, self.get_attribute_path(field.attribute or name))
+            for name, field in self.dump_fields.items()
+        ]
 
 
 class Text(fields.String):

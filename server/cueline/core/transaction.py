@@ -2,6 +2,8 @@ import logging
 from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 
+from flask import Response
+
 from cueline.core.database import db
 
 logger = logging.getLogger(__name__)
@@ -36,3 +38,14 @@ def open_transaction() -> Iterator[Transaction]:
         db.session.rollback()
         raise
     transaction.run_callbacks()
+
+
+def finish_read_transaction(response: Response) -> Response:
+    """Commit what a successful request has read outside `open_transaction`.
+
+    The alternative, a rollback, makes psycopg discard the prepared statements of the connection.
+    """
+    if response.status_code < 400:
+        db.session.expunge_all()
+        db.session.commit()
+    return response

@@ -2,8 +2,10 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from functools import cache
+from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import Select, bindparam, select
 
 from cueline.accounts.models import User
 from cueline.core.database import db
@@ -11,8 +13,9 @@ from cueline.invites.models import Invite
 from cueline.invites.queries import list_open_invites
 from cueline.matches.models import Match, MatchStatus
 from cueline.matches.queries import (
-    MATCH_LOAD_OPTIONS,
+    HISTORY_SORT_KEYS,
     build_player_condition,
+    select_loaded_matches,
     select_player_matches,
 )
 from cueline.notifications.inbox import count_unread_notifications
@@ -52,22 +55,19 @@ class Home:
 
 
 def build_home(user: User) -> Home:
-    is_pending = Match.status == MatchStatus.PENDING_CONFIRMATION
-    is_played = Match.status.not_in([MatchStatus.SCHEDULED, MatchStatus.CANCELLED])
-    played_match_id = select(select_player_matches(user.id, is_played, newest_count=1).c.id)
+    open_matches = db.session.scalars(select_open_matches(), {"user_id": user.id}).all()
+    pending_matches = [match for match in open_matches if match.is_pending]
     return Home(
         ratings=list_home_ratings(user),
-        has_played=db.session.scalar(played_match_id) is not None,
+        has_played=db.session.scalar(select_played_match_id(), {"user_id": user.id}) is not None,
         unread_count=count_unread_notifications(user),
-        matches_to_confirm=list_earliest_matches(is_pending, Match.confirmer_id == user.id),
-        matches_awaiting_opponent=list_earliest_matches(
-            is_pending, build_player_condition(user.id), Match.confirmer_id != user.id
-        ),
+        matches_to_confirm=[match for match in pending_matches if match.confirmer_id == user.id],
+        matches_awaiting_opponent=[
+            match for match in pending_matches if match.confirmer_id != user.id
+        ],
         invites=list_open_invites(user),
-        upcoming_matches=list_earliest_matches(
-            Match.status == MatchStatus.SCHEDULED, build_player_condition(user.id)
-        ),
-        tournament_matches=list_playable_matches(user),
+        upcoming_matches=[match for match in open_matches if not match.is_pending],
+        tournament_matches=list_playable_matches(user, MAX_MATCHES_PER_SECTION),
         followed_results=list_followed_results(user, FOLLOWED_RESULT_COUNT),
     )
 
@@ -88,11 +88,27 @@ def list_home_ratings(user: User) -> list[HomeRating]:
     ]
 
 
-def list_earliest_matches(*conditions: ColumnElement[bool]) -> Sequence[Match]:
-    return db.session.scalars(
-        select(Match)
-        .where(*conditions)
-        .options(*MATCH_LOAD_OPTIONS)
-        .order_by(Match.played_at, Match.id)
-        .limit(MAX_MATCHES_PER_SECTION)
-    ).all()
+@cache
+def select_played_match_id() -> Select[UUID]:
+    is_played = Match.status.not_in([MatchStatus.SCHEDULED, MatchStatus.CANCELLED])
+    return select(select_player_matches(bindparam("user_id"), is_played, newest_count=1).c.id)
+
+
+@cache
+def select_open_matches() -> Select[Match]:
+    """Select the earliest matches to confirm, awaiting the opponent, and scheduled."""
+    is_pending = Match.status == MatchStatus.PENDING_CONFIRMATION
+    section_conditions = (
+        is_pending & (Match.confirmer_id == bindparam("user_id")),
+        is_pending & (Match.confirmer_id != bindparam("user_id")),
+        Match.status == MatchStatus.SCHEDULED,
+    )
+    return select_loaded_matches(
+        *(
+            select(Match.id)
+            .where(build_player_condition(bindparam("user_id")), condition)
+            .order_by(*HISTORY_SORT_KEYS)
+            .limit(MAX_MATCHES_PER_SECTION)
+            for condition in section_conditions
+        )
+    ).order_by(*HISTORY_SORT_KEYS)

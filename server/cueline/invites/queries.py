@@ -1,19 +1,20 @@
 from collections.abc import Sequence
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, or_, select, tuple_
+from sqlalchemy import ColumnElement, Select, bindparam, or_, select, tuple_
 from sqlalchemy.orm import joinedload
 
 from cueline.accounts.models import User
 from cueline.core.clock import get_current_time
-from cueline.core.database import db, get_row
+from cueline.core.database import IdOrParameter, db, get_row
 from cueline.core.errors import NOT_FOUND, RefusalError
 from cueline.invites.models import Invite, InviteStatus
 
 MAX_LISTED_INVITE_COUNT = 100
 
 
-def build_party_condition(user_id: UUID) -> ColumnElement[bool]:
+def build_party_condition(user_id: IdOrParameter) -> ColumnElement[bool]:
     return or_(Invite.from_id == user_id, Invite.to_id == user_id)
 
 
@@ -29,19 +30,25 @@ def get_own_invite(user: User, invite_id: UUID) -> Invite:
     return invite
 
 
-def list_open_invites(user: User) -> Sequence[Invite]:
-    """Return the user's open invites, received before sent, earliest proposed time first."""
-    return db.session.scalars(
+@cache
+def select_open_invites() -> Select[Invite]:
+    return (
         select(Invite)
         .where(
-            build_party_condition(user.id),
+            build_party_condition(bindparam("user_id")),
             Invite.status == InviteStatus.OPEN,
-            Invite.expires_at > get_current_time(),
+            Invite.expires_at > bindparam("current_time"),
         )
         .options(joinedload(Invite.sender), joinedload(Invite.recipient), joinedload(Invite.club))
-        .order_by(Invite.from_id == user.id, Invite.proposed_at, Invite.id)
+        .order_by(Invite.from_id == bindparam("user_id"), Invite.proposed_at, Invite.id)
         .limit(MAX_LISTED_INVITE_COUNT)
-    ).all()
+    )
+
+
+def list_open_invites(user: User) -> Sequence[Invite]:
+    """Return the user's open invites, received before sent, earliest proposed time first."""
+    parameters = {"user_id": user.id, "current_time": get_current_time()}
+    return db.session.scalars(select_open_invites(), parameters).all()
 
 
 def lock_open_invites(*conditions: ColumnElement[bool]) -> Sequence[Invite]:

@@ -5,7 +5,7 @@ from marshmallow import fields, post_load, validate
 
 from cueline.accounts.schemas import validate_name
 from cueline.core.schemas import BoundedInteger, RequestSchema, ResponseSchema, Text, Timestamp
-from cueline.leagues.schemas import LeagueGroupSchema, SeasonSchema, TableRows
+from cueline.leagues.schemas import LeagueGroupSchema, SeasonSchema, TableRowSchema
 from cueline.leagues.seasons import SeasonSettings
 from cueline.matches.schemas import MatchSchema
 from cueline.rules.game_types import GameType
@@ -68,7 +68,7 @@ class UnresolvedLeagueResultSchema(ResponseSchema):
 
 class ConsoleSeasonSchema(ResponseSchema):
     season = fields.Nested(SeasonSchema, attribute="table.season")
-    rows = TableRows()
+    rows = fields.List(fields.Nested(TableRowSchema), attribute="table.rows")
     blocking_divisions = fields.List(fields.Integer())
     unresolved_results = fields.List(fields.Nested(UnresolvedLeagueResultSchema))
 

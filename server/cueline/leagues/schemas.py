@@ -1,12 +1,9 @@
-from typing import Any
-
 from marshmallow import fields, validate
 
 from cueline.accounts.schemas import PlayerSummarySchema
 from cueline.core.pagination import PageQuerySchema
 from cueline.core.schemas import RequestSchema, ResponseSchema
 from cueline.leagues.models import SeasonStatus
-from cueline.leagues.standings import TableRow
 from cueline.rules.game_types import GameType
 from cueline.rules.leagues import Movement
 
@@ -62,34 +59,6 @@ class TableRowSchema(ResponseSchema):
     movement = fields.Enum(Movement, by_value=True)
 
 
-class TableRows(fields.List[Any]):
-    """A list of `TableRowSchema`, dumped directly: the schema would double a long table's time."""
-
-    def __init__(self) -> None:
-        super().__init__(fields.Nested(TableRowSchema), attribute="table.rows")
-
-    def _serialize(self, value: Any, attr: str | None, obj: Any, **kwargs: Any) -> list[Any]:
-        return [dump_table_row(row) for row in value]
-
-
-def dump_table_row(row: TableRow) -> dict[str, object]:
-    user = row.user
-    return {
-        "player": {
-            "id": str(user.id),
-            "displayName": user.public_name,
-            "photoUrl": user.photo_url,
-            "isDeleted": user.is_deleted,
-        },
-        "position": row.position,
-        "rating": row.rating,
-        "points": row.points,
-        "playedCount": row.played_count,
-        "wonCount": row.won_count,
-        "movement": row.movement.value,
-    }
-
-
 class LeagueSummarySchema(ResponseSchema):
     id = fields.UUID(attribute="league.id")
     group = fields.Nested(LeagueGroupSchema)
@@ -106,7 +75,7 @@ class LeagueSchema(ResponseSchema):
     organizer = fields.Nested(PlayerSummarySchema, attribute="league.group.organizer")
     divisions = fields.List(fields.Nested(DivisionSchema))
     season = fields.Nested(SeasonSchema, attribute="table.season")
-    rows = TableRows()
+    rows = fields.List(fields.Nested(TableRowSchema), attribute="table.rows")
     challengeable_player_ids = fields.List(fields.UUID())
     own_season = fields.Nested(SeasonSchema, allow_none=True)
     join_season = fields.Nested(SeasonSchema, allow_none=True)

@@ -3,14 +3,17 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
+from functools import cache
 from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
-    BindParameter,
     ColumnElement,
+    Select,
     Subquery,
+    Uuid,
     and_,
+    bindparam,
     func,
     or_,
     select,
@@ -21,11 +24,12 @@ from sqlalchemy.orm import InstrumentedAttribute, joinedload
 
 from cueline.accounts.blocks import select_hidden_user_ids
 from cueline.accounts.models import User, UserStatus
-from cueline.core.database import db
+from cueline.core.database import IdOrParameter, db
 from cueline.core.pagination import Page, decode_cursor, fetch_page
 from cueline.matches.models import Match, MatchStatus
 
 HISTORY_SORT_KEYS = (Match.played_at, Match.id)
+NEWEST_FIRST = [key.desc() for key in HISTORY_SORT_KEYS]
 RECENT_MATCH_COUNT = 200
 
 # Everything that `MatchSchema` reads.
@@ -48,11 +52,13 @@ class RecentOpponent:
     last_played_at: datetime
 
 
-def build_player_condition(player_id: UUID) -> ColumnElement[bool]:
+def build_player_condition(player_id: IdOrParameter) -> ColumnElement[bool]:
     return or_(Match.player_a_id == player_id, Match.player_b_id == player_id)
 
 
-def build_pair_condition(player_id: UUID, opponent_id: UUID) -> ColumnElement[bool]:
+def build_pair_condition(
+    player_id: IdOrParameter, opponent_id: IdOrParameter
+) -> ColumnElement[bool]:
     return or_(
         and_(Match.player_a_id == player_id, Match.player_b_id == opponent_id),
         and_(Match.player_a_id == opponent_id, Match.player_b_id == player_id),
@@ -60,7 +66,7 @@ def build_pair_condition(player_id: UUID, opponent_id: UUID) -> ColumnElement[bo
 
 
 def select_player_matches(
-    player_id: UUID | BindParameter[UUID],
+    player_id: IdOrParameter,
     *conditions: ColumnElement[bool],
     newest_count: int | None = None,
     sort_keys: Sequence[InstrumentedAttribute[Any]] = HISTORY_SORT_KEYS,
@@ -94,6 +100,12 @@ def select_player_matches(
     return union_all(*statements).subquery()
 
 
+def select_loaded_matches(*id_statements: Select[UUID]) -> Select[Match]:
+    """Select the matches of all `id_statements`, with everything that `MatchSchema` reads."""
+    match_ids = union_all(*(statement.correlate(None) for statement in id_statements))
+    return select(Match).where(Match.id.in_(match_ids)).options(*MATCH_LOAD_OPTIONS)
+
+
 def fetch_player_matches(
     player_id: UUID, *conditions: ColumnElement[bool], cursor: str | None, limit: int
 ) -> Page[Match]:
@@ -101,9 +113,14 @@ def fetch_player_matches(
     if cursor is not None:
         cursor_values = decode_cursor(cursor, HISTORY_SORT_KEYS)
         conditions = (*conditions, tuple_(*HISTORY_SORT_KEYS) < tuple_(*cursor_values))
-    candidates = select_player_matches(player_id, *conditions, newest_count=limit + 1)
-    statement = (
-        select(Match).join(candidates, candidates.c.id == Match.id).options(*MATCH_LOAD_OPTIONS)
+    statement = select_loaded_matches(
+        *(
+            select(Match.id)
+            .where(column == player_id, *conditions)
+            .order_by(*NEWEST_FIRST)
+            .limit(limit + 1)
+            for column in (Match.player_a_id, Match.player_b_id)
+        )
     )
     return fetch_page(statement, HISTORY_SORT_KEYS, None, limit, descending=True)
 
@@ -115,34 +132,45 @@ def list_player_matches(
     return fetch_player_matches(player_id, *conditions, cursor=None, limit=limit).items
 
 
+@cache
+def select_head_to_head() -> Select[int, int]:
+    player_id = bindparam("player_id", type_=Uuid)
+    is_win = (Match.player_a_id == player_id) == (Match.frames_a > Match.frames_b)
+    return select(func.count().filter(is_win), func.count().filter(~is_win)).where(
+        build_pair_condition(player_id, bindparam("opponent_id")),
+        Match.status == MatchStatus.CONFIRMED,
+    )
+
+
 def get_head_to_head(
     player_id: UUID, opponent_id: UUID, *conditions: ColumnElement[bool]
 ) -> HeadToHead:
     """Count the player's wins and losses in the pair's confirmed matches that meet `conditions`."""
-    is_win = (Match.player_a_id == player_id) == (Match.frames_a > Match.frames_b)
-    win_count, match_count = db.session.execute(
-        select(func.count().filter(is_win), func.count()).where(
-            build_pair_condition(player_id, opponent_id),
-            Match.status == MatchStatus.CONFIRMED,
-            *conditions,
-        )
-    ).one()
-    return HeadToHead(win_count, match_count - win_count)
+    parameters = {"player_id": player_id, "opponent_id": opponent_id}
+    return HeadToHead(
+        *db.session.execute(select_head_to_head().where(*conditions), parameters).one()
+    )
 
 
-def list_recent_opponents(player_id: UUID, limit: int) -> list[RecentOpponent]:
-    """Return the opponents against whom a friendly can be reported, most recent first."""
+@cache
+def select_recent_opponents() -> Select[User, datetime]:
+    player_id = bindparam("player_id", type_=Uuid)
     played_statuses = [MatchStatus.CONFIRMED, MatchStatus.PENDING_CONFIRMATION]
     matches = select_player_matches(
         player_id, Match.status.in_(played_statuses), newest_count=RECENT_MATCH_COUNT
     )
     last_played_at = func.max(matches.c.played_at)
-    rows = db.session.execute(
+    return (
         select(User, last_played_at)
         .join(matches, matches.c.opponent_id == User.id)
         .where(User.status == UserStatus.ACTIVE, User.id.not_in(select_hidden_user_ids(player_id)))
         .group_by(User.id)
         .order_by(last_played_at.desc(), User.id)
-        .limit(limit)
+        .limit(bindparam("limit"))
     )
+
+
+def list_recent_opponents(player_id: UUID, limit: int) -> list[RecentOpponent]:
+    """Return the opponents against whom a friendly can be reported, most recent first."""
+    rows = db.session.execute(select_recent_opponents(), {"player_id": player_id, "limit": limit})
     return [RecentOpponent(*row) for row in rows]

@@ -1,8 +1,9 @@
 """Reading of the inbox."""
 
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import func, select, update
+from sqlalchemy import Select, bindparam, func, select, update
 from sqlalchemy.orm import joinedload
 
 from cueline.accounts.models import User
@@ -21,10 +22,15 @@ def fetch_notifications(user: User, cursor: str | None, limit: int) -> Page[Noti
     return fetch_page(statement, [Notification.sequence], cursor, limit, descending=True)
 
 
+@cache
+def select_unread_count() -> Select[int]:
+    return select(func.count()).where(
+        Notification.user_id == bindparam("user_id"), Notification.read_at.is_(None)
+    )
+
+
 def count_unread_notifications(user: User) -> int:
-    return db.session.execute(
-        select(func.count()).where(Notification.user_id == user.id, Notification.read_at.is_(None))
-    ).scalar_one()
+    return db.session.execute(select_unread_count(), {"user_id": user.id}).scalar_one()
 
 
 def mark_notifications_read(user: User, notification_ids: list[UUID] | None) -> None:

@@ -1,20 +1,22 @@
 from dataclasses import dataclass
 from datetime import timedelta
+from functools import cache
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, delete, exists, func, select, union
+from sqlalchemy import Select, Uuid, bindparam, delete, exists, func, select
 
 from cueline.accounts.blocks import select_hidden_user_ids
 from cueline.accounts.models import User, UserStatus
 from cueline.accounts.users import lock_users
 from cueline.core.clock import get_current_time
-from cueline.core.database import db
+from cueline.core.database import IdOrParameter, db
 from cueline.core.errors import Refusal, RefusalError
 from cueline.core.localization import LocalizedText
 from cueline.core.realtime import publish_change
 from cueline.core.transaction import Transaction
 from cueline.matches.models import Match, MatchStatus
-from cueline.matches.queries import MATCH_LOAD_OPTIONS
+from cueline.matches.queries import NEWEST_FIRST, select_loaded_matches
 from cueline.notifications.models import Notification, NotificationCategory
 from cueline.notifications.service import NotificationTemplate, notify_user
 from cueline.players.models import Follow
@@ -53,7 +55,7 @@ class FollowedResult:
     match: Match
 
 
-def select_followee_ids(follower_id: UUID) -> Select[UUID]:
+def select_followee_ids(follower_id: IdOrParameter) -> Select[UUID]:
     """Select the ids of the followed players whose accounts are not deleted."""
     return (
         select(Follow.followee_id)
@@ -104,39 +106,41 @@ def count_followers(player_id: UUID) -> int:
     ).scalar_one()
 
 
+@cache
+def select_followed_results() -> Select[*tuple[Any, ...]]:
+    """Select matches, and whether the viewer follows player A and player B."""
+    viewer_id = bindparam("viewer_id", type_=Uuid)
+    followee_ids = select_followee_ids(viewer_id)
+    sides = (Match.player_a_id, Match.player_b_id)
+    id_statements = (
+        select(Match.id)
+        .where(
+            followee_column.in_(followee_ids),
+            opponent_column != viewer_id,
+            opponent_column.not_in(select_hidden_user_ids(viewer_id)),
+            Match.status == MatchStatus.CONFIRMED,
+            Match.played_at >= bindparam("since"),
+        )
+        .order_by(*NEWEST_FIRST)
+        .limit(bindparam("limit"))
+        for followee_column, opponent_column in (sides, sides[::-1])
+    )
+    return (
+        select_loaded_matches(*id_statements)
+        .add_columns(Match.player_a_id.in_(followee_ids), Match.player_b_id.in_(followee_ids))
+        .order_by(*NEWEST_FIRST)
+        .limit(bindparam("limit"))
+    )
+
+
 def list_followed_results(viewer: User, limit: int) -> list[FollowedResult]:
     """Return the followed players' newest confirmed matches, except those against `viewer`."""
-    followee_ids = set(db.session.scalars(select_followee_ids(viewer.id)))
-    if not followee_ids:
-        return []
-    candidates = union(
-        *(
-            select(Match.id)
-            .where(
-                followee_column.in_(followee_ids),
-                opponent_column != viewer.id,
-                opponent_column.not_in(select_hidden_user_ids(viewer.id)),
-                Match.status == MatchStatus.CONFIRMED,
-                Match.played_at >= get_current_time() - FOLLOWED_RESULT_WINDOW,
-            )
-            .order_by(Match.played_at.desc(), Match.id.desc())
-            .limit(limit)
-            for followee_column, opponent_column in (
-                (Match.player_a_id, Match.player_b_id),
-                (Match.player_b_id, Match.player_a_id),
-            )
-        )
-    ).subquery()
-    matches = db.session.scalars(
-        select(Match)
-        .join(candidates, candidates.c.id == Match.id)
-        .options(*MATCH_LOAD_OPTIONS)
-        .order_by(Match.played_at.desc(), Match.id.desc())
-        .limit(limit)
-    )
-    return [FollowedResult(get_followed_player(match, followee_ids), match) for match in matches]
-
-
-def get_followed_player(match: Match, followee_ids: set[UUID]) -> User:
-    winner, loser = match.players if match.is_won_by_a else match.players[::-1]
-    return winner if winner.id in followee_ids else loser
+    since = get_current_time() - FOLLOWED_RESULT_WINDOW
+    parameters = {"viewer_id": viewer.id, "since": since, "limit": limit}
+    results = []
+    for match, is_a_followed, is_b_followed in db.session.execute(
+        select_followed_results(), parameters
+    ):
+        is_a_shown = is_a_followed and (match.is_won_by_a or not is_b_followed)
+        results.append(FollowedResult(match.player_a if is_a_shown else match.player_b, match))
+    return results

@@ -3,9 +3,10 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from enum import StrEnum
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import Integer, Subquery, func, select, true
+from sqlalchemy import Integer, Select, Subquery, bindparam, func, select, true
 from sqlalchemy.orm import Bundle
 
 from cueline.accounts.blocks import select_hidden_user_ids
@@ -51,8 +52,12 @@ def list_scope_city_ids(city: City, scope: RankingScope) -> Sequence[UUID]:
     return db.session.scalars(select_region_city_ids(city)).all()
 
 
-def select_positions(city: City, scope: RankingScope, game_types: Sequence[GameType]) -> Subquery:
-    """Select each ranked player's position per game type. Equal ratings share a position."""
+@cache
+def select_positions(*game_types: GameType) -> Subquery:
+    """Select each ranked player's position per game type in the bound `city_ids`.
+
+    Equal ratings share a position.
+    """
     rating = select_player_ratings(
         game_types,
         Rating.rated_matches >= REQUIRED_MATCH_COUNT,
@@ -64,7 +69,7 @@ def select_positions(city: City, scope: RankingScope, game_types: Sequence[GameT
     return (
         select(User.id.label("user_id"), rating.c.game_type, position.label("position"))
         .join_from(User, rating, true())
-        .where(User.city_id.in_(list_scope_city_ids(city, scope)), User.status == UserStatus.ACTIVE)
+        .where(User.city_id.in_(bindparam("city_ids")), User.status == UserStatus.ACTIVE)
         .subquery()
     )
 
@@ -73,13 +78,14 @@ def fetch_ranking(
     viewer: User, game_type: GameType, scope: RankingScope, cursor: str | None, limit: int
 ) -> Page[RankingEntry]:
     """Fetch a page of the ranking. A block hides a row and changes no position."""
-    positions = select_positions(viewer.city, scope, [game_type])
+    positions = select_positions(game_type)
     statement = select(Bundle[tuple[int, UUID]]("entry", positions.c.position, positions.c.user_id))
     page = fetch_page(
         statement.where(positions.c.user_id.not_in(select_hidden_user_ids(viewer.id))),
         (positions.c.position, positions.c.user_id),
         cursor,
         limit,
+        parameters={"city_ids": list_scope_city_ids(viewer.city, scope)},
     )
     cards = fetch_player_cards(viewer, [user_id for _, user_id in page.items])
     entries = [
@@ -89,9 +95,11 @@ def fetch_ranking(
 
 
 def get_standing(user: User, game_type: GameType, scope: RankingScope) -> RankingStanding:
-    positions = select_positions(user.city, scope, [game_type])
+    positions = select_positions(game_type)
     own_position = func.min(positions.c.position).filter(positions.c.user_id == user.id)
-    ranked_player_count, position = db.session.execute(select(func.count(), own_position)).one()
+    ranked_player_count, position = db.session.execute(
+        select(func.count(), own_position), {"city_ids": list_scope_city_ids(user.city, scope)}
+    ).one()
     region_name = user.city.region if scope is RankingScope.REGION else None
     rating = db.session.get(Rating, (user.id, game_type))
     return RankingStanding(
@@ -102,10 +110,15 @@ def get_standing(user: User, game_type: GameType, scope: RankingScope) -> Rankin
     )
 
 
+@cache
+def select_own_positions() -> Select[GameType, int]:
+    position = select_positions(*GameType).c
+    return select(position.game_type, position.position).where(
+        position.user_id == bindparam("user_id")
+    )
+
+
 def get_city_positions(user: User) -> dict[GameType, int]:
     """Return the user's position in their city for each game type in which they are ranked."""
-    positions = select_positions(user.city, RankingScope.CITY, list(GameType))
-    rows = db.session.execute(
-        select(positions.c.game_type, positions.c.position).where(positions.c.user_id == user.id)
-    )
-    return {row.game_type: row.position for row in rows}
+    parameters = {"city_ids": [user.city_id], "user_id": user.id}
+    return dict(db.session.execute(select_own_positions(), parameters).all())

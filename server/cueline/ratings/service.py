@@ -1,9 +1,10 @@
 """Reading of current ratings."""
 
 from collections.abc import Collection
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Select, bindparam, select
 
 from cueline.core.database import db
 from cueline.ratings.models import Rating
@@ -22,11 +23,16 @@ def build_initial_rating(user_id: UUID, game_type: GameType) -> Rating:
     )
 
 
+@cache
+def select_ratings() -> Select[Rating]:
+    return select(Rating).where(Rating.user_id.in_(bindparam("user_ids")))
+
+
 def list_ratings_by_user(user_ids: Collection[UUID]) -> dict[UUID, list[Rating]]:
     """Return each user's ratings, one for every game type."""
     rating_by_key = {
         (rating.user_id, rating.game_type): rating
-        for rating in db.session.scalars(select(Rating).where(Rating.user_id.in_(user_ids)))
+        for rating in db.session.scalars(select_ratings(), {"user_ids": list(user_ids)})
     }
     return {
         user_id: [

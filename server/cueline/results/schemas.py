@@ -1,5 +1,3 @@
-from typing import Any
-
 from marshmallow import fields
 
 from cueline.accounts.schemas import PlayerSummarySchema
@@ -63,8 +61,8 @@ class MatchDetailSchema(MatchSchema):
     tournament = fields.Nested(TournamentSummarySchema, allow_none=True)
     league = fields.Nested(MatchLeagueSchema, allow_none=True)
 
-    def get_attribute(self, obj: MatchDetail, attr: str, default: Any) -> Any:
-        return getattr(obj if hasattr(obj, attr) else obj.match, attr)
+    def get_attribute_path(self, attribute: str) -> str:
+        return attribute if attribute in MatchDetail.__annotations__ else f"match.{attribute}"
 
 
 class PlayerStakesSchema(ResponseSchema):

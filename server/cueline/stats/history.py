@@ -1,10 +1,11 @@
 """Loading of the matches from which statistics are calculated."""
 
 from datetime import datetime
-from typing import NamedTuple
+from functools import cache
+from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Select, bindparam, select
 
 from cueline.core.database import db
 from cueline.matches.models import Match, MatchStatus
@@ -23,19 +24,25 @@ class PlayedMatch(NamedTuple):
     opponent_rating: int | None
 
 
+@cache
+def select_played_matches() -> Select[*tuple[Any, ...]]:
+    match = select_player_matches(
+        bindparam("user_id"),
+        Match.game_type == bindparam("game_type"),
+        Match.status == MatchStatus.CONFIRMED,
+    ).c
+    return select(
+        match.confirmation_sequence,
+        match.played_at,
+        match.opponent_id,
+        match.frames_won - match.frames_lost,
+        match.rating_before + match.rating_delta,
+        match.opponent_rating_before,
+    ).order_by(match.played_at, match.confirmation_sequence)
+
+
 def list_played_matches(user_id: UUID, game_type: GameType) -> list[PlayedMatch]:
     """Return the player's confirmed matches in the order in which they were played."""
-    match = select_player_matches(
-        user_id, Match.game_type == game_type, Match.status == MatchStatus.CONFIRMED
-    ).c
-    rows = db.session.connection().execute(
-        select(
-            match.confirmation_sequence,
-            match.played_at,
-            match.opponent_id,
-            match.frames_won - match.frames_lost,
-            match.rating_before + match.rating_delta,
-            match.opponent_rating_before,
-        ).order_by(match.played_at, match.confirmation_sequence)
-    )
+    parameters = {"user_id": user_id, "game_type": game_type}
+    rows = db.session.connection().execute(select_played_matches(), parameters)
     return list(map(PlayedMatch._make, rows.all()))

@@ -4,10 +4,11 @@ from bisect import bisect_left
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from functools import cache
 from itertools import accumulate
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import Select, bindparam, func, select
 
 from cueline.core.clock import get_current_time
 from cueline.core.database import db
@@ -66,29 +67,39 @@ def build_trend(match_times: list[datetime], ratings: list[int]) -> Trend:
     return Trend([TrendPoint(times[index], ratings[index]) for index in indexes])
 
 
-def fetch_recent_trend(user_id: UUID, game_type: GameType) -> list[int]:
-    """Return the ratings before and after the latest rated matches, oldest first."""
+@cache
+def select_recent_ratings() -> Select[int, int]:
     match = select_player_matches(
-        user_id,
+        bindparam("user_id"),
         Match.rated.expression,
-        Match.game_type == game_type,
+        Match.game_type == bindparam("game_type"),
         newest_count=RECENT_MATCH_COUNT,
         sort_keys=[Match.confirmation_sequence],
     ).c
-    rows = db.session.execute(
+    return (
         select(match.rating_before, match.rating_delta)
         .order_by(match.confirmation_sequence.desc())
         .limit(RECENT_MATCH_COUNT)
-    ).all()
+    )
+
+
+def fetch_recent_trend(user_id: UUID, game_type: GameType) -> list[int]:
+    """Return the ratings before and after the latest rated matches, oldest first."""
+    parameters = {"user_id": user_id, "game_type": game_type}
+    rows = db.session.execute(select_recent_ratings(), parameters).all()
     if not rows:
         return []
     return [rows[-1].rating_before, *(before + delta for before, delta in reversed(rows))]
 
 
+@cache
+def select_rating_changes() -> Select[GameType, int]:
+    is_recent = Match.played_at >= bindparam("since")
+    match = select_player_matches(bindparam("user_id"), Match.rated.expression, is_recent).c
+    return select(match.game_type, func.sum(match.rating_delta)).group_by(match.game_type)
+
+
 def fetch_rating_changes(user_id: UUID, since: datetime) -> dict[GameType, int]:
     """Sum the deltas of matches played from `since` on. A game type without any is omitted."""
-    match = select_player_matches(user_id, Match.rated.expression, Match.played_at >= since).c
-    rows = db.session.execute(
-        select(match.game_type, func.sum(match.rating_delta)).group_by(match.game_type)
-    )
+    rows = db.session.execute(select_rating_changes(), {"user_id": user_id, "since": since})
     return dict(rows.all())

@@ -1,9 +1,10 @@
 """Lists of tournaments, and what one player needs from them."""
 
 from dataclasses import dataclass
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Integer, Select, and_, or_, select
+from sqlalchemy import ColumnElement, Integer, Select, and_, bindparam, or_, select
 from sqlalchemy.orm import contains_eager, joinedload, selectinload, with_expression
 
 from cueline.accounts.cities import select_region_city_ids
@@ -132,14 +133,14 @@ def fetch_past_entries(user_id: UUID, cursor: str | None, limit: int) -> Page[To
     return fetch_page(statement, START_ORDER, cursor, limit, descending=True)
 
 
-def list_playable_matches(user: User) -> list[PlayableMatch]:
-    """Return the user's open matches in live tournaments, the one on a table first."""
-    rows = db.session.scalars(
+@cache
+def _select_playable_rows() -> Select[TournamentMatch]:
+    return (
         select(TournamentMatch)
         .join(TournamentMatch.tournament)
         .join(TournamentEntry, build_entry_condition(TournamentEntry.id))
         .where(
-            TournamentEntry.user_id == user.id,
+            TournamentEntry.user_id == bindparam("user_id"),
             TournamentEntry.tournament_id == Tournament.id,
             Tournament.status == TournamentStatus.LIVE,
             IS_PLAYABLE,
@@ -150,7 +151,13 @@ def list_playable_matches(user: User) -> list[PlayableMatch]:
             joinedload(TournamentMatch.entry_b),
         )
         .order_by(*NEXT_MATCH_ORDER)
+        .limit(bindparam("limit"))
     )
+
+
+def list_playable_matches(user: User, limit: int | None = None) -> list[PlayableMatch]:
+    """Return the user's open matches in live tournaments, the one on a table first."""
+    rows = db.session.scalars(_select_playable_rows(), {"user_id": user.id, "limit": limit})
     return [
         PlayableMatch(row.tournament, row, entry)
         for row in rows

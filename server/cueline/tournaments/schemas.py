@@ -1,5 +1,3 @@
-from typing import Any
-
 from marshmallow import fields, validate
 
 from cueline.accounts.schemas import PlayerSummarySchema, validate_name
@@ -76,8 +74,12 @@ class TournamentSchema(TournamentBaseSchema):
     my_entry = fields.Nested(TournamentEntrySchema, allow_none=True)
     my_next_match = fields.Nested(TournamentMatchSchema, allow_none=True)
 
-    def get_attribute(self, obj: TournamentDetail, attr: str, default: Any) -> Any:
-        return super().get_attribute(obj if hasattr(obj, attr) else obj.tournament, attr, default)
+    def get_attribute_path(self, attribute: str) -> str:
+        return (
+            attribute
+            if attribute in TournamentDetail.__annotations__
+            else f"tournament.{attribute}"
+        )
 
 
 class PastTournamentSchema(ResponseSchema):
