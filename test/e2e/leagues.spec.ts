@@ -1,6 +1,8 @@
 import type {Page} from '@playwright/test';
 import dayjs from 'dayjs';
 
+import type {LeagueSummaryPage} from '@/data/api';
+
 import {expect, goOffline, pickDateTime, test, type TestUser} from '../harness';
 import {createRunningLeague} from './leagueSteps';
 import {
@@ -211,6 +213,9 @@ test('an organizer runs three divisions for two seasons through the screens', as
 
   await test.step("season 1: a player's report is approved", async () => {
     await runInEveryDivision('Start season');
+    // A result cannot be approved against an added player who has not taken part.
+    const {items} = await e.api.get<LeagueSummaryPage>('/leagues');
+    await e.api.post(`/leagues/${items[0].id}/join`);
     await pressButton(playerPage, /Town Ladder.*Division 3/);
     await pressButton(playerPage, 'More');
     await pressButton(playerPage, 'Record a result');

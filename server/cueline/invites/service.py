@@ -7,7 +7,7 @@ from uuid import UUID
 from cueline.accounts.blocks import is_pair_blocked
 from cueline.accounts.models import User
 from cueline.accounts.users import get_visible_user, lock_users
-from cueline.clubs.service import get_visible_club
+from cueline.clubs.service import get_approved_club
 from cueline.core.clock import get_current_time
 from cueline.core.database import db, get_row, lock_row
 from cueline.core.errors import FORBIDDEN, RefusalError
@@ -65,7 +65,7 @@ def create_invite(
         recipient=recipient,
         game_type=game_type,
         proposed_at=proposal.proposed_at,
-        club=None if proposal.club_id is None else get_visible_club(sender, proposal.club_id),
+        club=None if proposal.club_id is None else get_approved_club(proposal.club_id),
         league_season_id=league_season_id,
     )
     template = notifications.INVITED if league_season_id is None else notifications.CHALLENGED
@@ -151,9 +151,8 @@ def counter_invite(
     check_players(user, invite.sender, invite.league_season_id)
     check_proposed_time(proposal.proposed_at)
     check_league_terms(invite, proposal.proposed_at)
-    # The original club stays allowed, although it may be a suggestion that only the sender sees.
-    if proposal.club_id is not None and proposal.club_id != invite.club_id:
-        get_visible_club(user, proposal.club_id)
+    if proposal.club_id is not None:
+        get_approved_club(proposal.club_id)
     close_invite(transaction, invite, InviteStatus.COUNTERED)
     counter_offer = Invite(
         sender=user,

@@ -1,17 +1,20 @@
 """What the organizer sees of a league group."""
 
+from collections.abc import Collection
 from dataclasses import dataclass
+from uuid import UUID
 
 from sqlalchemy import select
 
 from cueline.core.database import db
-from cueline.leagues.details import UNRESOLVED_STATUSES
-from cueline.leagues.models import LeagueGroup
+from cueline.leagues.models import LeagueGroup, SeasonEntry
 from cueline.leagues.queries import list_unclosed_seasons
 from cueline.leagues.seasons import list_blocking_divisions
 from cueline.leagues.standings import SeasonTable, build_tables
-from cueline.matches.models import Match
+from cueline.matches.models import UNRESOLVED_STATUSES, Match
 from cueline.matches.queries import MATCH_LOAD_OPTIONS
+
+EntryKey = tuple[UUID, UUID]
 
 
 @dataclass(frozen=True)
@@ -40,10 +43,12 @@ def is_organizer_involved(group: LeagueGroup, match: Match) -> bool:
 def build_console(group: LeagueGroup) -> Console:
     """Describe every unclosed season of `group`, by division and then number."""
     seasons = list_unclosed_seasons([group.id])
+    season_ids = [season.id for season in seasons]
+    nonparticipant_keys = load_nonparticipant_keys(season_ids)
     matches = db.session.scalars(
         select(Match)
         .where(
-            Match.league_season_id.in_([season.id for season in seasons]),
+            Match.league_season_id.in_(season_ids),
             Match.status.in_(UNRESOLVED_STATUSES),
         )
         .options(*MATCH_LOAD_OPTIONS)
@@ -54,7 +59,7 @@ def build_console(group: LeagueGroup) -> Console:
             table,
             list_blocking_divisions(table.season, seasons),
             [
-                UnresolvedResult(match, is_approvable(group, match))
+                UnresolvedResult(match, is_approvable(group, match, nonparticipant_keys))
                 for match in matches
                 if match.league_season_id == table.season.id
             ],
@@ -64,5 +69,26 @@ def build_console(group: LeagueGroup) -> Console:
     return Console(group, console_seasons)
 
 
-def is_approvable(group: LeagueGroup, match: Match) -> bool:
-    return match.is_pending and not (match.is_under_review or is_organizer_involved(group, match))
+def is_approvable(group: LeagueGroup, match: Match, nonparticipant_keys: set[EntryKey]) -> bool:
+    return match.is_pending and not (
+        match.is_under_review
+        or is_organizer_involved(group, match)
+        or requires_confirmer(match, nonparticipant_keys)
+    )
+
+
+def load_nonparticipant_keys(season_ids: Collection[UUID]) -> set[EntryKey]:
+    """Return the (season id, user id) pairs of the entries whose player has not taken part."""
+    statement = select(SeasonEntry.season_id, SeasonEntry.user_id).where(
+        SeasonEntry.season_id.in_(season_ids), ~SeasonEntry.has_participated
+    )
+    return {(season_id, user_id) for season_id, user_id in db.session.execute(statement)}
+
+
+def requires_confirmer(match: Match, nonparticipant_keys: set[EntryKey]) -> bool:
+    """Whether the confirmer has agreed neither to the league nor, as a challenge, to `match`.
+
+    Otherwise an organizer could add any player and approve an accomplice's wins against them.
+    """
+    is_nonparticipant = (match.league_season_id, match.confirmer_id) in nonparticipant_keys
+    return is_nonparticipant and match.scheduled_at is None

@@ -8,16 +8,31 @@ from cueline.accounts.models import User
 from cueline.core.database import get_row, lock_row
 from cueline.core.errors import NOT_FOUND, RefusalError
 from cueline.core.transaction import Transaction
-from cueline.league_management.console import is_organizer_involved
+from cueline.league_management.console import (
+    is_organizer_involved,
+    load_nonparticipant_keys,
+    requires_confirmer,
+)
 from cueline.leagues import errors
 from cueline.leagues.locks import check_organizer
 from cueline.leagues.models import Season
 from cueline.leagues.standings import build_table
-from cueline.matches.models import Match, MatchStatus
-from cueline.results.entries import ResultEntry
+from cueline.matches.models import UNRESOLVED_STATUSES, Match, MatchStatus
+from cueline.results.entries import (
+    ResultEntry,
+    request_confirmation,
+    resolve_played_at,
+    store_entry,
+)
+from cueline.results.entry_checks import (
+    check_entry,
+    check_no_duplicate,
+    check_not_blocked,
+    check_pending_limit,
+)
 from cueline.results.league_results import apply_league_rules
 from cueline.results.locks import lock_match, lock_results, lock_users
-from cueline.results.organizer import approve_result, enter_result
+from cueline.results.organizer import approve_result
 from cueline.results.reporting import find_stored_match
 
 
@@ -44,11 +59,15 @@ def enter_league_result(
         raise RefusalError(errors.SEASON_NOT_RUNNING)
     if not build_table(season).are_entrants(result.player_a_id, result.player_b_id):
         raise RefusalError(errors.NOT_ENTRANTS)
-    lock_users([result.player_a_id, result.player_b_id])
-    entry, scheduled_match = apply_league_rules(build_entry(season, result), None)
-    return enter_result(
-        transaction, organizer, entry, is_confirmed=False, scheduled_match=scheduled_match
-    )
+    entry = build_entry(season, result)
+    check_entry(entry, lock_users(entry.player_ids))
+    entry, scheduled_match = apply_league_rules(entry, None)
+    check_no_duplicate(organizer, entry, Match.status.in_(UNRESOLVED_STATUSES))
+    check_not_blocked(entry)
+    check_pending_limit(organizer, entry)
+    match = store_entry(entry, organizer, scheduled_match)
+    request_confirmation(transaction, match)
+    return match
 
 
 def build_entry(season: Season, result: LeagueResult) -> ResultEntry:
@@ -58,7 +77,7 @@ def build_entry(season: Season, result: LeagueResult) -> ResultEntry:
         player_b_id=result.player_b_id,
         frames_a=result.frames_a,
         frames_b=result.frames_b,
-        played_at=result.played_at,
+        played_at=resolve_played_at(result.played_at),
         league_season_id=season.id,
         client_request_id=result.id,
     )
@@ -76,5 +95,7 @@ def approve_league_result(
     if is_organizer_involved(group, match):
         raise RefusalError(errors.APPROVAL_NOT_ALLOWED)
     if match.status is not MatchStatus.CONFIRMED:
+        if requires_confirmer(match, load_nonparticipant_keys([season_id])):
+            raise RefusalError(errors.CONFIRMATION_REQUIRED)
         approve_result(transaction, match)
     return match

@@ -1,7 +1,6 @@
 """Closing a season and filling the next ones. The caller holds the group lock."""
 
 from dataclasses import replace
-from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import select
@@ -13,7 +12,7 @@ from cueline.core.database import db
 from cueline.core.errors import RefusalError
 from cueline.core.transaction import Transaction
 from cueline.leagues.changes import publish_group_change
-from cueline.leagues.entries import activate_entry
+from cueline.leagues.entries import continue_entry
 from cueline.leagues.errors import SEASON_NOT_RUNNING
 from cueline.leagues.models import Season, SeasonEntry, SeasonStatus
 from cueline.leagues.notifications import SEASON_RESULT_BY_MOVEMENT, notify_about_season
@@ -36,7 +35,7 @@ def close_season(transaction: Transaction, season: Season) -> None:
     get_or_create_season(season.league, season.number + 1)
     # Granting an achievement locks the user's row, and users are locked in the order of their ids.
     for row in sorted(table.rows, key=lambda row: row.user.id):
-        enter_next_season(transaction, season, row, entry_by_user[row.user.id].joined_at)
+        enter_next_season(transaction, season, row, entry_by_user[row.user.id])
     publish_group_change(transaction, season.group, [user.id for user in table.users])
 
 
@@ -79,11 +78,11 @@ def cancel_future_matches(transaction: Transaction, season: Season) -> None:
 
 
 def enter_next_season(
-    transaction: Transaction, season: Season, row: TableRow, joined_at: datetime
+    transaction: Transaction, season: Season, row: TableRow, entry: SeasonEntry
 ) -> None:
     next_division = get_next_division(season.league.division, row.movement)
     next_season = get_or_create_season(season.group.leagues[next_division - 1], season.number + 1)
-    activate_entry(next_season, row.user.id, joined_at)
+    continue_entry(entry, next_season)
     notify_about_season(
         transaction,
         [row.user],

@@ -19,10 +19,8 @@ from cueline.leagues.queries import (
     select_seasons,
 )
 from cueline.leagues.standings import SeasonTable, build_table
-from cueline.matches.models import Match, MatchStatus
+from cueline.matches.models import UNRESOLVED_STATUSES, Match, MatchStatus
 from cueline.matches.queries import HISTORY_SORT_KEYS, MATCH_LOAD_OPTIONS, build_player_condition
-
-UNRESOLVED_STATUSES = (MatchStatus.PENDING_CONFIRMATION, MatchStatus.DISPUTED)
 
 
 @dataclass(frozen=True)

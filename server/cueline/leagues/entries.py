@@ -29,6 +29,13 @@ def activate_entry(season: Season, user_id: UUID, joined_at: datetime) -> Season
     return entry
 
 
+def continue_entry(entry: SeasonEntry, season: Season) -> SeasonEntry:
+    """Enter the player of `entry` in another season of the group."""
+    new_entry = activate_entry(season, entry.user_id, entry.joined_at)
+    new_entry.has_participated = entry.has_participated
+    return new_entry
+
+
 def deactivate_entry(transaction: Transaction, entry: SeasonEntry) -> None:
     """Take `entry` off the table. Its matches stay, so opponents keep their points."""
     entry.left_at = get_current_time()
@@ -45,6 +52,7 @@ def join_group(transaction: Transaction, group: LeagueGroup, user: User) -> Seas
     if latest_entry is not None and latest_entry.is_removed:
         raise RefusalError(errors.REMOVED_FROM_LEAGUE)
     entry = activate_entry(get_join_season(group, latest_entry), user.id, get_current_time())
+    entry.has_participated = True
     publish_group_change(transaction, group, [user.id])
     return entry
 
@@ -68,6 +76,7 @@ def assign_entrant(transaction: Transaction, group: LeagueGroup, user: User, div
         raise RefusalError(errors.PLAYER_UNAVAILABLE)
     else:
         new_entry = activate_entry(get_current_season(league), user.id, get_current_time())
+        new_entry.has_participated = user.id == group.organizer_id
     if user.id != group.organizer_id:
         notify_about_season(transaction, [user], ENTRANT_ASSIGNED, new_entry.season)
     publish_group_change(transaction, group, [user.id])
@@ -77,7 +86,7 @@ def move_entry(transaction: Transaction, entry: SeasonEntry, league: League) -> 
     """Move to the same season of `league`, or to its current one if that season has closed."""
     number = max(entry.season.number, get_current_season(league).number)
     deactivate_entry(transaction, entry)
-    return activate_entry(get_or_create_season(league, number), entry.user_id, entry.joined_at)
+    return continue_entry(entry, get_or_create_season(league, number))
 
 
 def remove_entrant(transaction: Transaction, group: LeagueGroup, user: User) -> None:

@@ -126,3 +126,11 @@ APPROVAL_NOT_ALLOWED = Refusal(
         ru="Нельзя утвердить результат, который вы сами сыграли или внесли.",
     ),
 )
+CONFIRMATION_REQUIRED = Refusal(
+    "confirmation_required",
+    409,
+    LocalizedText(
+        en="This player hasn't taken part in the league yet, so only they can confirm this.",
+        ru="Игрок ещё не участвовал в лиге, поэтому подтвердить результат может только он сам.",
+    ),
+)

@@ -132,6 +132,8 @@ class SeasonEntry(Base):
     left_at: Mapped[datetime | None]
     is_removed: Mapped[bool] = mapped_column(default=False)
     """True if the organizer removed the player, who then cannot rejoin during this season."""
+    has_participated: Mapped[bool] = mapped_column(default=True)
+    """False while a player whom the organizer added has neither reported nor confirmed a result."""
     position: Mapped[int | None]
     """Stored when the season closes, with `final_rating` and `movement`."""
     final_rating: Mapped[int | None]

@@ -11,12 +11,12 @@ from cueline.leagues.changes import publish_group_change, publish_table_change
 from cueline.leagues.models import League, LeagueGroup, Season, SeasonEntry
 from cueline.leagues.queries import select_current_entries
 from cueline.leagues.standings import build_table
-from cueline.matches.models import Match, MatchStatus
+from cueline.matches.models import UNRESOLVED_STATUSES, ConfirmationMethod, Match, MatchStatus
 from cueline.matches.queries import build_pair_condition, select_player_matches
 from cueline.rules.eligibility import PAIR_WINDOW, exceeds_pair_limit
 from cueline.rules.leagues import POINTS_PER_WIN, FriendlyReason, is_within_season
 
-COUNTED_STATUSES = (MatchStatus.PENDING_CONFIRMATION, MatchStatus.DISPUTED, MatchStatus.CONFIRMED)
+COUNTED_STATUSES = (*UNRESOLVED_STATUSES, MatchStatus.CONFIRMED)
 
 
 def find_friendly_reason(
@@ -79,7 +79,10 @@ def recount_entries(season: Season, match: Match) -> None:
         .where(SeasonEntry.season_id == season.id, SeasonEntry.user_id.in_(match.player_ids))
         .execution_options(populate_existing=True)
     ).all()
+    is_confirmed_by_opponent = match.confirmation_method is ConfirmationMethod.OPPONENT
+    acting_user_ids = (match.reporter_id, match.confirmer_id if is_confirmed_by_opponent else None)
     for entry in entries:
+        entry.has_participated |= entry.user_id in acting_user_ids
         results = select_player_matches(
             entry.user_id,
             Match.league_season_id == season.id,

@@ -27,6 +27,9 @@ class MatchStatus(StrEnum):
     CANCELLED = "cancelled"
 
 
+UNRESOLVED_STATUSES = (MatchStatus.PENDING_CONFIRMATION, MatchStatus.DISPUTED)
+
+
 class ConfirmationMethod(StrEnum):
     OPPONENT = "opponent"
     AUTOMATIC = "automatic"
@@ -129,6 +132,8 @@ class Match(Base):
     opened_at: Mapped[datetime | None]
     """When the confirmer first opened the report."""
     reminded_at: Mapped[datetime | None]
+    released_at: Mapped[datetime | None]
+    """When a suspension that held the pending match ended. Nobody could confirm it until then."""
     disputed_at: Mapped[datetime | None]
     dispute_reason: Mapped[str | None]
     confirmed_at: Mapped[datetime | None]
@@ -184,7 +189,7 @@ class Match(Base):
     def auto_confirms_at(self) -> datetime | None:
         if not self.is_pending or self.is_under_review or self.reported_at is None:
             return None
-        return self.reported_at + AUTO_CONFIRMATION_DELAY
+        return max(self.reported_at, self.released_at or self.reported_at) + AUTO_CONFIRMATION_DELAY
 
     def get_opponent_id(self, player_id: UUID) -> UUID:
         return self.player_b_id if player_id == self.player_a_id else self.player_a_id

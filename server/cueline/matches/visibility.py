@@ -15,10 +15,10 @@ def is_party(user: User, match: Match) -> bool:
 
 def is_match_visible(user: User, match: Match) -> bool:
     """An arrangement to play is private; an undecided result is open to moderators only."""
+    if match.reported_at is None:
+        return user.id in match.player_ids
     if is_party(user, match) or match.tournament_match_id is not None:
         return True
-    if match.reported_at is None:
-        return False
     return match.status in (MatchStatus.CONFIRMED, MatchStatus.VOIDED) or is_moderating(user)
 
 

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 
 from cueline.accounts.models import User, UserStatus
 from cueline.accounts.profiles import remove_photo, update_profile
@@ -102,6 +102,9 @@ def set_suspension(context: ActionContext, player: User, reason: str | None) -> 
         player.status = UserStatus.ACTIVE if reason is None else UserStatus.SUSPENDED
         player.status_changed_at = get_current_time()
     pending = select_player_matches(player.id, Match.status == MatchStatus.PENDING_CONFIRMATION)
+    if reason is None:
+        is_held = Match.id.in_(select(pending.c.id))
+        db.session.execute(update(Match).where(is_held).values(released_at=get_current_time()))
     opponent_ids = db.session.scalars(select(pending.c.opponent_id))
     publish_change(context.transaction, {player.id, *opponent_ids}, *MATCH_TAGS)
 

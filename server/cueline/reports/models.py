@@ -26,6 +26,7 @@ class ReportTrigger(StrEnum):
     DISMISSED_DISPUTES = "dismissed_disputes"
     ONE_SIDED_PAIR = "one_sided_pair"
     ORGANIZER_OWN_WIN = "organizer_own_win"
+    ORGANIZER_DISCARDED_LOSS = "organizer_discarded_loss"
 
 
 class Report(Base):

@@ -29,12 +29,16 @@ class ResultEntry:
     player_b_id: UUID
     frames_a: int
     frames_b: int
-    played_at: datetime | None = None
+    played_at: datetime
     club_id: UUID | None = None
     league_season_id: UUID | None = None
     friendly_reason: FriendlyReason | None = None
     tournament_match_id: UUID | None = None
     client_request_id: UUID | None = None
+
+    @property
+    def player_ids(self) -> tuple[UUID, UUID]:
+        return self.player_a_id, self.player_b_id
 
 
 def resolve_played_at(played_at: datetime | None) -> datetime:
@@ -47,29 +51,11 @@ def resolve_played_at(played_at: datetime | None) -> datetime:
     return min(played_at, current_time)
 
 
-def check_frames(frames_a: int, frames_b: int) -> None:
-    if frames_a == frames_b:
-        raise RefusalError(errors.EQUAL_FRAMES)
-
-
-def check_entry(entry: ResultEntry, users: dict[UUID, User]) -> None:
-    """Refuse an impossible result. `users` are the locked rows of its players."""
-    if entry.player_a_id == entry.player_b_id:
-        raise RefusalError(errors.OWN_OPPONENT)
-    check_frames(entry.frames_a, entry.frames_b)
-    for player_id in (entry.player_a_id, entry.player_b_id):
-        if player_id not in users or users[player_id].is_deleted:
-            raise RefusalError(errors.OPPONENT_UNAVAILABLE)
-        if not users[player_id].is_active:
-            raise RefusalError(errors.PLAYER_SUSPENDED)
-
-
 def store_entry(entry: ResultEntry, reporter: User, scheduled_match: Match | None = None) -> Match:
     """Store `entry` as pending, in the row of the locked `scheduled_match` if there is one.
 
     The reporter's opponent becomes the confirmer; the loser does if the reporter did not play.
     """
-    played_at = resolve_played_at(entry.played_at)
     match = scheduled_match or Match(
         id=entry.client_request_id,
         game_type=entry.game_type,
@@ -81,7 +67,7 @@ def store_entry(entry: ResultEntry, reporter: User, scheduled_match: Match | Non
         frames if match.player_a_id == entry.player_a_id else frames[::-1]
     )
     match.status = MatchStatus.PENDING_CONFIRMATION
-    match.played_at = played_at
+    match.played_at = entry.played_at
     match.club_id = entry.club_id or match.club_id
     match.league_season_id = entry.league_season_id
     match.friendly_reason = entry.friendly_reason

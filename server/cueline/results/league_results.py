@@ -13,7 +13,7 @@ from cueline.leagues.models import Season
 from cueline.leagues.points import find_friendly_reason
 from cueline.matches.models import Match, MatchStatus
 from cueline.matches.queries import build_pair_condition
-from cueline.results.entries import ResultEntry, resolve_played_at
+from cueline.results.entries import ResultEntry
 
 
 def apply_league_rules(
@@ -32,8 +32,8 @@ def apply_league_rules(
     match_to_fill = scheduled_match or lock_accepted_challenge(entry)
     friendly_reason = find_friendly_reason(
         season,
-        (entry.player_a_id, entry.player_b_id),
-        resolve_played_at(entry.played_at),
+        entry.player_ids,
+        entry.played_at,
         is_challenge=match_to_fill is not None and match_to_fill.league_season_id == season.id,
     )
     if friendly_reason is None:
@@ -45,7 +45,7 @@ def lock_accepted_challenge(entry: ResultEntry) -> Match | None:
     return db.session.scalar(
         select(Match)
         .where(
-            build_pair_condition(entry.player_a_id, entry.player_b_id),
+            build_pair_condition(*entry.player_ids),
             Match.league_season_id == entry.league_season_id,
             Match.status == MatchStatus.SCHEDULED,
         )

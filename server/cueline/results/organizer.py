@@ -13,33 +13,20 @@ from cueline.results import errors, notices
 from cueline.results.confirmation import apply_confirmation
 from cueline.results.entries import (
     ResultEntry,
-    check_entry,
-    check_frames,
-    request_confirmation,
     store_entry,
 )
+from cueline.results.entry_checks import check_entry, check_frames
 from cueline.results.locks import lock_users
 from cueline.results.responses import check_pending
 from cueline.results.voiding import finish_replay
 from cueline.tournaments.match_sync import sync_bracket
 
 
-def enter_result(
-    transaction: Transaction,
-    organizer: User,
-    entry: ResultEntry,
-    *,
-    is_confirmed: bool,
-    scheduled_match: Match | None = None,
-) -> Match:
-    """Store `entry`, confirmed at once or pending. The caller holds the locks up to the event."""
-    users = lock_users([entry.player_a_id, entry.player_b_id])
-    check_entry(entry, users)
-    match = store_entry(entry, organizer, scheduled_match)
-    if is_confirmed:
-        apply_confirmation(transaction, match, ConfirmationMethod.ORGANIZER_ENTRY)
-    else:
-        request_confirmation(transaction, match)
+def enter_confirmed_result(transaction: Transaction, organizer: User, entry: ResultEntry) -> Match:
+    """Store `entry` and confirm it at once. The caller holds the locks up to the event."""
+    check_entry(entry, lock_users(entry.player_ids))
+    match = store_entry(entry, organizer)
+    apply_confirmation(transaction, match, ConfirmationMethod.ORGANIZER_ENTRY)
     return match
 
 

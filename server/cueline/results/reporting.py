@@ -1,35 +1,35 @@
 """A player's report of a result."""
 
 from dataclasses import dataclass, replace
-from datetime import datetime, timedelta
+from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import and_, func, not_, select, true
+from sqlalchemy import and_, not_, select, true
 
-from cueline.accounts.blocks import is_pair_blocked
 from cueline.accounts.models import User
 from cueline.clubs.service import get_approved_club
 from cueline.core.database import db, get_row, lock_row
 from cueline.core.errors import NOT_FOUND, RefusalError
 from cueline.core.transaction import Transaction
-from cueline.matches.models import ConfirmationMethod, Match, MatchStatus
-from cueline.matches.queries import build_pair_condition
+from cueline.matches.models import UNRESOLVED_STATUSES, ConfirmationMethod, Match, MatchStatus
 from cueline.results import errors
 from cueline.results.entries import (
     ResultEntry,
-    check_entry,
     request_confirmation,
     resolve_played_at,
     store_entry,
+)
+from cueline.results.entry_checks import (
+    check_entry,
+    check_no_duplicate,
+    check_not_blocked,
+    check_pending_limit,
 )
 from cueline.results.league_results import apply_league_rules
 from cueline.results.locks import lock_event, lock_results, lock_users
 from cueline.rules.game_types import GameType
 from cueline.tournaments.bracket_models import TournamentMatch
 from cueline.tournaments.match_sync import check_report, has_players, sync_bracket
-
-DUPLICATE_WINDOW = timedelta(hours=3)
-MAX_PENDING_PER_OPPONENT = 10
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -53,8 +53,7 @@ def report_match(transaction: Transaction, reporter: User, report: ResultReport)
     if stored_match is not None:
         return stored_match
 
-    played_at = resolve_played_at(report.played_at)
-    entry = build_entry(reporter, report, played_at)
+    entry = build_entry(reporter, report)
     lock_results()
     lock_event(entry.league_season_id, entry.tournament_match_id)
     users = lock_users([reporter.id, report.opponent_id])
@@ -67,11 +66,9 @@ def report_match(transaction: Transaction, reporter: User, report: ResultReport)
     entry = resolve_tournament_entry(entry, report)
     entry, scheduled_match = apply_league_rules(entry, lock_scheduled_match(report))
     if not report.is_separate_match:
-        check_no_duplicate(reporter, report, played_at)
-    is_friendly = entry.league_season_id is None and entry.tournament_match_id is None
-    if is_friendly and is_pair_blocked(reporter.id, report.opponent_id):
-        raise RefusalError(errors.OPPONENT_UNAVAILABLE)
-    check_pending_limit(reporter, report.opponent_id)
+        check_no_duplicate_report(reporter, entry)
+    check_not_blocked(entry)
+    check_pending_limit(reporter, entry)
 
     match = store_entry(entry, reporter, scheduled_match)
     request_confirmation(transaction, match)
@@ -86,7 +83,7 @@ def find_stored_match(reporter: User, client_request_id: UUID) -> Match | None:
     return match
 
 
-def build_entry(reporter: User, report: ResultReport, played_at: datetime) -> ResultEntry:
+def build_entry(reporter: User, report: ResultReport) -> ResultEntry:
     """Check what `report` refers to. A scheduled match supplies its league season."""
     league_season_id = report.league_season_id
     if report.scheduled_match_id is not None:
@@ -101,7 +98,7 @@ def build_entry(reporter: User, report: ResultReport, played_at: datetime) -> Re
         player_b_id=report.opponent_id,
         frames_a=report.frames_won,
         frames_b=report.frames_lost,
-        played_at=played_at,
+        played_at=resolve_played_at(report.played_at),
         club_id=report.club_id,
         league_season_id=None if report.tournament_match_id else league_season_id,
         tournament_match_id=report.tournament_match_id,
@@ -122,13 +119,15 @@ def resolve_tournament_entry(entry: ResultEntry, report: ResultReport) -> Result
     if entry.tournament_match_id is None:
         return entry
     row = get_row(TournamentMatch, entry.tournament_match_id)
-    player_ids = (entry.player_a_id, entry.player_b_id)
-    if row.match_id is not None and has_players(row, player_ids):
+    if row.match_id is not None and has_players(row, entry.player_ids):
         if not report.is_separate_match:
             raise RefusalError(errors.POSSIBLE_DUPLICATE, {"matchId": row.match_id})
         return replace(entry, tournament_match_id=None)
-    check_report(row, player_ids, entry.game_type)
-    return replace(entry, club_id=entry.club_id or row.tournament.club_id)
+    check_report(row, entry.player_ids, entry.game_type)
+    tournament = row.tournament
+    # A time before the start would let a loser make the match unrated as `reported_late`.
+    played_at = max(entry.played_at, tournament.started_at or entry.played_at)
+    return replace(entry, played_at=played_at, club_id=entry.club_id or tournament.club_id)
 
 
 def lock_scheduled_match(report: ResultReport) -> Match | None:
@@ -143,39 +142,17 @@ def lock_scheduled_match(report: ResultReport) -> Match | None:
     raise RefusalError(errors.POSSIBLE_DUPLICATE, {"matchId": match.id})
 
 
-def check_no_duplicate(reporter: User, report: ResultReport, played_at: datetime) -> None:
+def check_no_duplicate_report(reporter: User, entry: ResultEntry) -> None:
     """Refuse if someone else reported a nearby match that `reporter` has not confirmed."""
     is_confirmed_by_reporter = and_(
         Match.confirmation_method.is_not_distinct_from(ConfirmationMethod.OPPONENT),
         Match.confirmer_id == reporter.id,
     )
-    statuses = [MatchStatus.PENDING_CONFIRMATION, MatchStatus.DISPUTED, MatchStatus.CONFIRMED]
-    duplicate_id = db.session.scalar(
-        select(Match.id)
-        .where(
-            build_pair_condition(reporter.id, report.opponent_id),
-            Match.played_at.between(played_at - DUPLICATE_WINDOW, played_at + DUPLICATE_WINDOW),
-            Match.game_type == report.game_type,
-            Match.status.in_(statuses),
-            Match.reporter_id != reporter.id,
-            not_(is_confirmed_by_reporter),
-            # One pair can meet twice in a bracket, and each of those matches has its own row.
-            Match.tournament_match_id.is_(None) if report.tournament_match_id else true(),
-        )
-        .order_by(func.abs(func.extract("epoch", Match.played_at - played_at)))
-        .limit(1)
+    check_no_duplicate(
+        reporter,
+        entry,
+        Match.status.in_([*UNRESOLVED_STATUSES, MatchStatus.CONFIRMED]),
+        not_(is_confirmed_by_reporter),
+        # One pair can meet twice in a bracket, and each of those matches has its own row.
+        Match.tournament_match_id.is_(None) if entry.tournament_match_id else true(),
     )
-    if duplicate_id is not None:
-        raise RefusalError(errors.POSSIBLE_DUPLICATE, {"matchId": duplicate_id})
-
-
-def check_pending_limit(reporter: User, opponent_id: UUID) -> None:
-    pending_count = db.session.execute(
-        select(func.count()).where(
-            Match.status == MatchStatus.PENDING_CONFIRMATION,
-            Match.confirmer_id == opponent_id,
-            Match.reporter_id == reporter.id,
-        )
-    ).scalar_one()
-    if pending_count >= MAX_PENDING_PER_OPPONENT:
-        raise RefusalError(errors.TOO_MANY_PENDING, limit=MAX_PENDING_PER_OPPONENT)

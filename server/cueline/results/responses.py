@@ -3,13 +3,18 @@
 Repeating an action that already succeeded changes nothing, so a client may retry it.
 """
 
+from datetime import datetime
 from uuid import UUID
 
+from cueline.accounts.blocks import is_pair_blocked
 from cueline.accounts.models import User
 from cueline.core.clock import get_current_time
+from cueline.core.database import get_row
 from cueline.core.errors import FORBIDDEN, RefusalError
 from cueline.core.transaction import Transaction
+from cueline.leagues.models import Season
 from cueline.leagues.points import publish_season_match_change
+from cueline.leagues.standings import build_table
 from cueline.matches.changes import publish_match_change
 from cueline.matches.models import ConfirmationMethod, Match, MatchStatus
 from cueline.matches.scheduling import cancel_match, cancel_match_for_player
@@ -49,7 +54,7 @@ def dispute_match(transaction: Transaction, user: User, match_id: UUID, reason: 
 
 
 def withdraw_match(transaction: Transaction, user: User, match_id: UUID) -> Match:
-    """Take back a pending report. A match that was scheduled becomes scheduled again."""
+    """Take back a pending report. A scheduled match that is still playable is scheduled again."""
     match = lock_match(match_id)
     if match.reporter_id != user.id:
         raise RefusalError(errors.NOT_REPORTER)
@@ -59,19 +64,34 @@ def withdraw_match(transaction: Transaction, user: User, match_id: UUID) -> Matc
     confirmer = notices.get_confirmer(match)
     notices.notify_players(transaction, match, notices.RESULT_WITHDRAWN, [confirmer])
     publish_season_match_change(transaction, match)
-    if match.scheduled_at is None:
+    challenge_season_id = find_challenge_season_id(match)
+    if match.scheduled_at is not None and is_still_playable(match, challenge_season_id):
+        clear_report(match, match.scheduled_at, challenge_season_id)
+        publish_match_change(transaction, match)
+    else:
         cancel_match(transaction, match)
         sync_bracket(transaction, match)
-    else:
-        # `reporter_id` and `client_request_id` stay, so that a late resend is still recognized.
-        match.status = MatchStatus.SCHEDULED
-        match.played_at = match.scheduled_at
-        match.league_season_id = find_challenge_season_id(match)
-        match.friendly_reason = None
-        match.frames_a = match.frames_b = match.confirmer_id = None
-        match.reported_at = match.opened_at = match.reminded_at = None
-        publish_match_change(transaction, match)
     return match
+
+
+def is_still_playable(match: Match, league_season_id: UUID | None) -> bool:
+    """Whether nothing has happened since the report that cancels a scheduled match."""
+    if not all(player.is_active for player in match.players):
+        return False
+    if league_season_id is None:
+        return not is_pair_blocked(*match.player_ids)
+    season = get_row(Season, league_season_id)
+    return season.is_running and build_table(season).are_entrants(*match.player_ids)
+
+
+def clear_report(match: Match, scheduled_at: datetime, league_season_id: UUID | None) -> None:
+    """`reporter_id` and `client_request_id` stay, so that a late resend is still recognized."""
+    match.status = MatchStatus.SCHEDULED
+    match.played_at = scheduled_at
+    match.league_season_id = league_season_id
+    match.friendly_reason = None
+    match.frames_a = match.frames_b = match.confirmer_id = None
+    match.reported_at = match.opened_at = match.reminded_at = None
 
 
 def cancel_scheduled_match(transaction: Transaction, user: User, match_id: UUID) -> Match:

@@ -4,15 +4,22 @@ from collections.abc import Collection
 from uuid import UUID
 
 from cueline.accounts.models import User
+from cueline.core.clock import get_current_time
 from cueline.core.errors import RefusalError
 from cueline.core.transaction import Transaction
 from cueline.matches.models import Match, MatchStatus
 from cueline.matches.scheduling import cancel_match
 from cueline.reports.detection import open_system_report
 from cueline.reports.models import ReportTargetType, ReportTrigger
-from cueline.results.entries import ResultEntry, check_frames
+from cueline.results.entries import ResultEntry
+from cueline.results.entry_checks import check_frames
 from cueline.results.locks import lock_match, lock_results
-from cueline.results.organizer import approve_result, change_frames, change_winner, enter_result
+from cueline.results.organizer import (
+    approve_result,
+    change_frames,
+    change_winner,
+    enter_confirmed_result,
+)
 from cueline.results.voiding import void_matches
 from cueline.rules.brackets.resolution import MatchState, Outcome
 from cueline.tournaments import errors
@@ -132,6 +139,10 @@ def _replace_outcome(
     reset_match_ids: Collection[UUID],
 ) -> None:
     _check_dependent_rows(row, outcome, reset_match_ids)
+    if row.match is not None and row.match.loser_id == row.tournament.organizer_id:
+        open_system_report(
+            ReportTrigger.ORGANIZER_DISCARDED_LOSS, ReportTargetType.MATCH, row.match.id
+        )
     _discard_match(transaction, row)
     apply_outcome(transaction, row, outcome)
 
@@ -161,10 +172,11 @@ def _enter_match(transaction: Transaction, row: TournamentMatch, frames: tuple[i
         player_b_id=player_b.id,
         frames_a=frames[0],
         frames_b=frames[1],
+        played_at=get_current_time(),
         club_id=tournament.club_id,
         tournament_match_id=row.id,
     )
-    enter_result(transaction, tournament.organizer, entry, is_confirmed=True)
+    enter_confirmed_result(transaction, tournament.organizer, entry)
 
 
 def _correct_match(

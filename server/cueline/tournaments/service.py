@@ -4,7 +4,7 @@ from typing import Any
 from uuid import UUID
 
 from cueline.accounts.models import User
-from cueline.clubs.service import get_visible_club
+from cueline.clubs.service import get_approved_club
 from cueline.core.clock import get_current_time
 from cueline.core.database import db
 from cueline.core.errors import RefusalError
@@ -119,7 +119,7 @@ def reassign_tournament(transaction: Transaction, tournament: Tournament, organi
 
 
 def _set_club(tournament: Tournament, club_id: UUID | None) -> None:
-    tournament.club = get_visible_club(tournament.organizer, club_id) if club_id else None
+    tournament.club = get_approved_club(club_id) if club_id else None
     if tournament.club is not None:
         tournament.city = tournament.club.city
 

@@ -326,6 +326,7 @@ def upgrade() -> None:
                 "dismissed_disputes",
                 "one_sided_pair",
                 "organizer_own_win",
+                "organizer_discarded_loss",
                 name="reporttrigger",
                 native_enum=False,
                 create_constraint=True,
@@ -751,6 +752,7 @@ def upgrade() -> None:
         sa.Column("reported_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("opened_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("reminded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("released_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("disputed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("dispute_reason", sa.Text(), nullable=True),
         sa.Column("confirmed_at", sa.DateTime(timezone=True), nullable=True),
@@ -880,6 +882,7 @@ def upgrade() -> None:
         sa.Column("joined_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("left_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("is_removed", sa.Boolean(), nullable=False),
+        sa.Column("has_participated", sa.Boolean(), nullable=False),
         sa.Column("position", sa.Integer(), nullable=True),
         sa.Column("final_rating", sa.Integer(), nullable=True),
         sa.Column(

@@ -7,6 +7,7 @@ import time_machine
 from cueline.core.clock import get_current_time
 from cueline.core.realtime import get_user_room
 from cueline.rules.game_types import GameType
+from tests.clubs.factories import create_club
 from tests.concurrency import send_concurrently
 from tests.database import count_request_queries
 from tests.factories import create_suspended_user, create_user, create_users
@@ -139,3 +140,11 @@ def test_concurrent_opposite_invites_open_one(client, user, opponent):
     responses = send_concurrently(client, requests)
 
     assert sorted(response.status_code for response in responses) == [201, 409]
+
+
+def test_invite_at_an_unapproved_club_is_refused(client, user, opponent):
+    club = create_club(suggested_by=user)
+
+    assert (
+        post_invite(client, user, opponent, clubId=str(club.id)).json["error"] == "club_not_found"
+    )

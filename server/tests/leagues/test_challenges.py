@@ -127,3 +127,13 @@ def test_closing_cancels_open_and_future_challenges(client, season, players):
 
     assert get_invite_status(client, invite_id, players[1]) == "cancelled"
     assert list_match_statuses() == ["cancelled"]
+
+
+def test_withdrawn_report_of_a_leaver_cancels_the_challenge(client, season, players):
+    accept_new_challenge(client, season, *players[:2])
+    match = create_pending_match(*players[:2], league_season_id=season.id)
+    client.post(f"/leagues/{season.league_id}/leave", user=players[1])
+
+    response = client.post(f"/matches/{match.id}/withdraw", user=players[0])
+
+    assert response.json["status"] == "cancelled"

@@ -138,6 +138,20 @@ def test_held_match_leaves_the_queue_with_the_suspension(moderation, held_match,
     assert moderation.list_cases() == []
 
 
+@pytest.mark.parametrize(("hours_since_release", "is_pending"), [(71, True), (73, False)])
+def test_released_match_gets_72_hours_for_an_answer(
+    moderation, held_match, user, time_machine, hours_since_release, is_pending
+):
+    time_machine.move_to(get_current_time() + timedelta(days=5))
+    moderation.apply_action(user, "unsuspend")
+    time_machine.shift(timedelta(hours=hours_since_release))
+
+    auto_confirm_matches()
+
+    db.session.refresh(held_match)
+    assert held_match.is_pending is is_pending
+
+
 def test_removed_photo_is_deleted_from_storage(client, moderation, services, user):
     upload_photo(client, user)
 

@@ -11,7 +11,7 @@ from cueline.matches.models import ConfirmationMethod
 from cueline.reports.models import Report, ReportTrigger
 from cueline.results.confirmation import apply_confirmation
 from cueline.results.entries import ResultEntry
-from cueline.results.organizer import enter_result
+from cueline.results.organizer import enter_confirmed_result
 from cueline.rules.game_types import GameType
 from tests.factories import create_user
 from tests.moderation.factories import REPORT_REASON
@@ -59,9 +59,10 @@ def enter_own_result(organizer, opponent, frames_a, frames_b):
         player_b_id=opponent.id,
         frames_a=frames_a,
         frames_b=frames_b,
+        played_at=get_current_time(),
     )
     with open_transaction() as transaction:
-        return enter_result(transaction, organizer, entry, is_confirmed=True)
+        return enter_confirmed_result(transaction, organizer, entry)
 
 
 def test_player_can_be_reported(post_report, opponent):

@@ -2,6 +2,7 @@ import pytest
 
 from cueline.matches.models import MatchStatus
 from tests.factories import create_moderator, create_user
+from tests.players.factories import create_block
 from tests.results.factories import build_report_body, create_pending_match, create_scheduled_match
 
 
@@ -80,3 +81,23 @@ def test_match_with_a_result_cannot_be_cancelled(client, post_report, match, opp
 @pytest.mark.parametrize("create_viewer", [create_user, create_moderator])
 def test_scheduled_match_is_hidden_from_everyone_else(client, match, create_viewer):
     assert client.get(f"/matches/{match.id}", user=create_viewer()).status_code == 404
+
+
+def test_withdrawal_after_a_block_cancels_the_match(client, post_report, match, user, opponent):
+    post_report()
+    create_block(opponent, user)
+
+    client.post(f"/matches/{match.id}/withdraw", user=user)
+
+    assert match.status is MatchStatus.CANCELLED
+
+
+def test_withdrawal_after_the_opponents_deletion_cancels_the_match(
+    client, post_report, match, user, opponent
+):
+    post_report()
+    client.post("/me/deletion", user=opponent)
+
+    client.post(f"/matches/{match.id}/withdraw", user=user)
+
+    assert match.status is MatchStatus.CANCELLED

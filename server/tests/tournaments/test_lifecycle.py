@@ -197,3 +197,9 @@ def test_reassignment_to_a_suspended_user_is_refused(single):
 
     with pytest.raises(RefusalError), open_transaction() as transaction:
         reassign_tournament(transaction, single, suspended_user)
+
+
+def test_tournament_at_an_unapproved_club_is_refused(client, organizer):
+    body = build_tournament_body(clubId=str(create_club(suggested_by=organizer).id))
+
+    assert client.post("/tournaments", json=body, user=organizer).json["error"] == "club_not_found"

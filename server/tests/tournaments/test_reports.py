@@ -213,3 +213,17 @@ def test_simultaneous_confirmation_and_entry_leave_one_result(app, client, organ
     confirmed_matches = db.session.scalars(select(Match).filter_by(status="confirmed")).all()
     assert status_codes <= {200, 409}
     assert confirmed_matches == [get_match_row(single, 1).match]
+
+
+def test_backdating_does_not_make_a_tournament_loss_unrated(client, single):
+    row = get_match_row(single, 1)
+    winner, loser = row.users
+    body = build_report_body(
+        winner,
+        framesWon=0,
+        tournamentMatchId=str(row.id),
+        playedAt=(get_current_time() - timedelta(days=15)).isoformat(),
+    )
+    match_id = client.post("/matches", json=body, user=loser).json["id"]
+
+    assert client.post(f"/matches/{match_id}/confirm", user=winner).json["rated"]

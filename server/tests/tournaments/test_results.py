@@ -220,3 +220,12 @@ def test_correction_to_the_organizers_own_win_opens_a_report(client, organizer, 
     put_result(client, tournament, 1, 3, 5)
 
     assert db.session.scalars(select(Report.trigger)).all() == [ReportTrigger.ORGANIZER_OWN_WIN]
+
+
+def test_organizer_who_discards_their_own_loss_is_reported(client, organizer, user):
+    tournament = create_live_tournament(organizer, [user, organizer])
+    match_id = record_result(tournament, 1).match_id
+
+    client.post(f"{get_match_path(tournament, 1)}/reopen", user=organizer)
+
+    assert db.session.scalars(select(Report.target_id)).all() == [match_id]

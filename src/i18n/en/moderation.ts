@@ -18,6 +18,7 @@ export const moderation = {
     one_sided_pair:
       'Nine or more rated matches in 30 days, and one side won at least 90% of them.',
     organizer_own_win: 'The organizer entered their own win.',
+    organizer_discarded_loss: 'The organizer removed their own loss.',
   },
   heldMatch: 'A player is suspended, so this result won’t confirm itself.',
   strandedEvent: 'Its organizer is suspended or has left Cueline.',
