@@ -9,6 +9,9 @@ import os
 from cueline.core.log_format import LOGGING_CONFIG
 from cueline.settings import load_settings_or_exit
 
+# Checked here too, because gunicorn would restart an exiting worker without end.
+load_settings_or_exit()
+
 wsgi_app = "cueline.wsgi:app"
 bind = "127.0.0.1:5050"
 workers = int(os.environ.get("WEB_CONCURRENCY", "2"))
@@ -25,7 +28,3 @@ graceful_timeout = 15
 timeout = 120
 control_socket_disable = True
 logconfig_dict = LOGGING_CONFIG
-
-
-def on_starting(arbiter: object) -> None:
-    load_settings_or_exit()

@@ -9,7 +9,8 @@ from cueline.settings import load_settings_or_exit
 TASK_TIMEOUT_FACTOR = 6
 
 settings = load_settings_or_exit()
-app = create_production_app(settings)
-enable_database_timeouts(app, settings.database_timeout_seconds * TASK_TIMEOUT_FACTOR)
+# Celery would mistake a variable named `app` for its own application.
+flask_app = create_production_app(settings)
+enable_database_timeouts(flask_app, settings.database_timeout_seconds * TASK_TIMEOUT_FACTOR)
 enable_task_logging()
-celery = app.extensions["celery"]
+celery = flask_app.extensions["celery"]

@@ -57,6 +57,9 @@ def build_config(
                 "global_keyprefix": redis_prefix,
                 # A killed worker's task runs again while its sign-in code is still valid.
                 "visibility_timeout": 120,
+                # A request that enqueues a task tries to connect twice, without a pause.
+                "max_retries": 1,
+                "interval_start": 0,
                 **REDIS_TIMEOUT_OPTIONS,
             },
             "broker_connection_retry_on_startup": True,

@@ -24,7 +24,7 @@ SENSITIVE_PATTERN = re.compile(
             r"(?<=\S)\?[^\s'\"]+",  # query string
             r"(?<=/p/)\w+|(?<=/photos/)\w+",  # public page token, photo key
             r"eyJ[\w.-]+",  # JSON Web Token
-            r"(?<![^\s<(\"'])[^\s<(\"@]+@[^\s>)\"']+",  # e-mail address, URL with a password
+            r"\w[^\s<(\"@]{0,254}@[^\s>)\"']+",  # e-mail address, URL with a password
             r"(?<![\w.-])\d{6}(?![\w-])",  # sign-in code
             r"(?<![\w.:])-?\d{1,3}\.\d{3,}(?![\w.])",  # latitude or longitude
         ]
