@@ -82,6 +82,8 @@ LOGGING_CONFIG: dict[str, Any] = {
         "engineio": {"level": "WARNING"},
         "socketio": {"level": "WARNING"},
         "flask-limiter": {"level": "WARNING"},
+        # Celery's process pool turns propagation off for this logger.
+        "multiprocessing": {"level": "WARNING", "handlers": ["stderr"], "propagate": False},
         "alembic": {"level": "WARNING"},
     },
 }
