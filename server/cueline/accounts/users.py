@@ -11,7 +11,7 @@ from cueline.accounts.cities import CityChoice, resolve_city
 from cueline.accounts.errors import EMAIL_SUSPENDED, UNDERAGE
 from cueline.accounts.models import User
 from cueline.core.clock import get_current_time
-from cueline.core.database import db, get_row, lock_row
+from cueline.core.database import build_id_condition, db, get_row, lock_row
 from cueline.core.errors import NOT_FOUND, RefusalError
 from cueline.core.hashing import compute_keyed_hash
 from cueline.core.localization import Language
@@ -49,7 +49,8 @@ def get_visible_user(user_id: UUID) -> User:
 
 
 def load_users(user_ids: Collection[UUID]) -> dict[UUID, User]:
-    return {user.id: user for user in db.session.scalars(select(User).where(User.id.in_(user_ids)))}
+    statement = select(User).where(build_id_condition(User.id, "user_ids"))
+    return {user.id: user for user in db.session.scalars(statement, {"user_ids": list(user_ids)})}
 
 
 def set_display_name(user: User, display_name: str) -> None:

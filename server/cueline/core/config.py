@@ -8,6 +8,9 @@ from sqlalchemy import make_url
 Config = dict[str, Any]
 
 MAX_BODY_BYTES = 64 * 1024
+# No query is long enough to repay compilation. The default page cost, which assumes a spinning
+# disk, turns lookups of a few hundred ids into table scans.
+POSTGRESQL_OPTIONS = "-c timezone=UTC -c jit=off -c random_page_cost=1.1"
 REDIS_TIMEOUT_SECONDS = 1
 REDIS_TIMEOUT_OPTIONS = {
     "socket_timeout": REDIS_TIMEOUT_SECONDS,
@@ -35,7 +38,7 @@ def build_config(
             "pool_timeout": 10,
             "pool_pre_ping": True,
             "hide_parameters": True,
-            "connect_args": {"connect_timeout": 3, "options": "-c timezone=UTC -c jit=off"},
+            "connect_args": {"connect_timeout": 3, "options": POSTGRESQL_OPTIONS},
         },
         "REDIS_URL": redis_url,
         "REDIS_PREFIX": redis_prefix,

@@ -6,7 +6,20 @@ from uuid import UUID
 
 from flask_sqlalchemy import SQLAlchemy
 from psycopg import Connection, OperationalError, sql
-from sqlalchemy import BindParameter, DateTime, Enum, MetaData, Text, exc
+from sqlalchemy import (
+    ARRAY,
+    BindParameter,
+    ColumnElement,
+    DateTime,
+    Enum,
+    MetaData,
+    SQLColumnExpression,
+    Text,
+    Uuid,
+    any_,
+    bindparam,
+    exc,
+)
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import DeclarativeBase
 
@@ -47,6 +60,13 @@ Model = TypeVar("Model", bound=Base)
 # Building a statement costs more than executing it, so a frequent one is built once, under `cache`,
 # with bind parameters in place of the values.
 IdOrParameter = UUID | BindParameter[UUID]
+
+
+def build_id_condition(
+    column: SQLColumnExpression[UUID], parameter_name: str
+) -> ColumnElement[bool]:
+    """Test `column` against a bound list of ids. Unlike IN, the SQL is equal for every length."""
+    return column == any_(bindparam(parameter_name, type_=ARRAY(Uuid)))
 
 
 def get_row(model: type[Model], row_id: UUID) -> Model:

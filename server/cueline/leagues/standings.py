@@ -4,14 +4,15 @@ from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
-from typing import NamedTuple
+from functools import cache
+from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import and_, func, select
+from sqlalchemy import Select, and_, func, select
 from sqlalchemy.orm import load_only
 
 from cueline.accounts.models import User
-from cueline.core.database import db
+from cueline.core.database import build_id_condition, db
 from cueline.leagues.models import League, LeagueGroup, Season, SeasonEntry
 from cueline.ratings.models import Rating
 from cueline.rules.elo import INITIAL_RATING
@@ -82,9 +83,9 @@ def build_table(season: Season) -> SeasonTable:
     return build_tables([season])[0]
 
 
-def build_tables(seasons: Sequence[Season]) -> list[SeasonTable]:
-    """Return one table per season, in the order of `seasons`, with one query."""
-    statement = (
+@cache
+def select_entry_values() -> Select[*tuple[Any, ...]]:
+    return (
         select(
             SeasonEntry.season_id,
             User,
@@ -105,13 +106,20 @@ def build_tables(seasons: Sequence[Season]) -> list[SeasonTable]:
             and_(Rating.user_id == SeasonEntry.user_id, Rating.game_type == LeagueGroup.game_type),
         )
         .where(
-            SeasonEntry.season_id.in_([season.id for season in seasons]),
+            build_id_condition(SeasonEntry.season_id, "season_ids"),
             SeasonEntry.left_at.is_(None),
         )
         .options(load_only(*USER_COLUMNS))
     )
+
+
+def build_tables(seasons: Sequence[Season]) -> list[SeasonTable]:
+    """Return one table per season, in the order of `seasons`, with one query."""
+    rows = db.session.execute(
+        select_entry_values(), {"season_ids": [season.id for season in seasons]}
+    )
     entries_by_season: dict[UUID, list[EntryValues]] = defaultdict(list)
-    for entry in map(EntryValues._make, db.session.execute(statement)):
+    for entry in map(EntryValues._make, rows):
         entries_by_season[entry.season_id].append(entry)
     return [rank_entries(season, entries_by_season[season.id]) for season in seasons]
 

@@ -1,9 +1,20 @@
 """The moderation queue. It is derived from the rows that need a decision, so it is never stale."""
 
 from dataclasses import dataclass
+from functools import cache
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, exists, func, literal, select, tuple_, union_all
+from sqlalchemy import (
+    ColumnElement,
+    Select,
+    Subquery,
+    exists,
+    func,
+    literal,
+    select,
+    tuple_,
+    union_all,
+)
 from sqlalchemy.orm import Bundle, QueryableAttribute, aliased
 
 from cueline.accounts.models import User, UserStatus
@@ -53,11 +64,12 @@ def build_first_report_condition() -> ColumnElement[bool]:
     )
 
 
-def select_open_cases() -> list[Select[*tuple[Any, ...]]]:
+@cache
+def select_open_cases() -> Subquery:
     is_open_report = Report.status == ReportStatus.OPEN
-    is_suspended = User.is_under_suspension.is_(True)
+    suspended_ids = select(User.id).where(User.is_under_suspension)
     is_inactive = User.status != UserStatus.ACTIVE
-    return [
+    return union_all(
         select_case_keys(
             CaseKind.DISPUTE, Match.id, Match.disputed_at, Match.status == MatchStatus.DISPUTED
         ),
@@ -81,7 +93,7 @@ def select_open_cases() -> list[Select[*tuple[Any, ...]]]:
             Match.id,
             Match.reported_at,
             Match.status == MatchStatus.PENDING_CONFIRMATION,
-            Match.player_a.has(is_suspended) | Match.player_b.has(is_suspended),
+            Match.player_a_id.in_(suspended_ids) | Match.player_b_id.in_(suspended_ids),
         ),
         select_case_keys(CaseKind.CLUB, Club.id, Club.created_at, ~Club.approved),
         select_case_keys(
@@ -100,14 +112,14 @@ def select_open_cases() -> list[Select[*tuple[Any, ...]]]:
             Tournament.organizer_id == User.id,
             is_inactive,
         ),
-    ]
+    ).subquery()
 
 
 def fetch_queue(
     moderator: User, kind: CaseKind | None, cursor: str | None, limit: int
 ) -> QueuePage:
     """Fetch a page of open cases, oldest first, and the number of open cases of every kind."""
-    keys = union_all(*select_open_cases()).subquery().c
+    keys = select_open_cases().c
     statement = select(Bundle[Any]("case_key", keys.kind, keys.id))
     if kind is not None:
         statement = statement.where(keys.kind == kind.value)

@@ -2,14 +2,14 @@
 
 from collections.abc import Mapping, Sequence
 from dataclasses import asdict, dataclass
-from functools import partial
+from functools import cache, partial
 from typing import Any
-from uuid import uuid4
+from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from sqlalchemy import Select, bindparam, select
 
 from cueline.accounts.models import DELETED_PLAYER_NAME, User
-from cueline.core.database import db
+from cueline.core.database import build_id_condition, db
 from cueline.core.localization import Language, LocalizedText
 from cueline.core.realtime import publish_change
 from cueline.core.services import PushMessage, get_services
@@ -64,14 +64,8 @@ def notify_each_user(
     recipient_by_id = {user.id: user for user in values_by_recipient if not user.is_deleted}
     if not recipient_by_id:
         return
-    muted_user_ids = set(
-        db.session.scalars(
-            select(MutedCategory.user_id).where(
-                MutedCategory.user_id.in_(recipient_by_id),
-                MutedCategory.category == template.category,
-            )
-        )
-    )
+    parameters = {"user_ids": list(recipient_by_id), "category": template.category}
+    muted_user_ids = set(db.session.scalars(select_muted_user_ids(), parameters))
     for recipient in recipient_by_id.values():
         values = values_by_recipient[recipient]
         notification = Notification(
@@ -88,6 +82,19 @@ def notify_each_user(
             message = build_push_message(notification, recipient.language)
             transaction.run_after_commit(partial(get_services().push_sender.send, message))
     publish_change(transaction, recipient_by_id, "notifications", "home")
+
+
+@cache
+def select_muted_user_ids() -> Select[UUID]:
+    """Without a flush, so that the inbox rows of consecutive calls are inserted together."""
+    return (
+        select(MutedCategory.user_id)
+        .where(
+            build_id_condition(MutedCategory.user_id, "user_ids"),
+            MutedCategory.category == bindparam("category"),
+        )
+        .execution_options(autoflush=False)
+    )
 
 
 def build_push_message(notification: Notification, language: Language) -> PushMessage:

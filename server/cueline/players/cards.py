@@ -2,17 +2,19 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, exists, select
+from sqlalchemy import ColumnElement, Select, bindparam, exists, select
+from sqlalchemy.orm import load_only
 from sqlalchemy.sql.selectable import LateralFromClause
 
 from cueline.accounts.blocks import select_hidden_user_ids
 from cueline.accounts.models import City, User, UserStatus
-from cueline.core.database import db
+from cueline.core.database import build_id_condition, db
 from cueline.players.models import Follow
 from cueline.ratings.models import Rating
-from cueline.ratings.service import list_ratings_by_user
+from cueline.ratings.service import CurrentRating, list_ratings_by_user
 from cueline.rules.game_types import GameType
 
 
@@ -24,7 +26,7 @@ class PlayerCard:
     is_deleted: bool
     city_name: str
     reputation: int
-    ratings: list[Rating]
+    ratings: list[CurrentRating]
     is_followed: bool
 
 
@@ -52,15 +54,24 @@ def select_player_ratings(
     )
 
 
+@cache
+def select_card_rows() -> Select[User, str, bool]:
+    is_followed = exists().where(
+        Follow.follower_id == bindparam("viewer_id"), Follow.followee_id == User.id
+    )
+    return (
+        select(User, City.name, is_followed)
+        .join(User.city)
+        .where(build_id_condition(User.id, "player_ids"))
+        .options(load_only(User.display_name, User.photo_key, User.status, User.reputation))
+    )
+
+
 def fetch_player_cards(viewer: User, player_ids: Sequence[UUID]) -> list[PlayerCard]:
     """Return the cards of `player_ids` in that order. Lists sort ids only, which is faster."""
     ratings_by_user = list_ratings_by_user(player_ids)
-    is_followed_column = exists().where(
-        Follow.follower_id == viewer.id, Follow.followee_id == User.id
-    )
-    rows = db.session.execute(
-        select(User, City.name, is_followed_column).join(User.city).where(User.id.in_(player_ids))
-    )
+    parameters = {"viewer_id": viewer.id, "player_ids": list(player_ids)}
+    rows = db.session.execute(select_card_rows(), parameters)
     card_by_id = {
         player.id: PlayerCard(
             id=player.id,

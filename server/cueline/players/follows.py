@@ -1,7 +1,6 @@
 from dataclasses import dataclass
 from datetime import timedelta
 from functools import cache
-from typing import Any
 from uuid import UUID
 
 from sqlalchemy import Select, Uuid, bindparam, delete, exists, func, select
@@ -10,7 +9,7 @@ from cueline.accounts.blocks import select_hidden_user_ids
 from cueline.accounts.models import User, UserStatus
 from cueline.accounts.users import lock_users
 from cueline.core.clock import get_current_time
-from cueline.core.database import IdOrParameter, db
+from cueline.core.database import build_id_condition, db
 from cueline.core.errors import Refusal, RefusalError
 from cueline.core.localization import LocalizedText
 from cueline.core.realtime import publish_change
@@ -55,14 +54,21 @@ class FollowedResult:
     match: Match
 
 
-def select_followee_ids(follower_id: IdOrParameter) -> Select[UUID]:
-    """Select the ids of the followed players whose accounts are not deleted."""
+@cache
+def select_followee_ids() -> Select[UUID]:
     return (
         select(Follow.followee_id)
         .join(User, User.id == Follow.followee_id)
-        .where(Follow.follower_id == follower_id, User.status != UserStatus.DELETION_REQUESTED)
-        .correlate(None)
+        .where(
+            Follow.follower_id == bindparam("follower_id"),
+            User.status != UserStatus.DELETION_REQUESTED,
+        )
     )
+
+
+def list_followee_ids(follower_id: UUID) -> list[UUID]:
+    """Return the ids of the followed players whose accounts are not deleted."""
+    return list(db.session.scalars(select_followee_ids(), {"follower_id": follower_id}))
 
 
 def follow_player(transaction: Transaction, follower: User, player_id: UUID) -> None:
@@ -71,7 +77,7 @@ def follow_player(transaction: Transaction, follower: User, player_id: UUID) -> 
         raise RefusalError(SELF_FOLLOW)
     lock_users([follower.id, player_id])
     player = get_visible_player(follower, player_id)
-    followee_ids = db.session.scalars(select_followee_ids(follower.id)).all()
+    followee_ids = list_followee_ids(follower.id)
     if player.id in followee_ids:
         return
     if len(followee_ids) >= MAX_FOLLOW_COUNT:
@@ -107,15 +113,13 @@ def count_followers(player_id: UUID) -> int:
 
 
 @cache
-def select_followed_results() -> Select[*tuple[Any, ...]]:
-    """Select matches, and whether the viewer follows player A and player B."""
+def select_followed_results() -> Select[Match]:
     viewer_id = bindparam("viewer_id", type_=Uuid)
-    followee_ids = select_followee_ids(viewer_id)
     sides = (Match.player_a_id, Match.player_b_id)
     id_statements = (
         select(Match.id)
         .where(
-            followee_column.in_(followee_ids),
+            build_id_condition(followee_column, "followee_ids"),
             opponent_column != viewer_id,
             opponent_column.not_in(select_hidden_user_ids(viewer_id)),
             Match.status == MatchStatus.CONFIRMED,
@@ -125,22 +129,25 @@ def select_followed_results() -> Select[*tuple[Any, ...]]:
         .limit(bindparam("limit"))
         for followee_column, opponent_column in (sides, sides[::-1])
     )
-    return (
-        select_loaded_matches(*id_statements)
-        .add_columns(Match.player_a_id.in_(followee_ids), Match.player_b_id.in_(followee_ids))
-        .order_by(*NEWEST_FIRST)
-        .limit(bindparam("limit"))
-    )
+    return select_loaded_matches(*id_statements).order_by(*NEWEST_FIRST).limit(bindparam("limit"))
 
 
 def list_followed_results(viewer: User, limit: int) -> list[FollowedResult]:
     """Return the followed players' newest confirmed matches, except those against `viewer`."""
+    followee_ids = list_followee_ids(viewer.id)
+    if not followee_ids:
+        return []
     since = get_current_time() - FOLLOWED_RESULT_WINDOW
-    parameters = {"viewer_id": viewer.id, "since": since, "limit": limit}
-    results = []
-    for match, is_a_followed, is_b_followed in db.session.execute(
-        select_followed_results(), parameters
-    ):
-        is_a_shown = is_a_followed and (match.is_won_by_a or not is_b_followed)
-        results.append(FollowedResult(match.player_a if is_a_shown else match.player_b, match))
-    return results
+    parameters = {
+        "viewer_id": viewer.id,
+        "followee_ids": followee_ids,
+        "since": since,
+        "limit": limit,
+    }
+    matches = db.session.scalars(select_followed_results(), parameters)
+    return [FollowedResult(get_followed_player(match, followee_ids), match) for match in matches]
+
+
+def get_followed_player(match: Match, followee_ids: list[UUID]) -> User:
+    winner, loser = match.players if match.is_won_by_a else match.players[::-1]
+    return winner if winner.id in followee_ids else loser

@@ -1,13 +1,13 @@
 """The players that the app stores for opponent search while offline."""
 
-from sqlalchemy import or_, union
+from sqlalchemy import union
 
 from cueline.accounts.models import User
-from cueline.core.database import db
+from cueline.core.database import build_id_condition, db
 from cueline.leagues import queries as league_queries
 from cueline.matches.queries import list_recent_opponents
 from cueline.players.cards import PlayerCard, fetch_player_cards, select_other_player_ids
-from cueline.players.follows import select_followee_ids
+from cueline.players.follows import list_followee_ids
 from cueline.tournaments import queries as tournament_queries
 
 RECENT_OPPONENT_COUNT = 50
@@ -21,18 +21,19 @@ def list_known_opponents(viewer: User) -> list[PlayerCard]:
         for index, opponent in enumerate(list_recent_opponents(viewer.id, RECENT_OPPONENT_COUNT))
     }
     is_recent = User.id.in_(index_by_recent_id)
-    other_ids = db.session.scalars(
+    entrant_ids = db.session.scalars(
         union(
-            select_followee_ids(viewer.id),
             league_queries.select_fellow_entrant_ids(viewer.id),
             tournament_queries.select_fellow_entrant_ids(viewer),
         )
     ).all()
+    candidate_ids = [*index_by_recent_id, *list_followee_ids(viewer.id), *entrant_ids]
     player_ids = db.session.scalars(
         select_other_player_ids(viewer)
-        .where(or_(is_recent, User.id.in_(other_ids)))
+        .where(build_id_condition(User.id, "candidate_ids"))
         .order_by(is_recent.desc(), User.search_name, User.id)
-        .limit(MAX_KNOWN_OPPONENT_COUNT)
+        .limit(MAX_KNOWN_OPPONENT_COUNT),
+        {"candidate_ids": candidate_ids},
     )
     sorted_ids = sorted(
         player_ids, key=lambda player_id: index_by_recent_id.get(player_id, RECENT_OPPONENT_COUNT)

@@ -15,8 +15,7 @@ from cueline.players.cards import PlayerCard, fetch_player_cards
 from cueline.players.follows import count_followers
 from cueline.players.rankings import get_city_positions
 from cueline.players.visibility import get_visible_player
-from cueline.ratings.models import Rating
-from cueline.ratings.service import list_ratings
+from cueline.ratings.service import CurrentRating, list_ratings
 from cueline.rules.elo import calculate_expected_score
 from cueline.rules.game_types import GameType
 from cueline.stats.trend import fetch_recent_trend
@@ -91,7 +90,7 @@ def list_recent_matches(viewer: User, player: User) -> Sequence[Match]:
     )
 
 
-def build_matchup(viewer_rating: Rating, player_rating: Rating) -> Matchup:
+def build_matchup(viewer_rating: CurrentRating, player_rating: CurrentRating) -> Matchup:
     return Matchup(
         viewer_rating=viewer_rating.value,
         win_probability=calculate_expected_score(viewer_rating.value, player_rating.value),

@@ -16,7 +16,7 @@ from cueline.players.cards import (
     select_other_player_ids,
     select_player_ratings,
 )
-from cueline.players.follows import select_followee_ids
+from cueline.players.follows import list_followee_ids
 from cueline.ratings.service import get_rating_values
 from cueline.rules.elo import INITIAL_RATING
 from cueline.rules.game_types import GameType
@@ -47,7 +47,7 @@ def search_players(
     elif not criteria.followed_only:
         statement = statement.where(User.city_id == viewer.city_id)
     if criteria.followed_only:
-        statement = statement.where(User.id.in_(select_followee_ids(viewer.id)))
+        statement = statement.where(User.id.in_(list_followee_ids(viewer.id)))
     if (game_type := criteria.similar_rating_in) is not None:
         rating = select_player_ratings([game_type])
         distance = build_rating_distance(viewer, game_type, rating.c.value)

@@ -3,13 +3,14 @@
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from datetime import datetime
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import Select, bindparam, exists, select
 
 from cueline.accounts.models import User
 from cueline.core.clock import get_current_time
-from cueline.core.database import db
+from cueline.core.database import build_id_condition, db
 from cueline.matches.models import Match
 from cueline.matches.queries import build_pair_condition
 from cueline.ratings.history import build_rating_values, find_historic_state
@@ -30,16 +31,27 @@ class RatingProjection:
     rating_delta_b: int | None = None
 
 
+@cache
+def select_pair_rated_times() -> Select[datetime]:
+    return select(Match.played_at).where(
+        build_pair_condition(bindparam("player_id"), bindparam("opponent_id")),
+        Match.played_at.between(bindparam("start"), bindparam("end")),
+        Match.rated,
+    )
+
+
 def find_pair_unrated_reason(
     players: tuple[User, User], played_at: datetime, reported_at: datetime | None = None
 ) -> UnratedReason | None:
     """Return why one more match of `players` would be unrated. `reported_at` defaults to now."""
     pair_rated_times = db.session.scalars(
-        select(Match.played_at).where(
-            build_pair_condition(players[0].id, players[1].id),
-            Match.played_at.between(played_at - PAIR_WINDOW, played_at + PAIR_WINDOW),
-            Match.rated,
-        )
+        select_pair_rated_times(),
+        {
+            "player_id": players[0].id,
+            "opponent_id": players[1].id,
+            "start": played_at - PAIR_WINDOW,
+            "end": played_at + PAIR_WINDOW,
+        },
     )
     return find_unrated_reason(
         played_at=played_at,
@@ -49,10 +61,23 @@ def find_pair_unrated_reason(
     )
 
 
+@cache
+def select_fresh_ratings() -> Select[Rating]:
+    return (
+        select(Rating)
+        .where(
+            Rating.game_type == bindparam("game_type"),
+            build_id_condition(Rating.user_id, "user_ids"),
+        )
+        .execution_options(populate_existing=True)
+    )
+
+
 def load_ratings(game_type: GameType, user_ids: Sequence[UUID]) -> dict[UUID, Rating]:
-    statement = select(Rating).where(Rating.game_type == game_type, Rating.user_id.in_(user_ids))
-    ratings = db.session.scalars(statement.execution_options(populate_existing=True))
-    return {rating.user_id: rating for rating in ratings}
+    parameters = {"game_type": game_type, "user_ids": list(user_ids)}
+    return {
+        rating.user_id: rating for rating in db.session.scalars(select_fresh_ratings(), parameters)
+    }
 
 
 def get_current_states(game_type: GameType, user_ids: Sequence[UUID]) -> list[RatingState]:

@@ -5,7 +5,7 @@ from functools import cache
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Select, bindparam, select
+from sqlalchemy import Select, Text, bindparam, select
 
 from cueline.core.database import db
 from cueline.matches.models import Match, MatchStatus
@@ -18,7 +18,8 @@ class PlayedMatch(NamedTuple):
 
     sequence: int
     played_at: datetime
-    opponent_id: UUID
+    opponent_id: str
+    """Text, because parsing and hashing thousands of UUIDs would double the time of Stats."""
     frame_difference: int
     rating_after: int | None
     opponent_rating: int | None
@@ -34,7 +35,7 @@ def select_played_matches() -> Select[*tuple[Any, ...]]:
     return select(
         match.confirmation_sequence,
         match.played_at,
-        match.opponent_id,
+        match.opponent_id.cast(Text),
         match.frames_won - match.frames_lost,
         match.rating_before + match.rating_delta,
         match.opponent_rating_before,

@@ -3,10 +3,13 @@
 from collections import Counter
 from collections.abc import Sequence
 from dataclasses import dataclass
+from functools import cache
+from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Select, bindparam, select
 
 from cueline.accounts.models import User
+from cueline.accounts.users import load_users
 from cueline.core.database import db
 from cueline.matches.models import Match
 from cueline.matches.queries import MATCH_LOAD_OPTIONS
@@ -81,9 +84,13 @@ def find_best_win(wins: Sequence[PlayedMatch]) -> Match | None:
     if not rated_wins:
         return None
     _, sequence = max(rated_wins)
-    return db.session.scalar(
-        select(Match).where(Match.confirmation_sequence == sequence).options(*MATCH_LOAD_OPTIONS)
-    )
+    return db.session.scalar(select_match_by_sequence(), {"sequence": sequence})
+
+
+@cache
+def select_match_by_sequence() -> Select[Match]:
+    statement = select(Match).where(Match.confirmation_sequence == bindparam("sequence"))
+    return statement.options(*MATCH_LOAD_OPTIONS)
 
 
 def list_rivals(matches: Sequence[PlayedMatch]) -> list[Rival]:
@@ -91,9 +98,8 @@ def list_rivals(matches: Sequence[PlayedMatch]) -> list[Rival]:
     match_counts = Counter(match.opponent_id for match in reversed(matches))
     win_counts = Counter(match.opponent_id for match in matches if match.frame_difference > 0)
     rival_counts = dict(match_counts.most_common(RIVAL_COUNT))
-    rivals = db.session.scalars(select(User).where(User.id.in_(rival_counts)))
-    rival_by_id = {rival.id: rival for rival in rivals}
+    rivals = load_users(list(map(UUID, rival_counts)))
     return [
-        Rival(rival_by_id[rival_id], win_counts[rival_id], match_count - win_counts[rival_id])
+        Rival(rivals[UUID(rival_id)], win_counts[rival_id], match_count - win_counts[rival_id])
         for rival_id, match_count in rival_counts.items()
     ]
