@@ -107,6 +107,15 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_users_suspended_email_hash"), "users", ["suspended_email_hash"], unique=False
     )
+    op.create_index(
+        "ix_users_under_suspension",
+        "users",
+        ["id"],
+        unique=False,
+        postgresql_where=sa.text(
+            "suspension_reason IS NOT NULL OR suspended_email_hash IS NOT NULL"
+        ),
+    )
     op.create_table(
         "auth_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
