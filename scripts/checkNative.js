@@ -104,9 +104,11 @@ function checkReleaseBundle(platform) {
     `the ${platform} bundle lacks CUELINE_API_URL`,
   );
 
+  // Both release builds move the debug information into a source map.
   runCommand(HERMES_COMPILER_PATH, [
     '-O',
     '-w',
+    '-output-source-map',
     '-emit-binary',
     '-out',
     bytecodePath,
