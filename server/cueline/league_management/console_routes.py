@@ -5,6 +5,7 @@ from uuid import UUID
 
 from cueline.accounts.authentication import get_current_user
 from cueline.accounts.models import User
+from cueline.accounts.status_lock import lock_user_status
 from cueline.accounts.users import get_visible_user
 from cueline.core.blueprint import Blueprint
 from cueline.core.database import get_row
@@ -90,6 +91,7 @@ def cancel_league(league_id: UUID) -> None:
 def assign_league_entrant(league_id: UUID, player_id: UUID, division: int) -> None:
     """Add a player to `division`, or move an entrant there."""
     with open_transaction() as transaction:
+        lock_user_status(player_id)
         group = lock_organized_group(league_id, get_current_user())
         service.assign_entrant(transaction, group, get_visible_user(player_id), division)
 

@@ -3,6 +3,7 @@
 from uuid import UUID
 
 from cueline.accounts.authentication import get_current_user
+from cueline.accounts.status_lock import lock_active_status
 from cueline.core.blueprint import Blueprint
 from cueline.core.database import get_row
 from cueline.core.pagination import Page, PageQuerySchema, build_page_schema
@@ -68,9 +69,11 @@ def list_season_matches(season_id: UUID, cursor: str | None, limit: int) -> Page
 @blueprint.response(200, schemas.SeasonSchema)
 def join_league(league_id: UUID) -> Season:
     """Enter the bottom division, or restore the entry that the caller left. Returns its season."""
+    user = get_current_user()
     with open_transaction() as transaction:
+        lock_active_status(user)
         group = lock_active_group(get_row(League, league_id).group_id)
-        return entries.join_group(transaction, group, get_current_user()).season
+        return entries.join_group(transaction, group, user).season
 
 
 @blueprint.post("/leagues/<uuid:league_id>/leave")

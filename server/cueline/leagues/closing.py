@@ -18,8 +18,8 @@ from cueline.leagues.models import Season, SeasonEntry, SeasonStatus
 from cueline.leagues.notifications import SEASON_RESULT_BY_MOVEMENT, notify_about_season
 from cueline.leagues.seasons import get_or_create_season
 from cueline.leagues.standings import SeasonTable, TableRow, build_table
-from cueline.matches.models import Match, MatchStatus
-from cueline.matches.scheduling import cancel_match
+from cueline.matches.models import Match
+from cueline.matches.scheduling import cancel_match, lock_scheduled_matches
 from cueline.rules.leagues import Movement, get_next_division
 
 
@@ -62,18 +62,8 @@ def freeze_table(transaction: Transaction, table: SeasonTable) -> dict[UUID, Sea
 
 def cancel_future_matches(transaction: Transaction, season: Season) -> None:
     """Cancel accepted challenges that are still ahead. Earlier ones may yet get a result."""
-    statement = (
-        select(Match)
-        .where(
-            Match.league_season_id == season.id,
-            Match.status == MatchStatus.SCHEDULED,
-            Match.played_at > get_current_time(),
-        )
-        .order_by(Match.id)
-        .with_for_update(key_share=True)
-        .execution_options(populate_existing=True)
-    )
-    for match in db.session.scalars(statement).all():
+    is_ahead = Match.played_at > get_current_time()
+    for match in lock_scheduled_matches(Match.league_season_id == season.id, is_ahead):
         cancel_match(transaction, match)
 
 

@@ -15,6 +15,7 @@ from cueline.leagues.models import League, LeagueGroup, Season, SeasonEntry
 from cueline.leagues.notifications import ENTRANT_ASSIGNED, ENTRANT_REMOVED, notify_about_season
 from cueline.leagues.queries import find_active_entry, find_latest_entry, get_current_season
 from cueline.leagues.seasons import get_or_create_season
+from cueline.matches.models import Match
 from cueline.matches.scheduling import cancel_scheduled_matches
 
 
@@ -39,7 +40,7 @@ def continue_entry(entry: SeasonEntry, season: Season) -> SeasonEntry:
 def deactivate_entry(transaction: Transaction, entry: SeasonEntry) -> None:
     """Take `entry` off the table. Its matches stay, so opponents keep their points."""
     entry.left_at = get_current_time()
-    cancel_scheduled_matches(transaction, entry.user_id, entry.season_id)
+    cancel_scheduled_matches(transaction, entry.user_id, Match.league_season_id == entry.season_id)
 
 
 def get_join_season(group: LeagueGroup, latest_entry: SeasonEntry | None) -> Season:

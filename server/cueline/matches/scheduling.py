@@ -1,9 +1,10 @@
 """Matches that have no accepted result: scheduling and cancellation."""
 
+from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, select
 
 from cueline.core.clock import get_current_time
 from cueline.core.database import db
@@ -75,15 +76,20 @@ def cancel_match_for_player(transaction: Transaction, match: Match, player_id: U
     notify_user(transaction, opponent, MATCH_CANCELLED, f"matches/{match.id}", player)
 
 
+def lock_scheduled_matches(*conditions: ColumnElement[bool]) -> Sequence[Match]:
+    """Lock and reload the scheduled matches that meet `conditions`."""
+    return db.session.scalars(
+        select(Match)
+        .where(Match.status == MatchStatus.SCHEDULED, *conditions)
+        .order_by(Match.id)
+        .with_for_update(key_share=True)
+        .execution_options(populate_existing=True)
+    ).all()
+
+
 def cancel_scheduled_matches(
-    transaction: Transaction, user_id: UUID, league_season_id: UUID | None = None
+    transaction: Transaction, user_id: UUID, *conditions: ColumnElement[bool]
 ) -> None:
-    """Cancel the user's scheduled matches; only those of one season with `league_season_id`."""
-    statement = select(Match).where(
-        build_player_condition(user_id), Match.status == MatchStatus.SCHEDULED
-    )
-    if league_season_id is not None:
-        statement = statement.where(Match.league_season_id == league_season_id)
-    locking_statement = statement.order_by(Match.id).with_for_update(key_share=True)
-    for match in db.session.scalars(locking_statement.execution_options(populate_existing=True)):
+    """Cancel the user's scheduled matches that meet `conditions`, and notify the opponents."""
+    for match in lock_scheduled_matches(build_player_condition(user_id), *conditions):
         cancel_match_for_player(transaction, match, user_id)

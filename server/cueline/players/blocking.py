@@ -14,9 +14,9 @@ from cueline.core.pagination import Page, fetch_page
 from cueline.core.realtime import publish_change
 from cueline.core.transaction import Transaction
 from cueline.invites.service import cancel_friendly_invites
-from cueline.matches.models import Match, MatchStatus
+from cueline.matches.models import Match
 from cueline.matches.queries import build_pair_condition
-from cueline.matches.scheduling import cancel_match
+from cueline.matches.scheduling import cancel_match, lock_scheduled_matches
 from cueline.players.follows import FOLLOW_TAGS, unfollow_player
 
 SELF_BLOCK = Refusal(
@@ -43,17 +43,8 @@ def block_player(transaction: Transaction, blocker: User, player_id: UUID) -> No
 
 def cancel_scheduled_friendlies(transaction: Transaction, user_id: UUID, other_id: UUID) -> None:
     """Cancel the pair's scheduled friendlies, whose results could no longer be reported."""
-    statement = (
-        select(Match)
-        .where(
-            build_pair_condition(user_id, other_id),
-            Match.status == MatchStatus.SCHEDULED,
-            Match.league_season_id.is_(None),
-            Match.tournament_match_id.is_(None),
-        )
-        .with_for_update(key_share=True)
-    )
-    for match in db.session.scalars(statement).all():
+    is_friendly = Match.league_season_id.is_(None)
+    for match in lock_scheduled_matches(build_pair_condition(user_id, other_id), is_friendly):
         cancel_match(transaction, match)
 
 

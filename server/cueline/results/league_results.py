@@ -11,8 +11,9 @@ from cueline.invites.models import Invite
 from cueline.leagues.errors import GAME_TYPE_MISMATCH
 from cueline.leagues.models import Season
 from cueline.leagues.points import find_friendly_reason
-from cueline.matches.models import Match, MatchStatus
+from cueline.matches.models import Match
 from cueline.matches.queries import build_pair_condition
+from cueline.matches.scheduling import lock_scheduled_matches
 from cueline.results.entries import ResultEntry
 
 
@@ -42,18 +43,11 @@ def apply_league_rules(
 
 
 def lock_accepted_challenge(entry: ResultEntry) -> Match | None:
-    return db.session.scalar(
-        select(Match)
-        .where(
-            build_pair_condition(*entry.player_ids),
-            Match.league_season_id == entry.league_season_id,
-            Match.status == MatchStatus.SCHEDULED,
-        )
-        .order_by(Match.played_at)
-        .limit(1)
-        .with_for_update(key_share=True)
-        .execution_options(populate_existing=True)
+    """Return the pair's earliest accepted challenge in the season of `entry`."""
+    matches = lock_scheduled_matches(
+        build_pair_condition(*entry.player_ids), Match.league_season_id == entry.league_season_id
     )
+    return min(matches, key=lambda match: match.played_at, default=None)
 
 
 def find_challenge_season_id(match: Match) -> UUID | None:

@@ -60,8 +60,14 @@ def lock_matches(match_ids: Collection[UUID], *, is_replay: bool = False) -> lis
     matches = db.session.scalars(statement).all()
     if len(matches) != len(set(match_ids)):
         raise RefusalError(NOT_FOUND)
+    # Changes to a league take no advisory lock, and lock its seasons in the order of their ids.
+    for season_id in sorted(
+        {match.league_season_id for match in matches if match.league_season_id}
+    ):
+        lock_row(Season, season_id)
     for match in matches:
-        lock_event(match.league_season_id, match.tournament_match_id)
+        if match.tournament_match_id is not None:
+            lock_parent_tournament(match.tournament_match_id)
     users = lock_users({player_id for match in matches for player_id in match.player_ids})
     locking_statement = statement.with_for_update(key_share=True)
     matches = db.session.scalars(locking_statement.execution_options(populate_existing=True)).all()

@@ -2,14 +2,13 @@
 
 from cueline.accounts.models import User
 from cueline.achievements.service import update_achievements
-from cueline.core.errors import RefusalError
 from cueline.core.realtime import publish_change
 from cueline.core.transaction import Transaction
 from cueline.matches.changes import RESULT_TAGS
 from cueline.matches.models import ConfirmationMethod, Match, MatchStatus
 from cueline.ratings.history import store_corrected_matches
 from cueline.ratings.replay import plan_insertion
-from cueline.results import errors, notices
+from cueline.results import notices
 from cueline.results.confirmation import apply_confirmation
 from cueline.results.entries import (
     ResultEntry,
@@ -17,7 +16,7 @@ from cueline.results.entries import (
 )
 from cueline.results.entry_checks import check_entry, check_frames
 from cueline.results.locks import lock_users
-from cueline.results.responses import check_pending
+from cueline.results.responses import check_confirmable
 from cueline.results.voiding import finish_replay
 from cueline.tournaments.match_sync import sync_bracket
 
@@ -32,9 +31,7 @@ def enter_confirmed_result(transaction: Transaction, organizer: User, entry: Res
 
 def approve_result(transaction: Transaction, match: Match) -> None:
     """Confirm the locked, pending `match` in place of its confirmer."""
-    check_pending(match)
-    if match.is_under_review:
-        raise RefusalError(errors.MATCH_UNDER_REVIEW)
+    check_confirmable(match)
     apply_confirmation(transaction, match, ConfirmationMethod.ORGANIZER_APPROVAL)
 
 

@@ -29,9 +29,7 @@ def confirm_match(transaction: Transaction, user: User, match_id: UUID) -> Match
     match = lock_match(match_id)
     check_confirmer(match, user)
     if match.status is not MatchStatus.CONFIRMED:
-        check_pending(match)
-        if match.is_under_review:
-            raise RefusalError(errors.MATCH_UNDER_REVIEW)
+        check_confirmable(match)
         apply_confirmation(transaction, match, ConfirmationMethod.OPPONENT)
     return match
 
@@ -114,3 +112,9 @@ def check_confirmer(match: Match, user: User) -> None:
 def check_pending(match: Match) -> None:
     if not match.is_pending:
         raise RefusalError(errors.MATCH_NOT_PENDING)
+
+
+def check_confirmable(match: Match) -> None:
+    check_pending(match)
+    if match.is_under_review:
+        raise RefusalError(errors.MATCH_UNDER_REVIEW)

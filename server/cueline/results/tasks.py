@@ -47,7 +47,6 @@ def expire_scheduled_matches() -> None:
         select(Match.id).where(
             Match.status == MatchStatus.SCHEDULED,
             Match.played_at <= get_current_time() - SCHEDULED_MATCH_LIFETIME,
-            Match.tournament_match_id.is_(None),
         ),
         expire_scheduled_match,
     )

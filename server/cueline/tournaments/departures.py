@@ -3,6 +3,7 @@
 from sqlalchemy import select
 
 from cueline.accounts.models import User
+from cueline.accounts.status_lock import lock_user_status
 from cueline.core.database import db
 from cueline.core.errors import RefusalError
 from cueline.core.transaction import Transaction
@@ -46,6 +47,7 @@ def forfeit_user_tournaments(transaction: Transaction, user: User) -> None:
 
     Call this before writing the user's row, because results lock a tournament before its players.
     """
+    lock_user_status(user.id)
     tournament_ids = db.session.scalars(
         select(Tournament.id)
         .join(Tournament.entries)

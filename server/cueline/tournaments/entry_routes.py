@@ -1,6 +1,7 @@
 from uuid import UUID
 
 from cueline.accounts.authentication import get_current_user
+from cueline.accounts.status_lock import lock_active_status
 from cueline.core.blueprint import Blueprint
 from cueline.core.database import get_row
 from cueline.core.pagination import Page, build_page_schema
@@ -31,9 +32,10 @@ def list_tournament_entries(tournament_id: UUID) -> Page[TournamentEntry]:
 @blueprint.response(201, schemas.TournamentEntrySchema)
 def register_for_tournament(tournament_id: UUID) -> TournamentEntry:
     """Register the caller."""
+    user = get_current_user()
     with open_transaction() as transaction:
-        tournament = lock_tournament(tournament_id)
-        return entries.register_user(transaction, tournament, get_current_user())
+        lock_active_status(user)
+        return entries.register_user(transaction, lock_tournament(tournament_id), user)
 
 
 @blueprint.post("/guests")

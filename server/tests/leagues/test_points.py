@@ -4,9 +4,6 @@ import pytest
 import time_machine
 
 from cueline.accounts.cities import CityChoice
-from cueline.accounts.models import Block
-from cueline.core.database import db
-from cueline.core.transaction import open_transaction
 from cueline.rules.leagues import FriendlyReason
 from tests.factories import create_user
 from tests.leagues.factories import (
@@ -17,6 +14,7 @@ from tests.leagues.factories import (
     get_season,
     list_entrants,
 )
+from tests.players.factories import create_block
 from tests.results.factories import (
     build_report_body,
     create_confirmed_match,
@@ -31,11 +29,6 @@ BERLIN = CityChoice("Berlin", None, "DE", "Europe/Berlin")
 def report_for_season(client, season, reporter, opponent, **overrides):
     body = build_report_body(opponent, leagueSeasonId=str(season.id), **overrides)
     return client.post("/matches", json=body, user=reporter)
-
-
-def block_player(blocker, blocked):
-    with open_transaction():
-        db.session.add(Block(blocker_id=blocker.id, blocked_id=blocked.id))
 
 
 def test_win_earns_three_points_and_loss_none(season, players):
@@ -106,13 +99,13 @@ def test_result_of_another_game_type_is_refused(client, season, players):
 
 
 def test_block_does_not_stop_a_league_result(client, season, players):
-    block_player(players[1], players[0])
+    create_block(players[1], players[0])
 
     assert report_for_season(client, season, *players[:2]).json["leagueSeasonId"] == str(season.id)
 
 
 def test_naming_a_season_does_not_get_a_friendly_past_a_block(client, season, players, opponent):
-    block_player(opponent, players[0])
+    create_block(opponent, players[0])
 
     response = report_for_season(client, season, players[0], opponent)
 

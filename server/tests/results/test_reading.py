@@ -1,12 +1,11 @@
 from datetime import timedelta
 
-from cueline.accounts.models import Block
 from cueline.core.clock import get_current_time
-from cueline.core.database import db
 from cueline.rules.game_types import GameType
 from tests.clubs.factories import create_club
 from tests.database import count_request_queries
 from tests.factories import create_user, create_users
+from tests.players.factories import create_block
 from tests.results.factories import (
     create_confirmed_match,
     create_confirmed_matches,
@@ -130,6 +129,6 @@ def test_recent_opponents_are_listed_once_most_recent_first(client, user, oppone
 
 def test_recent_opponents_omit_blocked_players(client, user, opponent):
     create_confirmed_match(user, opponent)
-    db.session.add(Block(blocker_id=opponent.id, blocked_id=user.id))
+    create_block(opponent, user)
 
     assert list_opponent_names(client, user) == []

@@ -4,7 +4,7 @@ from uuid import uuid4
 import pytest
 from sqlalchemy import func, select
 
-from cueline.accounts.models import Block, UserStatus
+from cueline.accounts.models import UserStatus
 from cueline.core.clock import get_current_time
 from cueline.core.database import db
 from cueline.matches.models import Match
@@ -13,6 +13,7 @@ from cueline.rules.game_types import GameType
 from tests.clubs.factories import create_club
 from tests.concurrency import send_concurrently
 from tests.factories import create_suspended_user, create_user
+from tests.players.factories import create_block
 from tests.ratings.queries import get_pool_ratings
 from tests.results.factories import (
     build_report_body,
@@ -98,7 +99,7 @@ def test_suspended_opponent_is_refused(post_report):
 
 
 def test_friendly_between_blocked_players_is_refused(post_report, user, opponent):
-    db.session.add(Block(blocker_id=opponent.id, blocked_id=user.id))
+    create_block(opponent, user)
 
     assert post_report().json["error"] == "opponent_unavailable"
 

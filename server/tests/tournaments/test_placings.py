@@ -1,7 +1,6 @@
-from cueline.accounts.models import Block
 from cueline.achievements.definitions import AchievementCode
 from cueline.achievements.service import find_achievement
-from cueline.core.database import db
+from tests.players.factories import create_block
 from tests.results.factories import restore_match, void_matches
 from tests.tournaments.factories import (
     ROUND_ROBIN,
@@ -111,6 +110,6 @@ def test_past_tournaments_list_place_and_prizes(client, organizer, user, opponen
 
 
 def test_past_tournaments_are_hidden_by_a_block(client, user, opponent):
-    db.session.add(Block(blocker_id=opponent.id, blocked_id=user.id))
+    create_block(opponent, user)
 
     assert client.get(f"/players/{opponent.id}/tournaments", user=user).status_code == 404

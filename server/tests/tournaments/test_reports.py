@@ -6,11 +6,11 @@ from datetime import timedelta
 import time_machine
 from sqlalchemy import select
 
-from cueline.accounts.models import Block
 from cueline.core.clock import get_current_time
 from cueline.core.database import db
 from cueline.matches.models import Match, MatchStatus
 from cueline.results.tasks import auto_confirm_matches
+from tests.players.factories import create_block
 from tests.results.factories import DISPUTE_REASON, build_report_body, restore_match, void_matches
 from tests.tournaments.factories import (
     DOUBLE,
@@ -151,7 +151,7 @@ def test_rematch_in_the_bracket_is_no_duplicate(client, organizer, user, opponen
 
 
 def test_blocking_does_not_stop_a_report(client, single, players):
-    db.session.add(Block(blocker_id=players[3].id, blocked_id=players[0].id))
+    create_block(players[3], players[0])
 
     match = post_report(client, single, 1, players[0], players[3])
 
