@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import Select, select
 from sqlalchemy.dialects.postgresql import insert
 
-from cueline.accounts.models import City
+from cueline.accounts.models import City, CityAlias
 from cueline.core.database import db, get_row
 from cueline.core.text import build_name_key
 
@@ -44,8 +44,19 @@ def find_city(name: str, region: str | None = None) -> City | None:
     ).first()
 
 
+def find_merge_target(name: str, region: str | None) -> City | None:
+    """Return the city that one called `name` was merged into. Another `region` is a namesake."""
+    region_key = build_name_key(region or "")
+    statement = select(City).join(CityAlias).where(CityAlias.name_key == build_name_key(name))
+    if region_key:
+        statement = statement.where(
+            (CityAlias.region_key == region_key) | (City.region_key == region_key)
+        )
+    return db.session.scalars(statement.order_by(CityAlias.region_key)).first()
+
+
 def find_or_create_city(choice: CityChoice) -> City:
-    city = find_city(choice.name, choice.region)
+    city = find_city(choice.name, choice.region) or find_merge_target(choice.name, choice.region)
     if city is not None:
         return city
     keys = {

@@ -39,6 +39,16 @@ class City(Base):
     time_zone: Mapped[str]
 
 
+class CityAlias(Base):
+    """The name of a city that was merged into `city_id`, so that no sign-up creates it again."""
+
+    __tablename__ = "city_aliases"
+
+    name_key: Mapped[str] = mapped_column(primary_key=True)
+    region_key: Mapped[str] = mapped_column(primary_key=True)
+    city_id: Mapped[UUID] = mapped_column(ForeignKey("cities.id"), index=True)
+
+
 class User(Base):
     """An account. A purge empties the personal columns and keeps the row as an anonymous id."""
 

@@ -20,7 +20,7 @@ from cueline.core.config import MAX_BODY_BYTES, REDIS_TIMEOUT_SECONDS
 from cueline.core.database import DATABASE_FAILURES, db
 from cueline.core.errors import SERVICE_UNAVAILABLE, RefusalError
 from cueline.core.message_queue import PUBLISH_SUSPENSION_SECONDS, RedisMessageQueue
-from cueline.core.realtime import get_user_room
+from cueline.core.realtime import MODERATOR_ROOM, get_user_room
 
 logger = logging.getLogger(__name__)
 
@@ -61,6 +61,8 @@ class PlayerNamespace(Namespace):
             raise HandshakeRefusedError(SERVICE_UNAVAILABLE.code) from error
         self._connection_by_socket_id[get_socket_id()] = Connection(auth_session.id, claims["exp"])
         join_room(get_user_room(auth_session.user_id))
+        if auth_session.user.is_moderator:
+            join_room(MODERATOR_ROOM)
 
     def on_disconnect(self, reason: str) -> None:
         self._connection_by_socket_id.pop(get_socket_id(), None)

@@ -9,6 +9,7 @@ from cueline.clubs.models import Club
 from cueline.core.access import allow_suspended
 from cueline.core.blueprint import Blueprint
 from cueline.core.pagination import Page, build_page_schema
+from cueline.core.realtime import publish_moderation_change
 from cueline.core.transaction import open_transaction
 
 blueprint = Blueprint("clubs", __name__, url_prefix="/clubs")
@@ -44,6 +45,7 @@ def get_club(club_id: UUID) -> Club:
 def suggest_club(**data: Any) -> Club:
     """Suggest a club, which other players see once a moderator approves it."""
     user = get_current_user()
-    with open_transaction():
+    with open_transaction() as transaction:
+        publish_moderation_change(transaction)
         city = resolve_city(parse_city_choice(data) or user.city_id)
         return service.suggest_club(user, city, service.ClubDetails.from_fields(data))

@@ -8,6 +8,8 @@ from cueline.core.message_queue import RedisMessageQueue
 from cueline.core.services import get_services
 from cueline.core.transaction import Transaction
 
+MODERATOR_ROOM = "moderators"
+
 
 class RedisEventPublisher:
     """`EventPublisher` that reaches the sockets of every API process, also from a worker."""
@@ -33,3 +35,8 @@ def publish_event(transaction: Transaction, event: str, payload: Any, *rooms: st
 def publish_change(transaction: Transaction, user_ids: Iterable[UUID], *tags: str) -> None:
     """Tell the apps of `user_ids` to refetch the operations that have the OpenAPI `tags`."""
     publish_event(transaction, "data:changed", {"tags": list(tags)}, *map(get_user_room, user_ids))
+
+
+def publish_moderation_change(transaction: Transaction) -> None:
+    """Tell every moderator's app to refetch the queue, its cases and the audit log."""
+    publish_event(transaction, "data:changed", {"tags": ["moderation"]}, MODERATOR_ROOM)

@@ -34,6 +34,7 @@ def record_action(
     player_id: UUID | None = None,
     match_id: UUID | None = None,
     new_organizer_id: UUID | None = None,
+    club_id: UUID | None = None,
     subject_name: str | None = None,
 ) -> None:
     db.session.add(
@@ -44,9 +45,14 @@ def record_action(
             player_id=player_id,
             match_id=match_id,
             new_organizer_id=new_organizer_id,
+            club_id=club_id,
             subject_name=subject_name,
         )
     )
+
+
+def is_club_decided(club_id: UUID) -> bool:
+    return bool(db.session.scalar(select(exists().where(AuditEntry.club_id == club_id))))
 
 
 def check_not_involved(

@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import func, select, update
 
 from cueline.accounts.cities import CityChoice
-from cueline.accounts.models import City, User
+from cueline.accounts.models import City, CityAlias, User
 from cueline.accounts.profiles import CITY_TAGS, PROFILE_TAGS
 from cueline.clubs.models import Club
 from cueline.core.database import Base, db, get_row
@@ -65,7 +65,7 @@ def edit_city(context: ActionContext, city_id: UUID, choice: CityChoice) -> City
 
 
 def merge_city(context: ActionContext, city_id: UUID, target_city_id: UUID) -> City:
-    """Move everything in the city to the target, and delete the city."""
+    """Move everything in the city to the target, and replace the city with an alias."""
     if city_id == target_city_id:
         raise RefusalError(errors.SAME_CITY)
     city = lock_city(city_id)
@@ -77,6 +77,9 @@ def merge_city(context: ActionContext, city_id: UUID, target_city_id: UUID) -> C
                 db.session.execute(
                     update(table).where(column == city.id).values({column: target.id})
                 )
+    db.session.merge(
+        CityAlias(name_key=city.name_key, region_key=city.region_key, city_id=target.id)
+    )
     db.session.delete(city)
     record_action(context, ModerationAction.MERGE_CITY, subject_name=f"{city.name} → {target.name}")
     publish_city_change(context, target)

@@ -15,7 +15,7 @@ from cueline.league_management.service import cancel_league, reassign_league
 from cueline.leagues.models import LeagueGroup
 from cueline.matches.models import ConfirmationMethod, Match
 from cueline.moderation import errors, notices
-from cueline.moderation.audit import ActionContext, record_action
+from cueline.moderation.audit import ActionContext, is_club_decided, record_action
 from cueline.moderation.cases import Case, get_case
 from cueline.moderation.match_actions import lock_moderated_matches, void_matches
 from cueline.moderation.models import CaseKind
@@ -74,6 +74,8 @@ def decide_case(context: ActionContext, kind: CaseKind, case_id: UUID, decision:
     """Close the case. The exclusive lock makes a second moderator find it already closed."""
     lock_results(is_replay=True)
     db.session.expire_all()
+    if kind is CaseKind.CLUB and is_club_decided(case_id):
+        raise RefusalError(errors.CASE_CLOSED)
     case = get_case(context.moderator, kind, case_id)
     if case.is_own:
         raise RefusalError(errors.OWN_CASE)
@@ -174,7 +176,9 @@ def close_reports(
 
 def decide_club(context: ActionContext, club: Club, action: Action) -> None:
     author = club.suggested_by
-    record_action(context, action, player_id=club.suggested_by_id, subject_name=club.name)
+    record_action(
+        context, action, player_id=club.suggested_by_id, club_id=club.id, subject_name=club.name
+    )
     if action is Action.APPROVE_CLUB:
         approve_club(context.transaction, club)
         template, path = notices.CLUB_APPROVED, f"clubs/{club.id}"

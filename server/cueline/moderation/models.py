@@ -57,6 +57,8 @@ class AuditEntry(Base):
     """The user at whom the action was aimed, or whose club or event it concerned."""
     new_organizer_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     match_id: Mapped[UUID | None] = mapped_column(ForeignKey("matches.id"), index=True)
+    club_id: Mapped[UUID | None] = mapped_column(index=True)
+    """Not a foreign key, because a rejection deletes the club."""
     subject_name: Mapped[str | None]
     """The name of the club, event or city, which may no longer exist."""
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)

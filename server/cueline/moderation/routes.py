@@ -10,6 +10,7 @@ from cueline.accounts.schemas import CitySchema
 from cueline.core.access import require_moderator
 from cueline.core.blueprint import Blueprint
 from cueline.core.pagination import Page, PageQuerySchema, build_page_schema
+from cueline.core.realtime import publish_moderation_change
 from cueline.core.transaction import open_transaction
 from cueline.moderation import (
     cities,
@@ -35,6 +36,7 @@ reputation_blueprint = Blueprint("reputation", __name__)
 def open_action(reason: str) -> Iterator[ActionContext]:
     with open_transaction() as transaction:
         yield ActionContext(transaction, get_current_user(), reason)
+        publish_moderation_change(transaction)
 
 
 @reputation_blueprint.get("/me/reputation")

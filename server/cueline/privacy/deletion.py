@@ -7,7 +7,7 @@ from cueline.accounts.sessions import revoke_user_sessions
 from cueline.accounts.users import PURGE_DELAY
 from cueline.core.clock import get_current_time
 from cueline.core.database import db, lock_row
-from cueline.core.realtime import publish_change
+from cueline.core.realtime import publish_change, publish_moderation_change
 from cueline.core.transaction import Transaction
 from cueline.invites.service import cancel_user_invites
 from cueline.leagues.departures import remove_user_from_leagues
@@ -34,6 +34,7 @@ def request_deletion(transaction: Transaction, user: User) -> None:
     revoke_organizer_pages(transaction, user)
     revoke_user_sessions(user)
     publish_deletion(transaction, user)
+    publish_moderation_change(transaction)
 
 
 def publish_deletion(transaction: Transaction, user: User) -> None:

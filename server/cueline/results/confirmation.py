@@ -8,7 +8,7 @@ from cueline.core.database import db
 from cueline.core.realtime import publish_change
 from cueline.core.transaction import Transaction
 from cueline.leagues.points import update_season_points
-from cueline.matches.changes import RESULT_TAGS, publish_match_change
+from cueline.matches.changes import RESULT_TAGS, publish_case_change, publish_match_change
 from cueline.matches.models import CONFIRMATION_SEQUENCE, ConfirmationMethod, Match, MatchStatus
 from cueline.ratings.models import ReputationReason
 from cueline.ratings.reputation import add_reputation
@@ -33,7 +33,8 @@ def apply_confirmation(transaction: Transaction, match: Match, method: Confirmat
     notify_match_confirmed(transaction, match, method)
     sync_bracket(transaction, match)
     update_achievements(transaction, match.players)
-    report_suspicious_result(match)
+    publish_case_change(transaction, match)
+    report_suspicious_result(transaction, match)
 
 
 def mark_match_confirmed(match: Match, method: ConfirmationMethod, sequence: int) -> None:

@@ -105,7 +105,7 @@ def approve_report(transaction: Transaction, row: TournamentMatch) -> None:
         _enter_match(transaction, row, get_row_frames(row, match))
     elif match.is_pending:
         approve_result(transaction, match)
-        _report_own_win(row, match)
+        _report_own_win(transaction, row, match)
 
 
 def build_walkover(row: TournamentMatch, winner_entry_id: UUID | None) -> Outcome:
@@ -187,9 +187,11 @@ def _correct_match(
         change_frames(transaction, match, frames_a, frames_b)
     else:
         change_winner(transaction, match, frames_a, frames_b)
-        _report_own_win(row, match)
+        _report_own_win(transaction, row, match)
 
 
-def _report_own_win(row: TournamentMatch, match: Match) -> None:
+def _report_own_win(transaction: Transaction, row: TournamentMatch, match: Match) -> None:
     if match.winner_id == row.tournament.organizer_id:
-        open_system_report(ReportTrigger.ORGANIZER_OWN_WIN, ReportTargetType.MATCH, match.id)
+        open_system_report(
+            transaction, ReportTrigger.ORGANIZER_OWN_WIN, ReportTargetType.MATCH, match.id
+        )

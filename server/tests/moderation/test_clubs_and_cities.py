@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 
 from cueline.accounts.cities import CityChoice
@@ -37,6 +39,17 @@ def test_rejected_club_keeps_its_name_in_the_audit_log(moderation, user):
 
     assert moderation.list_cases() == []
     assert moderation.list_audit_entries()[0]["subjectName"] == "The Corner Pocket"
+
+
+def test_second_decision_on_a_rejected_club_finds_the_case_closed(moderation, user):
+    club_id = create_club(suggested_by=user).id
+    moderation.decide_case("club", club_id, "reject_club")
+
+    assert moderation.decide_case("club", club_id, "approve_club").json["error"] == "case_closed"
+
+
+def test_decision_on_an_unknown_club_finds_no_case(moderation):
+    assert moderation.decide_case("club", uuid4(), "approve_club").status_code == 404
 
 
 def test_moderator_cannot_approve_their_own_suggestion(moderation, moderator):
@@ -80,6 +93,26 @@ def test_merged_city_is_no_longer_suggested(client, moderation, moderator, mispl
     merge_city(moderation, misplaced_user.city, moderator.city)
 
     assert client.get("/cities?query=leds").json["items"] == []
+
+
+@pytest.mark.parametrize("choice", [CityChoice("LEDS"), CityChoice("Leds", "West Yorkshire")])
+def test_sign_up_with_a_merged_name_joins_the_target(moderation, moderator, misplaced_user, choice):
+    merge_city(moderation, misplaced_user.city, moderator.city)
+
+    assert create_user(city=choice).city_id == moderator.city_id
+
+
+def test_merged_name_in_another_region_is_a_new_city(moderation, moderator, misplaced_user):
+    merge_city(moderation, misplaced_user.city, moderator.city)
+
+    assert create_user(city=CityChoice("Leds", "Kent")).city.name == "Leds"
+
+
+def test_merged_name_follows_a_second_merge(moderation, moderator, misplaced_user):
+    merge_city(moderation, misplaced_user.city, create_user(city=CityChoice("Leedz")).city)
+    merge_city(moderation, misplaced_user.city, moderator.city)
+
+    assert create_user(city=MISSPELLED_CITY).city_id == moderator.city_id
 
 
 def test_city_cannot_be_merged_into_itself(moderation, moderator):

@@ -25,9 +25,9 @@ def create_case_of_every_kind(moderator, user):
     create_club(f"Club {organizer.id}", suggested_by=opponent)
     create_disputed_match(opponent, user)
     create_match_report(user, create_confirmed_match(opponent, user))
-    with open_transaction():
+    with open_transaction() as transaction:
         trigger = ReportTrigger.ONE_SIDED_PAIR
-        open_system_report(trigger, ReportTargetType.USER, opponent.id, user.id)
+        open_system_report(transaction, trigger, ReportTargetType.USER, opponent.id, user.id)
     create_pending_match(organizer, user)
     create_league(organizer)
     create_tournament(organizer)
