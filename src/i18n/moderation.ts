@@ -35,7 +35,7 @@ export function formatCaseCause({
     return translateMessage(`moderation.triggers.${trigger}`);
   }
   if (event) {
-    return translateMessage('moderation.strandedEvent');
+    return translateMessage('moderation.inactiveOrganizer');
   }
   return kind === 'held_match'
     ? translateMessage('moderation.heldMatch')

@@ -1,4 +1,4 @@
-import type {CaseKind, Match} from '@/data/api';
+import type {CaseKind, CaseSummary, Match} from '@/data/api';
 
 export const CASE_KINDS = [
   'dispute',
@@ -15,6 +15,10 @@ const VOIDABLE_STATUSES: readonly Match['status'][] = [
   'disputed',
   'confirmed',
 ];
+
+export function isCaseAboutPlayers({match, club, event}: CaseSummary): boolean {
+  return !match && !club && !event;
+}
 
 /** True if the moderator neither played `match` nor entered its result. */
 export function canModerateMatch(match: Match, moderatorId: string): boolean {

@@ -7,7 +7,6 @@ import {Card} from '../Card';
 import {Column} from '../Column';
 import {Divider} from '../Divider';
 import {Icon} from '../Icon';
-import {Quote} from '../Quote';
 import {Row} from '../Row';
 import {Tag} from '../Tag';
 import {Text} from '../Text';
@@ -30,17 +29,18 @@ function Count({label, value, tone}: CountProps) {
   const styles = useStyles();
   return (
     <Row gap="sm" style={styles.count}>
-      <Text variant="heading" tone={value === 0 ? 'mutedText' : tone}>
-        {value}
-      </Text>
       <Text variant="small" tone="mutedText" style={styles.countLabel}>
         {translateMessage(`moderation.record.${label}`)}
+      </Text>
+      <Text variant="heading" tone={value === 0 ? 'mutedText' : tone}>
+        {value}
       </Text>
     </Row>
   );
 }
 
 export function PlayerRecordCard({record, ...card}: PlayerRecordCardProps) {
+  const styles = useStyles();
   const {player, suspensionReason} = record;
   return (
     <Card {...card}>
@@ -65,9 +65,8 @@ export function PlayerRecordCard({record, ...card}: PlayerRecordCardProps) {
         </Column>
         {card.onPress && <Icon name="chevron-right" tone="mutedText" />}
       </Row>
-      <Quote text={suspensionReason} />
       <Divider />
-      <Row gap="sm" isWrapping>
+      <Row isWrapping style={styles.counts}>
         <Count label="reputation" value={record.reputation} tone="text" />
         <Count label="warnings" value={record.warningCount} tone="gold" />
         <Count

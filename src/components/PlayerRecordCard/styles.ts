@@ -1,6 +1,7 @@
-import {createStyles} from '@/theme';
+import {createStyles, spacing} from '@/theme';
 
 export const useStyles = createStyles(() => ({
-  count: {flexGrow: 1, flexBasis: '40%'},
-  countLabel: {flexShrink: 1},
+  counts: {rowGap: spacing.xs, columnGap: spacing.xl},
+  count: {flexGrow: 1, flexBasis: 140},
+  countLabel: {flex: 1},
 }));

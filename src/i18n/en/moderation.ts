@@ -10,8 +10,8 @@ export const moderation = {
     system_report: {name: 'Automatic flag', filter: 'Flags'},
     held_match: {name: 'Result on hold', filter: 'On hold'},
     club: {name: 'Suggested club', filter: 'Clubs'},
-    league: {name: 'Stranded league', filter: 'Leagues'},
-    tournament: {name: 'Stranded tournament', filter: 'Tournaments'},
+    league: {name: 'Unattended league', filter: 'Leagues'},
+    tournament: {name: 'Unattended tournament', filter: 'Tournaments'},
   },
   triggers: {
     dismissed_disputes: 'Three of their disputes were dismissed in 30 days.',
@@ -21,7 +21,7 @@ export const moderation = {
     organizer_discarded_loss: 'The organizer removed their own loss.',
   },
   heldMatch: 'A player is suspended, so this result won’t confirm itself.',
-  strandedEvent: 'Its organizer is suspended or has left Cueline.',
+  inactiveOrganizer: 'Its organizer is suspended or has left Cueline.',
   queue: {
     title: 'Moderation',
     filter: 'Kind of case',

@@ -22,7 +22,7 @@ export const moderationActions = {
   void_match: {
     label: 'Void',
     effect:
-      'Ratings become what they would be without it. You can restore it later.',
+      'Recalculates ratings without the result. A voided match can be restored.',
     done: 'Match voided',
   },
   restore_match: {

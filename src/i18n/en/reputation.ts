@@ -1,6 +1,7 @@
 export const reputation = {
   title: 'Reputation',
-  summary: 'Opponents see this number on your profile. Only you see the rest.',
+  summary:
+    'Opponents see this number on your profile. Only you and moderators see the rest.',
   standing: {good: 'Good standing', warned: 'Warned', suspended: 'Suspended'},
   suspension:
     'Until a moderator lifts the suspension you can’t record matches, send invites or enter events. You can still export or delete your data in Settings.',

@@ -25,7 +25,7 @@ export const moderation: Translation<typeof source> = {
   },
   heldMatch:
     'Аккаунт игрока приостановлен, поэтому результат не подтвердится сам.',
-  strandedEvent: 'Аккаунт организатора приостановлен или удалён.',
+  inactiveOrganizer: 'Аккаунт организатора приостановлен или удалён.',
   queue: {
     title: 'Модерация',
     filter: 'Вид дела',

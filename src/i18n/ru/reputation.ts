@@ -4,7 +4,7 @@ import type {Translation} from '../types';
 export const reputation: Translation<typeof source> = {
   title: 'Репутация',
   summary:
-    'Соперники видят это число в вашем профиле. Остальное видите только вы.',
+    'Соперники видят это число в вашем профиле. Остальное видите только вы и модераторы.',
   standing: {
     good: 'Всё в порядке',
     warned: 'Есть предупреждение',

@@ -6,6 +6,7 @@ import {SectionHeader} from '@/components/SectionHeader';
 import {Text} from '@/components/Text';
 import type {CaseSummary} from '@/data/api';
 import {formatScore, translateMessage} from '@/i18n';
+import {isCaseAboutPlayers} from '@/utils/moderation';
 
 import type {CaseSectionProps} from './useModerationCaseViewModel';
 
@@ -25,7 +26,8 @@ export function PartySection({
   viewModel,
 }: CaseSectionProps) {
   return (
-    records.length > 0 && (
+    records.length > 0 &&
+    !isCaseAboutPlayers(summary) && (
       <>
         <SectionHeader title={formatPartyHeading(summary)} />
         {records.map(record => (

@@ -1,14 +1,19 @@
 import {useNavigation} from '@react-navigation/native';
 
 import {Card} from '@/components/Card';
+import {Column} from '@/components/Column';
 import {EventSummary} from '@/components/EventSummary';
 import {Icon} from '@/components/Icon';
+import {Illustration} from '@/components/Illustration';
 import {ListGroup} from '@/components/ListGroup';
 import {ListRow} from '@/components/ListRow';
 import {MatchScoreCard} from '@/components/MatchScoreCard';
+import {PlayerRecordCard} from '@/components/PlayerRecordCard';
+import {Row} from '@/components/Row';
 import {Text} from '@/components/Text';
 import type {CaseEvent, Club} from '@/data/api';
 import {formatDateTime, translateMessage} from '@/i18n';
+import {isCaseAboutPlayers} from '@/utils/moderation';
 
 import type {CaseSectionProps} from './useModerationCaseViewModel';
 
@@ -18,7 +23,12 @@ function ClubSubject({club}: {club: Club}) {
   return (
     <>
       <Card isGlowing>
-        <Text variant="title">{club.name}</Text>
+        <Row>
+          <Illustration name="table" width={88} />
+          <Column isFlexible>
+            <Text variant="title">{club.name}</Text>
+          </Column>
+        </Row>
       </Card>
       <ListGroup>
         <ListRow
@@ -68,9 +78,19 @@ function EventSubject({
   );
 }
 
-/** The result, club or event that the case is about. A case about a player has none. */
+/** The result, club, event or players that the case is about. */
 export function SubjectSection({detail, viewModel}: CaseSectionProps) {
   const {kind, match, club, event} = detail.summary;
+  if (isCaseAboutPlayers(detail.summary)) {
+    return detail.records.map((record, index) => (
+      <PlayerRecordCard
+        key={record.player.id}
+        isGlowing={index === 0}
+        record={record}
+        onPress={() => viewModel.openRecord(record.player.id)}
+      />
+    ));
+  }
   return (
     <>
       {club && <ClubSubject club={club} />}
