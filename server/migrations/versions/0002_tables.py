@@ -41,6 +41,15 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_sign_in_codes_email")),
     )
     op.create_table(
+        "city_aliases",
+        sa.Column("name_key", sa.Text(), nullable=False),
+        sa.Column("region_key", sa.Text(), nullable=False),
+        sa.Column("city_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["city_id"], ["cities.id"], name=op.f("fk_city_aliases_city_id")),
+        sa.PrimaryKeyConstraint("name_key", "region_key", name=op.f("pk_city_aliases")),
+    )
+    op.create_index(op.f("ix_city_aliases_city_id"), "city_aliases", ["city_id"], unique=False)
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("auth_id", sa.Text(), nullable=False),
@@ -951,6 +960,7 @@ def upgrade() -> None:
         sa.Column("player_id", sa.Uuid(), nullable=True),
         sa.Column("new_organizer_id", sa.Uuid(), nullable=True),
         sa.Column("match_id", sa.Uuid(), nullable=True),
+        sa.Column("club_id", sa.Uuid(), nullable=True),
         sa.Column("subject_name", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
@@ -968,6 +978,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
         sa.UniqueConstraint("sequence", name=op.f("uq_audit_entries_sequence")),
     )
+    op.create_index(op.f("ix_audit_entries_club_id"), "audit_entries", ["club_id"], unique=False)
     op.create_index(op.f("ix_audit_entries_match_id"), "audit_entries", ["match_id"], unique=False)
     op.create_index(
         op.f("ix_audit_entries_moderator_id"), "audit_entries", ["moderator_id"], unique=False
@@ -1163,6 +1174,7 @@ def downgrade() -> None:
     op.drop_table("blocks")
     op.drop_table("auth_sessions")
     op.drop_table("users")
+    op.drop_table("city_aliases")
     op.drop_table("sign_in_codes")
     op.drop_table("cities")
     op.execute("DROP SEQUENCE match_confirmation_sequence")
