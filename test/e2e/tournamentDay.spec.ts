@@ -75,7 +75,7 @@ test('acceptance 8: 6 entrants get 8 slots, byes for seeds 1 and 2, and a loser 
   await selectTab(page, 'Bracket');
   await page.getByRole('radio', {name: 'Losers'}).click();
 
-  await expect(getMatch(page, 'Bye; Player E')).toBeVisible();
+  await expect(getMatch(page, 'Loser of 8; Player E')).toBeVisible();
 });
 
 test('23 players, two no-shows, one who leaves and a late correction end with a champion', async ({
