@@ -148,7 +148,8 @@ defineShots('tournamentConsole', {
     await pressButton(page, /Mira Holt/);
   }),
   correction: buildOwnShot(createSemiFinalResults, async ({page, messages}) => {
-    await selectTab(page, messages.tournamentConsole.tabs.bracket);
+    await selectTab(page, messages.tournamentConsole.tabs.entrants);
+    await pressButton(page, /Joe Marsh/);
     await pressButton(page, /Joe Marsh.*Lena Park/);
     await page.getByRole('dialog').getByRole('radio').last().click();
     await page

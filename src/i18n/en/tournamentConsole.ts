@@ -32,8 +32,8 @@ export const tournamentConsole = {
     removeAbsent: {
       title: '{{checkedInCount}} of {{entrantCount}} are here',
       detail: {
-        one: 'Then remove the {{count}} who isn’t',
-        other: 'Then remove the {{count}} who aren’t',
+        one: '{{count}} hasn’t checked in yet',
+        other: '{{count}} haven’t checked in yet',
       },
       action: 'Remove…',
     },
@@ -70,7 +70,7 @@ export const tournamentConsole = {
     heading: 'Entrants {{entrantCount}}/{{maxEntrants}}',
     search: 'Find an entrant',
     checkIn: 'Check in {{name}}',
-    selfCheckIn: 'Check-in is open',
+    selfCheckIn: 'Self check-in',
     selfCheckInHint:
       'Players check in on their phones, or you tick them off below',
     viewProfile: 'View profile',
@@ -126,7 +126,7 @@ export const tournamentConsole = {
     manual: 'Seeded in your order',
     reset: 'By rating',
     shuffle: 'Shuffle',
-    hint: 'Top seeds get the byes. Tap a name to give it any seed. After a change, draw again.',
+    hint: '{{method}}. Tap a name to give it any seed. After a change, draw again.',
     empty: 'Entrants are seeded by rating as they register.',
     moveUp: 'Move {{name}} up',
     moveDown: 'Move {{name}} down',

@@ -79,7 +79,7 @@ export const tournamentConsole: Translation<typeof source> = {
     heading: 'Игроки {{entrantCount}}/{{maxEntrants}}',
     search: 'Найти участника',
     checkIn: 'Отметить явку: {{name}}',
-    selfCheckIn: 'Отметка явки открыта',
+    selfCheckIn: 'Отметка явки с телефона',
     selfCheckInHint: 'Игроки отмечаются сами, или вы отмечаете их в списке',
     viewProfile: 'Открыть профиль',
     empty: {
@@ -136,7 +136,7 @@ export const tournamentConsole: Translation<typeof source> = {
     manual: 'Посев в вашем порядке',
     reset: 'По рейтингу',
     shuffle: 'Случайно',
-    hint: 'Первые номера проходят тур без соперника. Нажмите на имя, чтобы выбрать номер. После изменений составьте сетку заново.',
+    hint: '{{method}}. Нажмите на имя, чтобы выбрать номер. После изменений составьте сетку заново.',
     empty: 'При записи участники получают номер по рейтингу.',
     moveUp: 'Поднять: {{name}}',
     moveDown: 'Опустить: {{name}}',

@@ -24,7 +24,10 @@ export function MatchList({
         <TournamentMatchRow
           key={match.id}
           match={match}
-          roundName={viewModel.formatMatchRound(match)}
+          // An action leaves no room for the round's name.
+          roundName={
+            renderAction ? undefined : viewModel.formatMatchRound(match)
+          }
           action={renderAction?.(match)}
           onPress={onPress}
         />

@@ -55,7 +55,7 @@ function MatchSection({viewModel, name, matches}: MatchSectionProps) {
       <MatchList
         viewModel={viewModel}
         matches={matches}
-        renderAction={renderApproval}
+        renderAction={name === 'reported' ? renderApproval : undefined}
         onPress={viewModel.openMatch}
       />
     </>

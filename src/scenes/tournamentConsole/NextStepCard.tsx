@@ -1,4 +1,4 @@
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 
 import {Button} from '@/components/Button';
 import {Card} from '@/components/Card';
@@ -13,8 +13,13 @@ import {selectNextStep} from './nextStep';
 import {useStyles} from './styles';
 import type {ConsoleProps} from './useTournamentConsoleViewModel';
 
+const MINIMUM_WIDTH_FOR_ICON = 360;
+/** The card does not scroll, so larger text would leave no room for the tab. */
+const MAXIMUM_FONT_SCALE = 1.4;
+
 export function NextStepCard({viewModel}: ConsoleProps) {
   const styles = useStyles();
+  const hasIcon = useWindowDimensions().width >= MINIMUM_WIDTH_FOR_ICON;
   const {tournament, scheduleQuery} = viewModel;
   const shareTournament = useShareTournament();
   const step = selectNextStep(tournament, scheduleQuery.currentData);
@@ -28,15 +33,19 @@ export function NextStepCard({viewModel}: ConsoleProps) {
       role="region"
       aria-label={translateMessage('tournamentConsole.steps.label')}>
       <Card isGlowing style={styles.stepCard}>
-        <Icon name={icon} size={26} tone="gold" />
+        {hasIcon && <Icon name={icon} size={26} tone="gold" />}
         <Column isFlexible aria-live="polite" style={styles.stepTexts}>
-          <Text variant="bodyStrong">
+          <Text variant="bodyStrong" maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}>
             {translateMessage(
               `tournamentConsole.steps.${step.name}.title`,
               titleValues,
             )}
           </Text>
-          <Text variant="small" tone="mutedText" numberOfLines={2}>
+          <Text
+            variant="small"
+            tone="mutedText"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}>
             {detail}
           </Text>
         </Column>

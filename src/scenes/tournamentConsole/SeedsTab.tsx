@@ -12,6 +12,7 @@ import {Text} from '@/components/Text';
 import type {TournamentEntry} from '@/data/api';
 import {translateMessage} from '@/i18n';
 
+import {formatSeeding} from './descriptions';
 import {EntryRow} from './EntryRow';
 import {MINIMUM_ENTRANT_COUNT} from './nextStep';
 import {NumberPicker} from './NumberPicker';
@@ -95,7 +96,9 @@ export function SeedsTab({viewModel}: ConsoleProps) {
         ))}
       </Row>
       <Text variant="small" tone="mutedText">
-        {translateMessage('tournamentConsole.seeds.hint')}
+        {translateMessage('tournamentConsole.seeds.hint', {
+          method: formatSeeding(tournament),
+        })}
       </Text>
     </>
   );

@@ -75,7 +75,7 @@ export function TableRow({viewModel, table}: TableRowProps) {
       })}
       style={styles.table}>
       <View style={[styles.tableNumber, match && styles.occupiedTableNumber]}>
-        <Text variant="title" tone={match ? 'onPrimary' : 'mutedText'}>
+        <Text variant="title" tone={match ? 'text' : 'mutedText'}>
           {tableNumber}
         </Text>
       </View>

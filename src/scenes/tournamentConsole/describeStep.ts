@@ -2,7 +2,12 @@ import type {ButtonProps} from '@/components/Button';
 import type {IconName} from '@/components/Icon';
 import {formatDateTime, translateMessage} from '@/i18n';
 
-import {formatPairing, formatReport, formatRules} from './descriptions';
+import {
+  formatPairing,
+  formatReport,
+  formatRules,
+  formatSeeding,
+} from './descriptions';
 import {getPreviewFilter} from './previewFilter';
 import type {NextStep} from './nextStep';
 import type {ConsoleViewModel} from './useTournamentConsoleViewModel';
@@ -74,11 +79,7 @@ export function describeStep(
     case 'generate':
       return {
         icon: 'tournament',
-        detail: translateMessage(
-          tournament.isSeededManually
-            ? 'tournamentConsole.seeds.manual'
-            : 'tournamentConsole.seeds.rated',
-        ),
+        detail: formatSeeding(tournament),
         action: {
           isLoading: commands.generate.isSubmitting,
           onPress: () => commands.generate.submit(getPreviewFilter(tournament)),

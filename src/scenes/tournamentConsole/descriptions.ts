@@ -38,3 +38,11 @@ export function formatEntryDetail({
     .filter(Boolean)
     .join(' · ');
 }
+
+export function formatSeeding({isSeededManually}: Tournament): string {
+  return translateMessage(
+    isSeededManually
+      ? 'tournamentConsole.seeds.manual'
+      : 'tournamentConsole.seeds.rated',
+  );
+}

@@ -28,11 +28,10 @@ export const useStyles = createStyles(({colors}) => ({
     justifyContent: 'center',
     backgroundColor: colors.control,
   },
-  occupiedTableNumber: {backgroundColor: colors.primary},
+  occupiedTableNumber: {backgroundColor: colors.selectedRow},
   scoreOption: {
     flexGrow: 1,
-    flexBasis: '17%',
-    minWidth: 'auto',
+    paddingHorizontal: spacing.xs,
     minHeight: sizes.header,
     alignItems: 'center',
     justifyContent: 'center',

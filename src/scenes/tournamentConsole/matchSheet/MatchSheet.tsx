@@ -88,7 +88,8 @@ function SecondaryActions({
 /** Everything that the organizer can do with one match, as pages of one sheet. */
 export function MatchSheet(props: MatchSheetProps) {
   const {viewModel, match} = props;
-  const [page, setPage] = useState(getInitialPage(props));
+  const initialPage = getInitialPage(props);
+  const [page, setPage] = useState(initialPage);
   const decisionState = useDecision(match, viewModel.closeSheet);
   const {correction, submitDecision} = decisionState;
   const {number} = match;
@@ -125,6 +126,13 @@ export function MatchSheet(props: MatchSheetProps) {
         <MatchList viewModel={viewModel} matches={[match]} />
         {page === 'table' && <TableForm {...props} />}
         {page === 'time' && <TimeForm {...props} />}
+        {page !== initialPage && (
+          <Button
+            variant="outline"
+            label={translateMessage('common.back')}
+            onPress={() => setPage(initialPage)}
+          />
+        )}
       </>
     );
   }

@@ -21,6 +21,8 @@ interface ScoreOptionsProps {
   onChange: (score: Score) => void;
 }
 
+const MAXIMUM_COLUMN_COUNT = 5;
+
 /** Every score by which each entrant can win the race, so that one tap sets winner and frames. */
 export function ScoreOptions({
   match,
@@ -29,6 +31,10 @@ export function ScoreOptions({
   onChange,
 }: ScoreOptionsProps) {
   const styles = useStyles();
+  const rowCount = Math.ceil(raceTo / MAXIMUM_COLUMN_COUNT);
+  const columnCount = Math.ceil(raceTo / rowCount);
+  // With the gaps, one more option of this width does not fit in a row.
+  const optionWidth = {minWidth: `${100 / (columnCount + 1)}%`} as const;
 
   function renderOption(isSideA: boolean, loserFrames: number) {
     const score = isSideA
@@ -43,7 +49,11 @@ export function ScoreOptions({
         aria-checked={isSelected}
         aria-label={describeDecision(match, {type: 'score', ...score})}
         onPress={() => onChange(score)}
-        style={[styles.scoreOption, isSelected && styles.selectedScoreOption]}>
+        style={[
+          styles.scoreOption,
+          optionWidth,
+          isSelected && styles.selectedScoreOption,
+        ]}>
         <Text variant="heading" tone={isSelected ? 'onPrimary' : 'text'}>
           {formatScore(raceTo, loserFrames)}
         </Text>
