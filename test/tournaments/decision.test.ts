@@ -1,4 +1,4 @@
-import {requiresConfirmation} from '@/scenes/tournamentConsole/matchSheet/decision';
+import {requiresConfirmation} from '@/scenes/tournamentConsole/decision';
 
 import {createSide, createTournamentMatch} from './bracketFactories';
 

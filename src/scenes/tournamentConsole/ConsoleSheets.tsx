@@ -4,7 +4,7 @@ import {translateMessage} from '@/i18n';
 
 import {EntrantSheet} from './EntrantSheet';
 import {GuestSheet} from './GuestSheet';
-import {MatchSheet} from './matchSheet/MatchSheet';
+import {MatchSheet} from './MatchSheet';
 import {PrizeSheet} from './PrizeSheet';
 import {StartSheet} from './StartSheet';
 import {TablesSheet} from './TablesSheet';

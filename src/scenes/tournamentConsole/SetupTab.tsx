@@ -94,7 +94,7 @@ export function SetupTab({viewModel}: ConsoleProps) {
             requiresWriteAccess
             icon="pencil-outline"
             title={translateMessage('tournamentForm.editTitle')}
-            subtitle={`${formatDateTime(tournament.startsAt)} · ${formatRules(tournament)}`}
+            subtitle={`${formatDateTime(tournament.startsAt)}\n${formatRules(tournament)}`}
             onPress={viewModel.openForm}
           />
           <ListRow

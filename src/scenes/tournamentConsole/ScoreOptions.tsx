@@ -6,13 +6,13 @@ import {Touchable} from '@/components/Touchable';
 import type {TournamentMatch} from '@/data/api';
 import {formatScore} from '@/i18n';
 
-import {useStyles} from '../styles';
 import {
   describeDecision,
   isSameScore,
   listEntrants,
   type Score,
 } from './decision';
+import {useStyles} from './styles';
 
 interface ScoreOptionsProps {
   match: TournamentMatch;

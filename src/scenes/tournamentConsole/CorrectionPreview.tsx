@@ -6,10 +6,10 @@ import {Text} from '@/components/Text';
 import {useListDependentMatchesQuery, type TournamentMatch} from '@/data/api';
 import {translateMessage} from '@/i18n';
 
-import {MatchList} from '../MatchList';
-import type {ConsoleProps} from '../useTournamentConsoleViewModel';
 import {describeDecision, findWinner, type Decision} from './decision';
+import {MatchList} from './MatchList';
 import type {DecisionState} from './useDecision';
+import type {ConsoleProps} from './useTournamentConsoleViewModel';
 
 interface CorrectionPreviewProps extends ConsoleProps {
   match: TournamentMatch;

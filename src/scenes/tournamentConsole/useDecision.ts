@@ -8,8 +8,8 @@ import {
 } from '@/data/api';
 import {useAsyncSubmit} from '@/data/useSubmit';
 
-import {useCommandOptions} from '../useConsoleCommands';
 import {requiresConfirmation, type Decision} from './decision';
+import {useCommandOptions} from './useConsoleCommands';
 
 interface DecisionRequest {
   decision: Decision;

@@ -8,14 +8,14 @@ import {translateMessage} from '@/i18n';
 import {formatMatchStatus} from '@/i18n/brackets';
 import {isMatchInProgress, isMatchOpen} from '@/utils/brackets';
 
-import {MatchList} from '../MatchList';
-import type {ConsoleProps} from '../useTournamentConsoleViewModel';
 import {CorrectionPreview} from './CorrectionPreview';
 import {isMatchDecided, listEntrants} from './decision';
+import {MatchList} from './MatchList';
 import {ResultForm} from './ResultForm';
 import {TableForm} from './TableForm';
 import {TimeForm} from './TimeForm';
 import {useDecision} from './useDecision';
+import type {ConsoleProps} from './useTournamentConsoleViewModel';
 
 interface MatchSheetProps extends ConsoleProps {
   match: TournamentMatch;

@@ -8,9 +8,9 @@ import {
 import {useSubmit} from '@/data/useSubmit';
 import {translateMessage} from '@/i18n';
 
-import {NumberPicker} from '../NumberPicker';
-import {useCommandOptions} from '../useConsoleCommands';
-import type {ConsoleProps} from '../useTournamentConsoleViewModel';
+import {NumberPicker} from './NumberPicker';
+import {useCommandOptions} from './useConsoleCommands';
+import type {ConsoleProps} from './useTournamentConsoleViewModel';
 
 export function TableForm({
   viewModel,

@@ -12,8 +12,8 @@ import {
 import {useAsyncSubmit} from '@/data/useSubmit';
 import {translateMessage} from '@/i18n';
 
-import {useCommandOptions} from '../useConsoleCommands';
-import type {ConsoleProps} from '../useTournamentConsoleViewModel';
+import {useCommandOptions} from './useConsoleCommands';
+import type {ConsoleProps} from './useTournamentConsoleViewModel';
 
 export function TimeForm({
   viewModel,

@@ -12,7 +12,6 @@ import {translateMessage} from '@/i18n';
 import {formatSideName} from '@/i18n/brackets';
 import {formatRaceLength} from '@/i18n/tournaments';
 
-import {formatReport} from '../descriptions';
 import {
   describeDecision,
   getCurrentScore,
@@ -22,6 +21,7 @@ import {
   type Decision,
   type Score,
 } from './decision';
+import {formatReport} from './descriptions';
 import {ScoreOptions} from './ScoreOptions';
 
 type Mode = 'race' | 'custom' | 'walkover';
