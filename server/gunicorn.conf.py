@@ -23,7 +23,7 @@ preload_app = False
 # Longer than a proxy's idle timeout, so that the proxy never reuses a closing connection.
 keepalive = 75
 # Sockets never finish by themselves, so every shutdown with sockets takes this long.
-graceful_timeout = 15
+graceful_timeout = 5
 # The time for which a worker may compute without yielding, as a long replay of ratings does.
 timeout = 120
 control_socket_disable = True

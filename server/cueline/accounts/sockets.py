@@ -96,7 +96,7 @@ class PlayerNamespace(Namespace):
     def disconnect_stale_sockets(self) -> None:
         """Make the clients that may have missed events reconnect, on which they refetch."""
         # Publishers resume up to this long after Redis does, and a refetch must come later.
-        self.socketio.sleep(PUBLISH_SUSPENSION_SECONDS + REDIS_TIMEOUT_SECONDS)
+        time.sleep(PUBLISH_SUSPENSION_SECONDS + REDIS_TIMEOUT_SECONDS)
         for socket_id in list(self._connection_by_socket_id):
             self.disconnect(socket_id)
 

@@ -63,6 +63,8 @@ def build_config(
                 # A request that enqueues a task tries to connect twice, without a pause.
                 "max_retries": 1,
                 "interval_start": 0,
+                # A worker's blocking read has no timeout, and must notice a vanished host.
+                "socket_keepalive": True,
                 **REDIS_TIMEOUT_OPTIONS,
             },
             "broker_connection_retry_on_startup": True,

@@ -170,6 +170,20 @@ def test_one_ip_address_can_request_128_codes(request_code, services):
     assert len(services.mail_sender.messages) == 128
 
 
+def test_code_task_is_enqueued_after_its_row_is_committed(client, monkeypatch):
+    visible_rows = []
+
+    def read_row_as_worker(request_id):
+        with db.engine.connect() as connection:
+            visible_rows.extend(connection.scalars(select(SignInCode.email)))
+
+    monkeypatch.setattr(send_sign_in_code, "delay", read_row_as_worker)
+
+    client.post("/auth/code", json={"email": EMAIL})
+
+    assert visible_rows == [EMAIL]
+
+
 def test_code_request_is_unavailable_when_the_broker_fails(client, monkeypatch):
     def raise_broker_error(*arguments):
         raise OperationalError("connection refused")
