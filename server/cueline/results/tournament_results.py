@@ -141,7 +141,10 @@ def _replace_outcome(
     _check_dependent_rows(row, outcome, reset_match_ids)
     if row.match is not None and row.match.loser_id == row.tournament.organizer_id:
         open_system_report(
-            ReportTrigger.ORGANIZER_DISCARDED_LOSS, ReportTargetType.MATCH, row.match.id
+            transaction,
+            ReportTrigger.ORGANIZER_DISCARDED_LOSS,
+            ReportTargetType.MATCH,
+            row.match.id,
         )
     _discard_match(transaction, row)
     apply_outcome(transaction, row, outcome)
