@@ -4,4 +4,9 @@ export {createStyles} from './createStyles';
 export {radii, sizes, spacing, type Spacing} from './metrics';
 export {getCardSurface, getGlowSurface} from './surfaces';
 export {ThemeProvider, useTheme, type ThemePreference} from './ThemeProvider';
-export {fonts, typography, type TextVariant} from './typography';
+export {
+  FIXED_WIDTH_FONT_SCALE,
+  fonts,
+  typography,
+  type TextVariant,
+} from './typography';

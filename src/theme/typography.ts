@@ -21,4 +21,7 @@ export const typography = {
   score: {fontFamily: fonts.black, fontSize: 88, lineHeight: 102},
 } satisfies Record<string, TextStyle>;
 
+/** Limits the system's text size where the width is fixed: headers, tabs and side-by-side names. */
+export const FIXED_WIDTH_FONT_SCALE = 1.4;
+
 export type TextVariant = keyof typeof typography;

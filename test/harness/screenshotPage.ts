@@ -5,7 +5,7 @@ import {API_URL} from './urls';
 
 const IDLE_INTERVAL_MS = 400;
 const MAX_VIEWPORT_HEIGHT = 2600;
-const SESSION_PATH_PATTERN = /^\/(me$|auth\/|socket\.io)/;
+const SESSION_PATH_PATTERN = /^\/(health$|me$|auth\/|socket\.io)/;
 
 /** Rules for web documents that have no counterpart in a phone app. */
 const WEB_ONLY_RULES = ['scrollable-region-focusable', 'bypass'];
@@ -14,7 +14,7 @@ function isScreenRequest(url: URL) {
   return url.origin === API_URL && !SESSION_PATH_PATTERN.test(url.pathname);
 }
 
-/** Leaves requests unanswered, by default all except those that restore the session. */
+/** Leaves requests unanswered, by default all except the session and connectivity requests. */
 export function stallRequests(
   page: Page,
   url: Parameters<Page['route']>[0] = isScreenRequest,
@@ -24,7 +24,7 @@ export function stallRequests(
   });
 }
 
-/** Answers requests with status 500, by default all except those that restore the session. */
+/** Answers requests with status 500, by default all except the session and connectivity requests. */
 export function failRequests(
   page: Page,
   url: Parameters<Page['route']>[0] = isScreenRequest,

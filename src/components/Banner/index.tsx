@@ -32,11 +32,15 @@ export function Banner({
   action,
 }: BannerProps) {
   const styles = useStyles();
-  const {colors} = useTheme();
+  const {colors, isDark} = useTheme();
   const {accent} = APPEARANCES[tone];
+  // A grey tint would give the banner the colour of the light background.
+  const isTinted = isDark || tone !== 'info';
   return (
     <View style={styles.banner}>
-      <View style={[styles.tint, {backgroundColor: colors[accent]}]} />
+      {isTinted && (
+        <View style={[styles.tint, {backgroundColor: colors[accent]}]} />
+      )}
       <Icon name={icon} size={20} tone={accent} />
       <View style={styles.texts}>
         {title !== undefined && <Text variant="smallStrong">{title}</Text>}

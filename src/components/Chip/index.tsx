@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {View} from 'react-native';
+import {View, type ViewProps} from 'react-native';
 
 import {Icon, type IconName} from '../Icon';
 import {Text} from '../Text';
@@ -13,6 +13,7 @@ interface ChipProps extends AvailabilityProps {
   icon?: IconName;
   leading?: ReactNode;
   role?: 'checkbox' | 'radio';
+  onLayout?: ViewProps['onLayout'];
 }
 
 export function Chip({
@@ -22,6 +23,7 @@ export function Chip({
   icon,
   leading,
   role = 'checkbox',
+  onLayout,
   ...availability
 }: ChipProps) {
   const styles = useStyles();
@@ -31,6 +33,7 @@ export function Chip({
       {...availability}
       role={role}
       aria-checked={isSelected}
+      onLayout={onLayout}
       onPress={() => onPress()}
       style={styles.target}>
       <View style={[styles.chip, isSelected && styles.selected]}>

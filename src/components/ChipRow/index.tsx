@@ -1,5 +1,10 @@
-import type {ReactNode} from 'react';
-import {ScrollView, View} from 'react-native';
+import {useRef, type ReactNode} from 'react';
+import {
+  ScrollView,
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
 
 import {Chip} from '../Chip';
 import type {IconName} from '../Icon';
@@ -17,7 +22,7 @@ interface ChipRowProps<Value> {
   onChange: (value: Value) => void;
 }
 
-/** A single-choice filter that scrolls to the edges of the screen. */
+/** A single-choice filter that scrolls to the edges of the screen. It opens with the selected chip in view. */
 export function ChipRow<Value extends string | number | null | undefined>({
   label,
   options,
@@ -25,8 +30,19 @@ export function ChipRow<Value extends string | number | null | undefined>({
   onChange,
 }: ChipRowProps<Value>) {
   const styles = useStyles();
+  const scrollView = useRef<ScrollView>(null);
+  const windowWidth = useWindowDimensions().width;
+
+  function revealChip({nativeEvent: {layout}}: LayoutChangeEvent) {
+    if (layout.x + layout.width > windowWidth) {
+      const x = layout.x - (windowWidth - layout.width) / 2;
+      scrollView.current?.scrollTo({x, animated: false});
+    }
+  }
+
   return (
     <ScrollView
+      ref={scrollView}
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
@@ -38,6 +54,7 @@ export function ChipRow<Value extends string | number | null | undefined>({
             key={String(optionValue)}
             role="radio"
             isSelected={optionValue === value}
+            onLayout={optionValue === value ? revealChip : undefined}
             onPress={() => onChange(optionValue)}
           />
         ))}

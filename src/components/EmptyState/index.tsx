@@ -1,5 +1,7 @@
 import {View} from 'react-native';
 
+import {useIsNarrow} from '@/utils/useIsNarrow';
+
 import {Button, type ButtonProps} from '../Button';
 import {Card} from '../Card';
 import {Column} from '../Column';
@@ -25,11 +27,12 @@ export function EmptyState({
   isCompact = false,
 }: EmptyStateProps) {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   if (isCompact) {
     return (
       <Card>
         <Row>
-          <Illustration name={illustration} width={88} />
+          <Illustration name={illustration} width={isNarrow ? 56 : 84} />
           <Column isFlexible>
             <Text variant="bodyStrong">{title}</Text>
             {message !== undefined && (
@@ -45,7 +48,7 @@ export function EmptyState({
   }
   return (
     <View style={styles.container}>
-      <Illustration name={illustration} width={208} />
+      <Illustration name={illustration} width={isNarrow ? 160 : 208} />
       <Text variant="title" align="center">
         {title}
       </Text>

@@ -3,6 +3,8 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
 import {translateMessage} from '@/i18n';
+import {FIXED_WIDTH_FONT_SCALE} from '@/theme';
+import {useIsNarrow} from '@/utils/useIsNarrow';
 
 import {Icon} from '../Icon';
 import {Text} from '../Text';
@@ -15,9 +17,13 @@ interface HeaderProps {
   onBack?: () => void;
 }
 
+/** A longer title does not fit one line of a regular phone at the heading size. */
+const MAXIMUM_HEADING_LENGTH = 21;
+
 export function Header({title, actions, onBack}: HeaderProps) {
   const styles = useStyles();
   const navigation = useNavigation();
+  const isCompact = useIsNarrow() || title.length > MAXIMUM_HEADING_LENGTH;
   return (
     <View style={styles.bar}>
       <Touchable
@@ -29,10 +35,10 @@ export function Header({title, actions, onBack}: HeaderProps) {
       </Touchable>
       <Text
         role="heading"
-        variant="heading"
+        variant={isCompact ? 'bodyStrong' : 'heading'}
         align="center"
         numberOfLines={2}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={FIXED_WIDTH_FONT_SCALE}
         style={styles.title}>
         {title}
       </Text>

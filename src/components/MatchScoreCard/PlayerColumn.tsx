@@ -5,6 +5,7 @@ import type {MatchSide} from '@/utils/matchSides';
 
 import {AnimatedNumber} from '../AnimatedNumber';
 import {Avatar} from '../Avatar';
+import {CenteredName} from '../CenteredName';
 import {Icon} from '../Icon';
 import {RatingDelta} from '../RatingDelta';
 import {Row} from '../Row';
@@ -37,13 +38,7 @@ export function PlayerColumn({side, isWinner, onPress}: PlayerColumnProps) {
           </View>
         )}
       </View>
-      <Text
-        variant="bodyStrong"
-        align="center"
-        numberOfLines={2}
-        style={styles.name}>
-        {player.displayName}
-      </Text>
+      <CenteredName name={player.displayName} />
       {ratingBefore !== null &&
         ratingAfter !== null &&
         ratingDelta !== null && (

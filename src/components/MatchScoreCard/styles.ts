@@ -2,7 +2,6 @@ import {createStyles, radii, spacing} from '@/theme';
 
 export const useStyles = createStyles(({colors}) => ({
   player: {flex: 1, alignItems: 'center', gap: spacing.xs},
-  name: {maxWidth: '100%'},
   winnerMark: {
     position: 'absolute',
     right: -spacing.sm,

@@ -1,5 +1,6 @@
 import type {HeadToHead} from '@/data/api';
 import {formatPercent, formatScore, translateMessage} from '@/i18n';
+import {FIXED_WIDTH_FONT_SCALE} from '@/theme';
 
 import {Card} from '../Card';
 import {Column} from '../Column';
@@ -26,13 +27,20 @@ export function MatchupCard({
     <Card>
       <Row align="flex-end">
         <Column accessible isFlexible>
-          <Text variant="small" tone="mutedText">
+          <Text
+            variant="small"
+            tone="mutedText"
+            maxFontSizeMultiplier={FIXED_WIDTH_FONT_SCALE}>
             {chanceLabel}
           </Text>
           <Text variant="number">{formatPercent(winProbability)}</Text>
         </Column>
-        <Column accessible isFlexible align="flex-end">
-          <Text variant="small" tone="mutedText" align="right">
+        <Column accessible align="flex-end">
+          <Text
+            variant="small"
+            tone="mutedText"
+            align="right"
+            maxFontSizeMultiplier={FIXED_WIDTH_FONT_SCALE}>
             {translateMessage('players.matchup.headToHead')}
           </Text>
           <Text

@@ -1,10 +1,11 @@
 import {View} from 'react-native';
 
 import {translateMessage} from '@/i18n';
-import {useTheme} from '@/theme';
+import {FIXED_WIDTH_FONT_SCALE, useTheme} from '@/theme';
 
 import {Avatar, type AvatarPlayer} from '../Avatar';
 import {Card} from '../Card';
+import {CenteredName} from '../CenteredName';
 import {Icon} from '../Icon';
 import {Text} from '../Text';
 import {Touchable} from '../Touchable';
@@ -57,19 +58,23 @@ export function PlayerPanel({
   const identity = (
     <>
       <Avatar player={player} size={44} />
-      <Text
-        variant="bodyStrong"
+      <CenteredName
+        name={name}
         tone={player === null && onPressPlayer ? 'link' : 'text'}
+        style={styles.name}
+      />
+      <Text
+        variant="small"
+        tone="mutedText"
         align="center"
-        numberOfLines={2}
-        style={styles.name}>
-        {name}
-      </Text>
-      <Text variant="small" tone="mutedText" align="center">
+        maxFontSizeMultiplier={FIXED_WIDTH_FONT_SCALE}>
         {detail}
         {isChangeable && detail !== undefined && ' · '}
         {isChangeable && (
-          <Text variant="smallStrong" tone="link">
+          <Text
+            variant="smallStrong"
+            tone="link"
+            maxFontSizeMultiplier={FIXED_WIDTH_FONT_SCALE}>
             {translateMessage('common.change')}
           </Text>
         )}

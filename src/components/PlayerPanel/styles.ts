@@ -8,7 +8,7 @@ export const useStyles = createStyles(({colors}) => ({
     paddingVertical: spacing.md + 2,
   },
   identity: {flexGrow: 1, alignItems: 'center'},
-  name: {maxWidth: '100%', marginTop: spacing.xs},
+  name: {marginTop: spacing.xs},
   scoreButtons: {flexDirection: 'row', gap: spacing.sm},
   scoreButton: {
     flex: 1,

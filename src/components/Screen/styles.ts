@@ -26,5 +26,8 @@ export const useStyles = createStyles(({colors}) => ({
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.sm,
     paddingBottom: spacing.lg,
+    backgroundColor: colors.background,
+    // Fades the content that scrolls under the footer.
+    boxShadow: `0 -6px 10px ${colors.background}`,
   },
 }));

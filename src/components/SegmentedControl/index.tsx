@@ -1,6 +1,8 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
+import {FIXED_WIDTH_FONT_SCALE} from '@/theme';
+
 import {Text} from '../Text';
 import {Touchable, type AvailabilityProps} from '../Touchable';
 import {useStyles} from './styles';
@@ -36,6 +38,7 @@ export function SegmentedControl<Value extends string | number>({
               {option.leading}
               <Text
                 variant="smallStrong"
+                maxFontSizeMultiplier={FIXED_WIDTH_FONT_SCALE}
                 tone={isSelected ? 'onPrimary' : 'mutedText'}>
                 {option.label}
               </Text>

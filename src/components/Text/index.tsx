@@ -13,6 +13,7 @@ export interface TextProps extends NativeTextProps {
 
 // Text that is already large grows less, as it does in the system's own styles.
 const MAXIMUM_SCALES: Partial<Record<TextVariant, number>> = {
+  title: 1.7,
   display: 1.4,
   hero: 1.2,
   score: 1,

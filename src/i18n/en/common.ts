@@ -36,7 +36,8 @@ export const common = {
   loadError: {
     title: 'Couldn’t load this',
     message: 'Check your connection and try again.',
-    unavailableTitle: 'This isn’t available',
+    unavailableTitle: 'Can’t open this',
+    goHome: 'Go to Home',
     offlineTitle: 'You’re offline',
     offlineMessage: 'This will load once you have a signal.',
   },

@@ -1,5 +1,6 @@
 export const leagues = {
-  create: 'Start a league',
+  title: 'League',
+  create: 'Create league',
   ownSection: 'Your leagues',
   citySection: 'In {{city}}',
   empty: {

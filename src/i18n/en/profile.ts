@@ -1,5 +1,4 @@
 export const profile = {
-  memberSince: '{{city}} · joined {{date}}',
   edit: 'Edit profile',
   viewPublic: 'See your profile as others do',
   moderator: 'Moderator',

@@ -40,7 +40,8 @@ export const common: Translation<typeof source> = {
   loadError: {
     title: 'Не удалось загрузить',
     message: 'Проверьте соединение и попробуйте ещё раз.',
-    unavailableTitle: 'Это недоступно',
+    unavailableTitle: 'Не получилось открыть',
+    goHome: 'На главную',
     offlineTitle: 'Нет сети',
     offlineMessage: 'Загрузим, как только появится связь.',
   },

@@ -2,6 +2,7 @@ import type {leagues as source} from '../en/leagues';
 import type {Translation} from '../types';
 
 export const leagues: Translation<typeof source> = {
+  title: 'Лига',
   create: 'Создать лигу',
   ownSection: 'Ваши лиги',
   citySection: 'В городе {{city}}',

@@ -2,7 +2,6 @@ import type {profile as source} from '../en/profile';
 import type {Translation} from '../types';
 
 export const profile: Translation<typeof source> = {
-  memberSince: '{{city}} · с нами: {{date}}',
   edit: 'Изменить профиль',
   viewPublic: 'Посмотреть свой профиль глазами других',
   moderator: 'Модератор',

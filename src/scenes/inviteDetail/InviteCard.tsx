@@ -1,5 +1,6 @@
 import {Avatar} from '@/components/Avatar';
 import {Card} from '@/components/Card';
+import {CenteredName} from '@/components/CenteredName';
 import {Column} from '@/components/Column';
 import {Divider} from '@/components/Divider';
 import {GameBall} from '@/components/GameBall';
@@ -15,13 +16,10 @@ import {useStyles} from './styles';
 import type {InviteSectionProps} from './useInviteDetailViewModel';
 
 function PlayerSide({player, name}: {player: PlayerSummary; name: string}) {
-  const styles = useStyles();
   return (
     <Column align="center" gap="sm">
       <Avatar player={player} size={64} />
-      <Text variant="smallStrong" align="center" style={styles.playerName}>
-        {name}
-      </Text>
+      <CenteredName name={name} variant="smallStrong" />
     </Column>
   );
 }

@@ -50,7 +50,7 @@ export function useLeagueDetailViewModel({
     leagueId,
     // The previous division stays on screen while the next one loads.
     league: query.isFetching ? query.data : query.currentData,
-    title: query.data?.group.name ?? translateMessage('tabs.Leagues'),
+    title: query.data?.group.name ?? translateMessage('leagues.title'),
     accountId,
     tab,
     setTab,

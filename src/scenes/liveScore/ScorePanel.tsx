@@ -1,6 +1,7 @@
 import {useWindowDimensions, View} from 'react-native';
 
 import {Avatar, type AvatarPlayer} from '@/components/Avatar';
+import {CenteredName} from '@/components/CenteredName';
 import {Column} from '@/components/Column';
 import {Tag} from '@/components/Tag';
 import {Text} from '@/components/Text';
@@ -71,13 +72,11 @@ export function ScorePanel({
       ]}>
       <Column gap="xs" align="center" style={styles.identity}>
         {!isCompact && <Avatar player={player} size={hasClock ? 44 : 72} />}
-        <Text
+        <CenteredName
+          name={player.displayName}
           variant="heading"
-          align="center"
           numberOfLines={1}
-          style={styles.name}>
-          {player.displayName}
-        </Text>
+        />
       </Column>
       <Text
         variant="score"

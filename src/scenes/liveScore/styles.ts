@@ -22,7 +22,6 @@ export const useStyles = createStyles(({colors}) => ({
   compactPanel: {gap: 0, paddingVertical: spacing.sm},
   activePanel: getGlowSurface(colors),
   identity: {alignSelf: 'stretch'},
-  name: {maxWidth: '100%'},
   markers: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -50,6 +50,7 @@ export function MatchHistoryScene(props: SceneProps<'MatchHistory'>) {
     <EmptyState
       illustration="rack"
       title={translateMessage('matchHistory.empty')}
+      message={translateMessage('matchHistory.emptyMessage')}
       action={{
         label: translateMessage('matchHistory.recordFirst'),
         requiresWriteAccess: true,

@@ -1,19 +1,45 @@
 import {Avatar} from '@/components/Avatar';
 import {Card} from '@/components/Card';
 import {Column} from '@/components/Column';
+import {Divider} from '@/components/Divider';
+import {GameBall} from '@/components/GameBall';
 import {Icon} from '@/components/Icon';
 import {Row} from '@/components/Row';
 import {Tag} from '@/components/Tag';
 import {Text} from '@/components/Text';
-import type {Account} from '@/data/api';
+import type {Account, HomeRating} from '@/data/api';
 import {formatMonthAndYear, translateMessage} from '@/i18n';
+import {FIXED_WIDTH_FONT_SCALE} from '@/theme';
 
 interface AccountCardProps {
   account: Account;
+  ratings: readonly HomeRating[] | undefined;
   onPress: () => void;
 }
 
-export function AccountCard({account, onPress}: AccountCardProps) {
+function RatingColumn({rating}: {rating: HomeRating}) {
+  return (
+    <Column isFlexible align="center">
+      <Text
+        variant="number"
+        tone={rating.ratedMatches > 0 ? 'text' : 'mutedText'}
+        maxFontSizeMultiplier={FIXED_WIDTH_FONT_SCALE}>
+        {rating.value}
+      </Text>
+      <Row gap="xs">
+        <GameBall gameType={rating.gameType} size={14} />
+        <Text
+          variant="small"
+          tone="mutedText"
+          maxFontSizeMultiplier={FIXED_WIDTH_FONT_SCALE}>
+          {translateMessage(`gameTypes.${rating.gameType}`)}
+        </Text>
+      </Row>
+    </Column>
+  );
+}
+
+export function AccountCard({account, ratings, onPress}: AccountCardProps) {
   return (
     <Card
       isGlowing
@@ -24,7 +50,7 @@ export function AccountCard({account, onPress}: AccountCardProps) {
         <Column isFlexible gap="xs">
           <Text variant="title">{account.displayName}</Text>
           <Text variant="small" tone="mutedText">
-            {translateMessage('profile.memberSince', {
+            {translateMessage('players.profile.joined', {
               city: account.city.name,
               date: formatMonthAndYear(account.createdAt),
             })}
@@ -39,6 +65,16 @@ export function AccountCard({account, onPress}: AccountCardProps) {
         </Column>
         <Icon name="chevron-right" tone="mutedText" />
       </Row>
+      {ratings && (
+        <>
+          <Divider />
+          <Row gap="xs">
+            {ratings.map(rating => (
+              <RatingColumn key={rating.gameType} rating={rating} />
+            ))}
+          </Row>
+        </>
+      )}
     </Card>
   );
 }

@@ -9,8 +9,14 @@ import {AccountCard} from './AccountCard';
 import {useProfileViewModel} from './useProfileViewModel';
 
 export function ProfileScene() {
-  const {account, isModerator, refreshAccount, openScene, openPublicProfile} =
-    useProfileViewModel();
+  const {
+    account,
+    ratings,
+    isModerator,
+    refreshAccount,
+    openScene,
+    openPublicProfile,
+  } = useProfileViewModel();
   return (
     <Screen
       isTabRoot
@@ -24,7 +30,11 @@ export function ProfileScene() {
           onPress={() => openScene('EditProfile')}
         />
       }>
-      <AccountCard account={account} onPress={openPublicProfile} />
+      <AccountCard
+        account={account}
+        ratings={ratings}
+        onPress={openPublicProfile}
+      />
 
       <SectionHeader title={translateMessage('profile.yourGame')} />
       <ListGroup>

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 
-import {useGetAccountQuery} from '@/data/api';
+import {useGetAccountQuery, useGetHomeQuery} from '@/data/api';
 import {useAccount} from '@/data/session/hooks';
 
 type ProfileLink =
@@ -19,8 +19,10 @@ export function useProfileViewModel() {
   const navigation = useNavigation();
   const account = useAccount();
   const {refetch} = useGetAccountQuery();
+  const {data: home} = useGetHomeQuery();
   return {
     account,
+    ratings: home?.ratings,
     isModerator: account.role === 'moderator',
     refreshAccount: refetch,
     openScene: (name: ProfileLink) => navigation.navigate(name),
