@@ -218,7 +218,7 @@ test('an organizer runs three divisions for two seasons through the screens', as
     await e.api.post(`/leagues/${items[0].id}/join`);
     await pressButton(playerPage, /Town Ladder.*Division 3/);
     await pressButton(playerPage, 'More');
-    await pressButton(playerPage, 'Record a result');
+    await pressButton(playerPage, 'Record result');
     await chooseOpponent(playerPage, e);
     await addFrames(playerPage, f, 1);
     await pressButton(playerPage, /^Send to/);
@@ -243,7 +243,7 @@ test('an organizer runs three divisions for two seasons through the screens', as
     }
     await addFrames(page, b, 1);
     await pressButton(page, 'Send for confirmation');
-    await expect(page.getByText('Not confirmed')).toBeVisible();
+    await expect(page.getByText('Pending', {exact: true})).toBeVisible();
     await playerPage.goto('/');
     await pressButton(playerPage, 'Confirm');
     await expect(getRow(page, '1st', b)).toHaveAccessibleName(/points 3/);

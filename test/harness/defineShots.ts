@@ -19,13 +19,15 @@ import {
 } from './screenshotPage';
 import {signInTestUser, type TestUser} from './users';
 
+const STATES = ['loading', 'error', 'offline'] as const;
+
 export interface Shot {
   /** A seeded login such as `olga`, a function that creates a user, or null for signed out. Default: `mira`. */
   user?: string | null | (() => Promise<TestUser>);
   /** The deep link, or a function that looks it up through the API. */
   path: string | ((user: TestUser) => Promise<string>);
   /** `loading` and `error` apply from the start; `offline` applies after the screen has loaded. */
-  state?: 'loading' | 'error' | 'offline';
+  state?: (typeof STATES)[number];
   device?: Partial<DeviceState>;
   /** Runs once per language; select controls through `messages`. */
   prepare?(context: {
@@ -158,6 +160,13 @@ function defineShot(title: string, shot: Shot, language: string) {
       }
     }
   });
+}
+
+/** Returns the loading, error and offline shots of one screen, named `<name>-<state>`. */
+export function buildStateShots(name: string, shot: Shot) {
+  return Object.fromEntries(
+    STATES.map(state => [`${name}-${state}`, {...shot, state}]),
+  );
 }
 
 /** Writes `screenshots/<area>/<name>.<variant>.png` for each entry of `shots`. */

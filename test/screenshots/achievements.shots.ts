@@ -18,6 +18,7 @@ defineShots('achievements', {
   full: {path: '/achievements', isFullHeight: true},
   empty: {path: '/achievements', user: 'nina'},
   reveal: {path: '/achievements', user: createFirstTimeWinner},
+  suspended: {path: '/achievements', user: 'sam'},
   offline: {path: '/achievements', state: 'offline'},
   loading: {path: '/achievements', state: 'loading'},
   error: {path: '/achievements', state: 'error'},

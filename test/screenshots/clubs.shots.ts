@@ -1,6 +1,7 @@
 import type {ClubPage} from '@/data/api';
 
 import {
+  buildStateShots,
   createTestUser,
   createUniqueName,
   defineShots,
@@ -27,9 +28,12 @@ defineShots('clubs', {
   loading: {path: '/clubs', state: 'loading'},
   error: {path: '/clubs', state: 'error'},
   offline: {path: '/clubs', state: 'offline'},
+  suspended: {path: '/clubs', user: 'sam'},
   detail: {path: findClubPath('Northern')},
   detailWithoutEvents: {path: findClubPath('Morley')},
   detailPending: {path: findClubPath('Corner')},
+  ...buildStateShots('detail', {path: findClubPath('Northern')}),
+  suggestionSuspended: {path: '/clubs/new', user: 'sam'},
   suggestion: {path: '/clubs/new'},
   suggestionInvalid: {
     path: '/clubs/new',

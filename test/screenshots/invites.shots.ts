@@ -84,6 +84,7 @@ defineShots('inviteForm', {
       page.getByRole('button', {name: messages.invites.counter}).click(),
   },
   suspended: {path: findFormPath('tom reyes', 'pool'), user: 'sam'},
+  offline: {path: findFormPath('tom reyes', 'pool'), state: 'offline'},
   loading: {path: findFormPath('tom reyes', 'pool'), state: 'loading'},
   error: {path: findFormPath('tom reyes', 'pool'), state: 'error'},
 });

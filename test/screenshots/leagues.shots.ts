@@ -1,6 +1,7 @@
 import type {LeagueSummaryPage} from '@/data/api';
 
 import {
+  buildStateShots,
   createTestUser,
   createUniqueName,
   defineShots,
@@ -34,13 +35,10 @@ defineShots('leagues', {
     path: '/leagues',
     user: () => createTestUser({city: createUniqueName('Town')}),
   },
-  'list-loading': {path: '/leagues', state: 'loading'},
-  'list-error': {path: '/leagues', state: 'error'},
-  'list-offline': {path: '/leagues', state: 'offline'},
+  ...buildStateShots('list', {path: '/leagues'}),
+  'list-suspended': {path: '/leagues', user: 'sam'},
   table: {path: linkTo(LADDER), isFullHeight: true},
-  'table-loading': {path: linkTo(LADDER), state: 'loading'},
-  'table-error': {path: linkTo(LADDER), state: 'error'},
-  'table-offline': {path: linkTo(LADDER), state: 'offline'},
+  ...buildStateShots('table', {path: linkTo(LADDER)}),
   'table-suspended': {path: linkTo(LADDER), user: 'sam'},
   'table-join': {path: linkTo('Headingley Snooker League')},
   'table-open': {path: linkTo('Pyramid Circle')},
@@ -64,6 +62,7 @@ defineShots('leagues', {
   },
   form: {path: '/leagues/new', isFullHeight: true},
   console: {...consoleShot, prepare: openDivisionTwo, isFullHeight: true},
+  ...buildStateShots('console', consoleShot),
   'console-open': {user: 'olga', path: linkTo('Pyramid Circle', '/console')},
   'console-refused': {path: linkTo(LADDER, '/console')},
   'console-close': {
@@ -89,5 +88,7 @@ defineShots('leagues', {
         .getByRole('tab', {name: messages.organizerConsole.tournaments.title})
         .click(),
   },
+  ...buildStateShots('organizer', {user: 'olga', path: '/organizer'}),
+  'organizer-suspended': {user: 'sam', path: '/organizer'},
   'organizer-empty': {user: 'nina', path: '/organizer'},
 });

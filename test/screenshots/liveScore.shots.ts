@@ -17,6 +17,8 @@ async function scoreFrames({page, messages}, panelIndexes: number[]) {
 
 defineShots('liveScore', {
   setup: {path: getSetupPath},
+  suspended: {path: '/live', user: 'sam'},
+  offline: {path: getSetupPath, state: 'offline'},
   playing: {
     path: getSetupPath,
     prepare: context => scoreFrames(context, [0, 1, 0]),

@@ -1,5 +1,6 @@
 import {createConfirmedMatch, getButton, reportMatch} from '../e2e/matchSteps';
 import {
+  buildStateShots,
   createTestUser,
   defineShots,
   goOffline,
@@ -111,6 +112,7 @@ defineShots('confirmResult', {
         .getByRole('button', {name: messages.matches.dispute, exact: true})
         .click(),
   },
+  ...buildStateShots('full', {user: createPlayer, path: createResultToConfirm}),
   answered: {
     path: async user => `${await getMatchPath(user, 'confirmed')}/confirm`,
   },
@@ -122,6 +124,8 @@ defineShots('matchHistory', {
   noResults: {path: '/matches?status=voided', user: 'nina'},
   loading: {path: '/matches', state: 'loading'},
   error: {path: '/matches', state: 'error'},
+  offline: {path: '/matches', state: 'offline'},
+  suspended: {path: '/matches', user: 'sam'},
   queued: {user: createPlayer, path: '/', prepare: queueMatch},
   refused: {user: createPlayer, path: '/', prepare: openRefusedMatch},
 });
@@ -150,5 +154,7 @@ defineShots('matchDetail', {
     isFullHeight: true,
   },
   loading: {path: user => getMatchPath(user, 'confirmed'), state: 'loading'},
+  error: {path: user => getMatchPath(user, 'confirmed'), state: 'error'},
+  suspended: {path: user => getMatchPath(user, 'confirmed'), user: 'sam'},
   offline: {path: user => getMatchPath(user, 'confirmed'), state: 'offline'},
 });

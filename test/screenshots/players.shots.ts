@@ -63,6 +63,7 @@ defineShots('rankings', {
   },
   unranked: {path: '/rankings', user: 'nina'},
   empty: {path: '/rankings', user: createOnlyPlayer},
+  suspended: {path: '/rankings', user: 'sam'},
   offline: {path: '/rankings', state: 'offline'},
   loading: {path: '/rankings', state: 'loading'},
   error: {path: '/rankings', state: 'error'},
@@ -93,6 +94,7 @@ defineShots('playerProfile', {
 defineShots('blockedPlayers', {
   list: {path: '/settings/blocked'},
   empty: {path: '/settings/blocked', user: 'nina'},
+  offline: {path: '/settings/blocked', state: 'offline'},
   loading: {path: '/settings/blocked', state: 'loading'},
   error: {path: '/settings/blocked', state: 'error'},
 });

@@ -15,6 +15,7 @@ defineShots('stats', {
     },
   },
   empty: {path: '/stats', user: 'nina'},
+  suspended: {path: '/stats', user: 'sam'},
   offline: {path: '/stats', state: 'offline'},
   loading: {path: '/stats', state: 'loading'},
   error: {path: '/stats', state: 'error'},

@@ -127,6 +127,7 @@ defineShots('tournaments', {
         .click(),
   },
   empty: {path: '/tournaments', user: createOutsider},
+  suspended: {path: '/tournaments', user: 'sam'},
   loading: {path: '/tournaments', state: 'loading'},
   error: {path: '/tournaments', state: 'error'},
   offline: {path: '/tournaments', state: 'offline'},

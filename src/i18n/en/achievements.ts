@@ -11,5 +11,5 @@ export const achievements = {
   revealDone: 'Nice',
   emptyTitle: 'No badges yet',
   emptyMessage: 'Win a match to earn your first one.',
-  recordMatch: 'Record a match',
+  recordMatch: 'Record match',
 };

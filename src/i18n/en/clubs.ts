@@ -7,7 +7,7 @@ export const clubs = {
   locating: 'Finding the clubs nearest to you…',
   locationDenied: 'Allow location to see the nearest clubs first.',
   locationUnavailable: 'We couldn’t tell where you are.',
-  openSettings: 'Open settings',
+  openSettings: 'Open phone settings',
   tables: {one: '{{count}} table', other: '{{count}} tables'},
   metres: '{{distance}} m',
   kilometres: '{{distance}} km',
@@ -31,7 +31,7 @@ export const clubs = {
     live: 'Live',
     noEventsTitle: 'Nothing planned yet',
     noEventsMessage: 'Tournaments held at this club will show up here.',
-    organize: 'Organize a tournament',
+    organize: 'Create tournament',
     pending:
       'Thanks for the tip. Other players will see this club once a moderator approves it.',
   },

@@ -42,7 +42,7 @@ export const home = {
     autoConfirms: 'confirms itself {{time}}',
     invite: '{{name}} invites you to play',
     challenge: '{{name}} challenges you',
-    counterOffer: '{{name}} suggests a change',
+    counterOffer: '{{name}} sent a counter-offer',
     timePassed: 'The proposed time has passed',
     reply: 'Reply',
     accept: 'Accept',

@@ -52,7 +52,7 @@ export const leagues = {
     emptyTitle: 'No matches yet',
     emptyMessage: 'Results of this season will show here.',
     scheduled: 'Scheduled',
-    pending: 'Not confirmed',
+    pending: 'Pending',
     disputed: 'Disputed',
   },
   pastSeasons: {
@@ -78,7 +78,7 @@ export const leagues = {
     limit: 'Up to 3 matches a week against one player earn points.',
   },
   menu: {
-    recordResult: 'Record a result',
+    recordResult: 'Record result',
     manage: 'Manage league',
   },
   join: {

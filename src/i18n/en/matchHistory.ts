@@ -5,7 +5,7 @@ export const matchHistory = {
   empty: 'No matches yet.',
   emptyMessage: 'Every match you play or schedule is kept here.',
   recordFirst: 'Record your first match',
-  noResults: 'No matches fit these filters.',
+  noResults: 'No matches fit these filters',
   clearFilters: 'Clear filters',
   olderNeedConnection: 'Older matches will load once you have a signal.',
 };

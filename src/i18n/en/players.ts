@@ -49,7 +49,7 @@ export const players = {
     champion: 'Champion',
     share: 'Share profile',
     shareMessage: '{{name}} on Cueline',
-    record: 'Record a match',
+    record: 'Record match',
     report: 'Report',
     block: 'Block',
   },

@@ -13,7 +13,7 @@ export const publicLink = {
   turnOffTitle: 'Turn off the public page?',
   turnOffMessage:
     'The link and its QR code stop working at once. Turning the page on again makes a new link.',
-  turnedOff: 'The public page is off.',
+  turnedOff: 'Public page turned off',
   qrCode: 'QR code of the public page',
   share: 'Share link',
   open: 'Open',

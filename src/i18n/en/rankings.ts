@@ -12,5 +12,5 @@ export const rankings = {
   podiumLabel: '{{position}}: {{name}}, {{rating}}',
   emptyTitle: 'The top spot is open',
   emptyMessage: 'Nobody here is ranked in this game yet.',
-  record: 'Record a match',
+  record: 'Record match',
 };

@@ -2,7 +2,7 @@ export const recordMatch = {
   title: 'Record match',
   editTitle: 'Edit match',
   details: 'Details',
-  send: 'Send to confirm',
+  send: 'Send for confirmation',
   sendTo: 'Send to {{name}} to confirm',
   offlineNotice: 'You’re offline. The match will wait on this phone.',
   saveOffline: 'Save and send later',

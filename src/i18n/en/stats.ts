@@ -3,12 +3,16 @@ export const stats = {
   emptyTitle: 'No matches yet.',
   emptyMessage:
     'Your rating trend and results appear here after your first confirmed match.',
-  recordMatch: 'Record a match',
+  recordMatch: 'Record match',
   chart: 'Rating trend',
   noRatedMatches: 'No rated matches in this period.',
   range: 'Period',
   ranges: {quarter: '3M', year: '1Y', all: 'All'},
-  rangeNames: {quarter: 'Last 3 months', year: 'Last year', all: 'All time'},
+  rangeNames: {
+    quarter: 'Last 3 months',
+    year: 'Last 12 months',
+    all: 'All time',
+  },
   settling: 'Your rating is still settling',
   settlingMessage: {
     one: 'It moves twice as fast for {{count}} more rated match.',

@@ -20,16 +20,16 @@ export const tournamentDetail = {
     cancelled: 'Cancelled',
     cancelledMessage:
       'This tournament won’t go ahead. Matches already played stay in players’ history and ratings.',
-    placesLeft: {one: '{{count}} place left', other: '{{count}} places left'},
+    placesLeft: {one: '{{count}} spot left', other: '{{count}} spots left'},
   },
   register: {
     action: 'Register',
-    full: 'No places left',
+    full: 'No spots left',
     success: 'You’re in. Good luck!',
   },
   checkIn: {
     title: 'Check-in is open',
-    message: 'At the club? Check in to keep your place in the draw.',
+    message: 'At the club? Check in to keep your spot in the draw.',
     action: 'Check in',
     done: 'Checked in',
     undo: 'Undo check-in',
@@ -38,7 +38,7 @@ export const tournamentDetail = {
     action: 'Withdraw',
     title: 'Withdraw from {{name}}?',
     registration:
-      'You give up your place. You can register again while there is room.',
+      'You give up your spot. You can register again while there is room.',
     live: 'You forfeit all your remaining matches. Results so far stand, and the forfeits don’t change your rating.',
     success: 'You’ve withdrawn',
   },

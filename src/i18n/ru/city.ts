@@ -4,7 +4,7 @@ import type {Translation} from '../types';
 export const city: Translation<typeof source> = {
   label: 'Город',
   hint: 'Для местных рейтингов, лиг и турниров.',
-  newHint: 'Такого города ещё нет: вы станете в нём первым игроком.',
+  newHint: 'Этого города ещё нет в Cueline: вы будете первым игроком.',
   required: 'Укажите город, в котором играете.',
   regionLabel: 'Регион (необязательно)',
   regionHint: 'Для региональных турниров и рейтингов.',

@@ -10,7 +10,7 @@ export const clubs: Translation<typeof source> = {
   locating: 'Ищем ближайшие к вам клубы…',
   locationDenied: 'Разрешите геолокацию, чтобы сначала видеть ближайшие клубы.',
   locationUnavailable: 'Не удалось определить, где вы.',
-  openSettings: 'Открыть настройки',
+  openSettings: 'Открыть настройки телефона',
   tables: {
     one: '{{count}} стол',
     few: '{{count}} стола',
@@ -42,7 +42,7 @@ export const clubs: Translation<typeof source> = {
     live: 'Идёт',
     noEventsTitle: 'Пока ничего не запланировано',
     noEventsMessage: 'Здесь появятся турниры этого клуба.',
-    organize: 'Провести турнир',
+    organize: 'Создать турнир',
     pending:
       'Спасибо за подсказку. Другие игроки увидят клуб, когда его одобрит модератор.',
   },

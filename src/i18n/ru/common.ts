@@ -46,7 +46,7 @@ export const common: Translation<typeof source> = {
     offlineMessage: 'Загрузим, как только появится связь.',
   },
   crash: {
-    title: 'Вышел кикс',
+    title: 'Кажется, это кикс',
     message: 'На этом экране что-то пошло не так. Ваши матчи в сохранности.',
   },
   suspended: {

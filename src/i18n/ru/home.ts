@@ -37,7 +37,7 @@ export const home: Translation<typeof source> = {
   },
   league: {
     title: 'Найдите лигу',
-    message: 'Боритесь за место в таблице сезона. Ваш город: {{city}}.',
+    message: 'Поборитесь за верх таблицы с игроками города {{city}}.',
   },
   waiting: {
     title: 'Ждут вашего ответа',
@@ -47,8 +47,8 @@ export const home: Translation<typeof source> = {
     enteredLoss: 'Записано поражение {{score}}, соперник — {{name}}',
     autoConfirms: 'подтвердится {{time}}',
     invite: '{{name}} приглашает сыграть',
-    challenge: '{{name}} бросает вам вызов',
-    counterOffer: '{{name}} предлагает другой вариант',
+    challenge: '{{name}} вызывает вас на матч',
+    counterOffer: '{{name}} предлагает свой вариант',
     timePassed: 'Предложенное время прошло',
     reply: 'Ответить',
     accept: 'Принять',
@@ -70,7 +70,7 @@ export const home: Translation<typeof source> = {
     title: 'Ваши подписки',
     won: 'Победа, соперник — {{name}}',
     lost: 'Поражение, соперник — {{name}}',
-    emptyTitle: '{{city}}: следите за лучшими',
+    emptyTitle: 'Следите за лучшими в городе {{city}}',
     emptyMessage: 'Здесь появятся их последние результаты.',
   },
 };

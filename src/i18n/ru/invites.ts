@@ -56,7 +56,7 @@ export const invites: Translation<typeof source> = {
   decline: 'Отклонить',
   counter: 'Свой вариант',
   cancel: 'Отменить приглашение',
-  recordResult: 'Записать результат',
+  recordResult: 'Записать счёт',
   viewMatch: 'Открыть матч',
   viewCounterOffer: 'Открыть новый вариант',
   inviteAgain: 'Пригласить снова',

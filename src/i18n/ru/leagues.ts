@@ -41,7 +41,7 @@ export const leagues: Translation<typeof source> = {
   },
   table: {
     points: {one: 'очко', few: 'очка', many: 'очков'},
-    record: 'Побед {{won}} из {{played}}',
+    record: 'Побед: {{won}} из {{played}}',
     rowLabel:
       '{{position}} место, {{name}}, очков: {{points}}, рейтинг {{rating}}, побед: {{won}} из {{played}}',
     challenge: 'Вызвать',
@@ -65,8 +65,8 @@ export const leagues: Translation<typeof source> = {
   matches: {
     emptyTitle: 'Матчей пока нет',
     emptyMessage: 'Здесь появятся результаты этого сезона.',
-    scheduled: 'Назначен',
-    pending: 'Не подтверждён',
+    scheduled: 'Запланирован',
+    pending: 'Ожидает',
     disputed: 'Оспорен',
   },
   pastSeasons: {
@@ -92,7 +92,7 @@ export const leagues: Translation<typeof source> = {
     range: 'Вызвать можно игрока не дальше 10 мест от вашего.',
     limit: 'Очки дают не больше 3 матчей в неделю с одним соперником.',
   },
-  menu: {recordResult: 'Записать результат', manage: 'Управлять лигой'},
+  menu: {recordResult: 'Записать счёт', manage: 'Управлять лигой'},
   join: {
     league: 'Вступить в лигу',
     division: 'Вступить в дивизион {{division}}',

@@ -20,13 +20,13 @@ export const liveScore: Translation<typeof source> = {
   toBreak: 'Разбивает',
   guestToast:
     'Сообщите счёт организатору: результаты матчей с гостями вносит он.',
-  finishedHint: 'Запишите итог или отмените последнюю партию',
+  finishedHint: 'Запишите счёт или отмените последнюю партию',
   tapHint: 'Нажмите на игрока, выигравшего партию',
   frameTo: 'Партию выигрывает {{name}}. Счёт: {{score}}',
   matchWinner: 'Побеждает {{name}}, {{score}}',
   undo: 'Отменить',
   finish: 'Завершить матч',
-  recordResult: 'Записать итог',
+  recordResult: 'Записать счёт',
   sharedScore: 'Счёт виден в сетке турнира',
   sharedScoreOffline: 'Сетка обновится, когда появится связь',
   clock: {

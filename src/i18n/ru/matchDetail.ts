@@ -4,7 +4,7 @@ import type {Translation} from '../types';
 export const matchDetail: Translation<typeof source> = {
   title: 'Матч',
   scoreLive: 'Вести счёт',
-  recordResult: 'Записать итог',
+  recordResult: 'Записать счёт',
   recordAnother: 'Записать ещё матч',
   keep: 'Оставить',
   waitingForYou: 'Ждёт вашего ответа',
@@ -40,11 +40,11 @@ export const matchDetail: Translation<typeof source> = {
   timeline: {
     title: 'Хронология',
     organizer: 'организатор',
-    reported: 'Записан: {{name}}',
-    disputed: 'Оспорен: {{name}}',
+    reported: 'Автор записи: {{name}}',
+    disputed: 'Возражение: {{name}}',
     restored: 'Восстановлен модератором',
     confirmed: {
-      opponent: 'Подтверждён: {{name}}',
+      opponent: 'Подтверждение: {{name}}',
       automatic: 'Подтверждён автоматически через 72 часа',
       organizer_entry: 'Подтверждён как запись организатора',
       organizer_approval: 'Утверждён организатором',

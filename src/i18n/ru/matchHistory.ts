@@ -6,9 +6,9 @@ export const matchHistory: Translation<typeof source> = {
   status: 'Статус',
   anyStatus: 'Любой статус',
   empty: 'Матчей пока нет.',
-  emptyMessage: 'Здесь будут все ваши сыгранные и назначенные матчи.',
+  emptyMessage: 'Здесь будут все ваши сыгранные и запланированные матчи.',
   recordFirst: 'Записать первый матч',
-  noResults: 'Таких матчей нет.',
+  noResults: 'Таких матчей нет',
   clearFilters: 'Сбросить фильтры',
   olderNeedConnection: 'Более ранние матчи загрузятся, когда появится связь.',
 };

@@ -13,7 +13,7 @@ export const organizerConsole: Translation<typeof source> = {
     title: 'Мои турниры',
     create: 'Создать турнир',
     emptyTitle: 'Проведите свой турнир',
-    emptyMessage: 'Соберите заявки, составьте сетку и покажите её вживую.',
+    emptyMessage: 'Соберите заявки, составьте сетку и транслируйте результаты.',
   },
   tournamentStatus: {
     registration: 'Идёт запись',

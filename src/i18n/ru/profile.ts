@@ -10,7 +10,7 @@ export const profile: Translation<typeof source> = {
   stats: 'Статистика',
   history: 'История матчей',
   achievements: 'Достижения',
-  rankings: 'Рейтинг-лист',
+  rankings: 'Рейтинг игроков',
   reputation: 'Репутация',
   clubs: 'Клубы',
   organizerConsole: 'Кабинет организатора',

@@ -16,7 +16,7 @@ export const publicLink: Translation<typeof source> = {
   turnOffTitle: 'Выключить публичную страницу?',
   turnOffMessage:
     'Ссылка и QR-код сразу перестанут работать. Если включить страницу снова, ссылка будет новой.',
-  turnedOff: 'Публичная страница выключена.',
+  turnedOff: 'Публичная страница выключена',
   qrCode: 'QR-код публичной страницы',
   share: 'Поделиться',
   open: 'Открыть',

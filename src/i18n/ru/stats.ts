@@ -28,7 +28,7 @@ export const stats: Translation<typeof source> = {
     few: '{{count}} поражения',
     many: '{{count}} поражений',
   },
-  winRate: 'Доля побед {{percent}}',
+  winRate: 'Процент побед: {{percent}}',
   frames: 'Партии',
   streak: 'Серия',
   peak: 'Пик',

@@ -35,7 +35,7 @@ export const tournamentDetail: Translation<typeof source> = {
     success: 'Вы записаны. Удачи!',
   },
   checkIn: {
-    title: 'Идёт отметка прибывших',
+    title: 'Отметка явки открыта',
     message: 'Уже в клубе? Отметьтесь, чтобы попасть в жеребьёвку.',
     action: 'Я на месте',
     done: 'На месте',
@@ -59,14 +59,14 @@ export const tournamentDetail: Translation<typeof source> = {
     queued: 'Результат сохранён на телефоне',
     opponent: 'Соперник: {{name}}',
     score: 'Вести счёт',
-    record: 'Записать итог',
+    record: 'Записать счёт',
     viewResult: 'Открыть результат',
     guestHint: 'Ваш соперник — гость, поэтому сообщите результат организатору.',
   },
   match: {details: 'Подробнее о матче'},
   roundRobin: {
     label: 'Вид',
-    standings: 'Положение',
+    standings: 'Места',
     rounds: 'Туры',
     own: 'Мои матчи',
     order:
