@@ -10,7 +10,6 @@ import {Icon} from '../Icon';
 import {Row} from '../Row';
 import {Tag} from '../Tag';
 import {Text} from '../Text';
-import {useStyles} from './styles';
 
 interface PlayerRecordCardProps {
   record: PlayerRecord;
@@ -26,12 +25,13 @@ interface CountProps {
 }
 
 function Count({label, value, tone}: CountProps) {
-  const styles = useStyles();
   return (
-    <Row gap="sm" style={styles.count}>
-      <Text variant="small" tone="mutedText" style={styles.countLabel}>
-        {translateMessage(`moderation.record.${label}`)}
-      </Text>
+    <Row gap="sm">
+      <Column isFlexible>
+        <Text variant="small" tone="mutedText">
+          {translateMessage(`moderation.record.${label}`)}
+        </Text>
+      </Column>
       <Text variant="heading" tone={value === 0 ? 'mutedText' : tone}>
         {value}
       </Text>
@@ -40,7 +40,6 @@ function Count({label, value, tone}: CountProps) {
 }
 
 export function PlayerRecordCard({record, ...card}: PlayerRecordCardProps) {
-  const styles = useStyles();
   const {player, suspensionReason} = record;
   return (
     <Card {...card}>
@@ -66,7 +65,7 @@ export function PlayerRecordCard({record, ...card}: PlayerRecordCardProps) {
         {card.onPress && <Icon name="chevron-right" tone="mutedText" />}
       </Row>
       <Divider />
-      <Row isWrapping style={styles.counts}>
+      <Column gap="xs">
         <Count label="reputation" value={record.reputation} tone="text" />
         <Count label="warnings" value={record.warningCount} tone="gold" />
         <Count
@@ -79,7 +78,7 @@ export function PlayerRecordCard({record, ...card}: PlayerRecordCardProps) {
           value={record.dismissedDisputeCount}
           tone="gold"
         />
-      </Row>
+      </Column>
     </Card>
   );
 }
