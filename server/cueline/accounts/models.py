@@ -119,9 +119,13 @@ class User(Base):
     @property
     def public_name(self) -> str:
         """The name that other players see, in the language of the request."""
-        if self.is_deleted:
-            return DELETED_PLAYER_NAME.render(get_request_language())
-        return self.display_name
+        # Parsing `Accept-Language` for every row would slow long lists down.
+        return (
+            self.get_public_name(get_request_language()) if self.is_deleted else self.display_name
+        )
+
+    def get_public_name(self, language: Language) -> str:
+        return DELETED_PLAYER_NAME.render(language) if self.is_deleted else self.display_name
 
     @property
     def photo_url(self) -> str | None:

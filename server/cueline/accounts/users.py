@@ -11,7 +11,7 @@ from cueline.accounts.cities import CityChoice, resolve_city
 from cueline.accounts.errors import EMAIL_SUSPENDED, UNDERAGE
 from cueline.accounts.models import User
 from cueline.core.clock import get_current_time
-from cueline.core.database import build_id_condition, db, get_row, lock_row
+from cueline.core.database import build_id_condition, db, get_row
 from cueline.core.errors import NOT_FOUND, RefusalError
 from cueline.core.hashing import compute_keyed_hash
 from cueline.core.localization import Language
@@ -73,7 +73,13 @@ def create_user(email: str, profile: Profile, language: Language = Language.EN) 
     return user
 
 
-def lock_users(user_ids: Iterable[UUID]) -> None:
-    """Lock and reload the user rows in id order, or refuse with 404 if one does not exist."""
-    for user_id in sorted(user_ids):
-        lock_row(User, user_id)
+def lock_users(user_ids: Iterable[UUID]) -> dict[UUID, User]:
+    """Lock and reload, in id order, the users that exist among `user_ids`."""
+    users = db.session.scalars(
+        select(User)
+        .where(User.id.in_(user_ids))
+        .order_by(User.id)
+        .with_for_update(key_share=True)
+        .execution_options(populate_existing=True)
+    )
+    return {user.id: user for user in users}

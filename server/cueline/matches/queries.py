@@ -2,7 +2,6 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
-from datetime import datetime
 from functools import cache
 from typing import Any
 from uuid import UUID
@@ -44,12 +43,6 @@ MATCH_LOAD_OPTIONS = (
 class HeadToHead:
     wins: int
     losses: int
-
-
-@dataclass(frozen=True)
-class RecentOpponent:
-    player: User
-    last_played_at: datetime
 
 
 def build_player_condition(player_id: IdOrParameter) -> ColumnElement[bool]:
@@ -153,24 +146,23 @@ def get_head_to_head(
 
 
 @cache
-def select_recent_opponents() -> Select[User, datetime]:
+def select_recent_opponent_ids() -> Select[UUID]:
     player_id = bindparam("player_id", type_=Uuid)
     played_statuses = [MatchStatus.CONFIRMED, MatchStatus.PENDING_CONFIRMATION]
     matches = select_player_matches(
         player_id, Match.status.in_(played_statuses), newest_count=RECENT_MATCH_COUNT
     )
-    last_played_at = func.max(matches.c.played_at)
     return (
-        select(User, last_played_at)
+        select(User.id)
         .join(matches, matches.c.opponent_id == User.id)
         .where(User.status == UserStatus.ACTIVE, User.id.not_in(select_hidden_user_ids(player_id)))
         .group_by(User.id)
-        .order_by(last_played_at.desc(), User.id)
+        .order_by(func.max(matches.c.played_at).desc(), User.id)
         .limit(bindparam("limit"))
     )
 
 
-def list_recent_opponents(player_id: UUID, limit: int) -> list[RecentOpponent]:
+def list_recent_opponent_ids(player_id: UUID, limit: int) -> Sequence[UUID]:
     """Return the opponents against whom a friendly can be reported, most recent first."""
-    rows = db.session.execute(select_recent_opponents(), {"player_id": player_id, "limit": limit})
-    return [RecentOpponent(*row) for row in rows]
+    parameters = {"player_id": player_id, "limit": limit}
+    return db.session.scalars(select_recent_opponent_ids(), parameters).all()

@@ -14,7 +14,7 @@ from cueline.core.errors import RefusalError
 from cueline.league_management.service import cancel_league, reassign_league
 from cueline.leagues.models import LeagueGroup
 from cueline.matches.models import ConfirmationMethod, Match
-from cueline.moderation import errors, notices
+from cueline.moderation import errors, notifications
 from cueline.moderation.audit import ActionContext, is_club_decided, record_action
 from cueline.moderation.cases import Case, get_case
 from cueline.moderation.match_actions import lock_moderated_matches, void_matches
@@ -107,7 +107,7 @@ def decide_result(context: ActionContext, match: Match, action: Action) -> None:
     if losing_party_id is not None:
         if action is Action.UPHOLD_DISPUTE:
             add_reputation([losing_party_id], ReputationReason.DISPUTE_UPHELD, match.id)
-        notices.notify_player(context, action, get_row(User, losing_party_id))
+        notifications.notify_player(context, action, get_row(User, losing_party_id))
 
 
 def decide_reports(context: ActionContext, case: Case, decision: Decision) -> None:
@@ -123,7 +123,7 @@ def decide_reports(context: ActionContext, case: Case, decision: Decision) -> No
             context, lock_case_matches(context, case, decision), faulty_player_id=player_id
         )
         if player_id is not None:
-            notices.notify_player(context, decision.action, get_row(User, player_id))
+            notifications.notify_player(context, decision.action, get_row(User, player_id))
     elif player_id is None:
         raise RefusalError(errors.PLAYER_REQUIRED)
     else:
@@ -168,9 +168,9 @@ def close_reports(
     notify_users(
         context.transaction,
         list(reporters.values()),
-        notices.REPORT_REVIEWED,
+        notifications.REPORT_REVIEWED,
         "inbox",
-        outcome=notices.REPORT_ACTIONED if is_actioned else notices.REPORT_DISMISSED,
+        outcome=notifications.REPORT_ACTIONED if is_actioned else notifications.REPORT_DISMISSED,
     )
 
 
@@ -181,10 +181,10 @@ def decide_club(context: ActionContext, club: Club, action: Action) -> None:
     )
     if action is Action.APPROVE_CLUB:
         approve_club(context.transaction, club)
-        template, path = notices.CLUB_APPROVED, f"clubs/{club.id}"
+        template, path = notifications.CLUB_APPROVED, f"clubs/{club.id}"
     else:
         reject_club(context.transaction, club)
-        template, path = notices.CLUB_REJECTED, "clubs"
+        template, path = notifications.CLUB_REJECTED, "clubs"
     if author is not None:
         notify_user(
             context.transaction, author, template, path, club=club.name, reason=context.reason

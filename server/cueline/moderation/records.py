@@ -20,7 +20,7 @@ from cueline.moderation.audit import list_audit_entries
 from cueline.moderation.cases import Case
 from cueline.moderation.decisions import list_case_actions
 from cueline.moderation.models import AuditEntry, CaseKind, ModerationAction
-from cueline.moderation.notices import TITLE_BY_ACTION
+from cueline.moderation.notifications import TITLE_BY_ACTION
 from cueline.moderation.sanctions import list_player_actions
 from cueline.ratings.models import ReputationEntry
 from cueline.ratings.reputation import ReputationTotal, list_penalties, list_reputation_totals

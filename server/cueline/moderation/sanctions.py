@@ -20,7 +20,7 @@ from cueline.matches.scheduling import cancel_scheduled_matches
 from cueline.moderation import errors
 from cueline.moderation.audit import ActionContext, check_not_involved, record_action
 from cueline.moderation.models import ModerationAction
-from cueline.moderation.notices import notify_player
+from cueline.moderation.notifications import notify_player
 from cueline.ratings.models import ReputationEntry
 from cueline.ratings.reputation import PENALTY_REASONS, reverse_reputation
 from cueline.results.locks import lock_results

@@ -58,11 +58,3 @@ def register_push_token(token: str) -> None:
     """Store the push token of the caller's phone."""
     with open_transaction():
         preferences.register_push_token(get_current_session(), token)
-
-
-@push_blueprint.delete("/push-token")
-@push_blueprint.response(204)
-def unregister_push_token() -> None:
-    """Remove the push token of the caller's phone."""
-    with open_transaction():
-        get_current_session().push_token = None

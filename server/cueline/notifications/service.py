@@ -8,7 +8,7 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import Select, bindparam, select
 
-from cueline.accounts.models import DELETED_PLAYER_NAME, User
+from cueline.accounts.models import User
 from cueline.core.database import build_id_condition, db
 from cueline.core.localization import Language, LocalizedText
 from cueline.core.realtime import publish_change
@@ -112,5 +112,4 @@ def render_text(text_by_language: dict[str, Any], actor: User | None, language: 
     text: str = text_by_language[language]
     if actor is None:
         return text
-    name = DELETED_PLAYER_NAME.render(language) if actor.is_deleted else actor.display_name
-    return text.replace(ACTOR_PLACEHOLDER, name)
+    return text.replace(ACTOR_PLACEHOLDER, actor.get_public_name(language))

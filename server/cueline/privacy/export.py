@@ -20,7 +20,7 @@ from cueline.matches.models import Match
 from cueline.matches.queries import HISTORY_SORT_KEYS, MATCH_LOAD_OPTIONS, build_player_condition
 from cueline.matches.schemas import MatchSchema
 from cueline.moderation.models import AuditEntry
-from cueline.moderation.notices import TITLE_BY_ACTION
+from cueline.moderation.notifications import TITLE_BY_ACTION
 from cueline.notifications.models import Notification
 from cueline.notifications.preferences import get_enabled_by_category
 from cueline.notifications.schemas import NotificationSchema

@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 
-from cueline.accounts.models import DELETED_PLAYER_NAME, User
+from cueline.accounts.models import User
 from cueline.core.localization import Language, LocalizedText
 
 TEXT_BY_KEY = {
@@ -97,4 +97,4 @@ class Labels:
 
     def get_player_name(self, user: User) -> str:
         """Unlike `User.public_name`, this follows the page's `lang` parameter."""
-        return DELETED_PLAYER_NAME.render(self.language) if user.is_deleted else user.display_name
+        return user.get_public_name(self.language)

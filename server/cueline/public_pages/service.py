@@ -16,7 +16,7 @@ from cueline.leagues.changes import get_league_room
 from cueline.leagues.models import League, LeagueGroup
 from cueline.leagues.queries import find_active_entry
 from cueline.public_pages.models import Event, PublicPage
-from cueline.tournaments.events import get_tournament_room
+from cueline.tournaments.changes import get_tournament_room
 from cueline.tournaments.models import Tournament
 
 

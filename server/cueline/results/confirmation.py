@@ -14,12 +14,12 @@ from cueline.ratings.models import ReputationReason
 from cueline.ratings.reputation import add_reputation
 from cueline.ratings.updates import update_ratings
 from cueline.reports.detection import report_suspicious_result
-from cueline.results import notices
+from cueline.results import notifications
 from cueline.tournaments.match_sync import sync_bracket
 
 TEMPLATE_BY_METHOD = {
-    ConfirmationMethod.AUTOMATIC: notices.RESULT_AUTO_CONFIRMED,
-    ConfirmationMethod.ORGANIZER_ENTRY: notices.RESULT_ENTERED,
+    ConfirmationMethod.AUTOMATIC: notifications.RESULT_AUTO_CONFIRMED,
+    ConfirmationMethod.ORGANIZER_ENTRY: notifications.RESULT_ENTERED,
 }
 
 
@@ -53,8 +53,8 @@ def notify_match_confirmed(
         ConfirmationMethod.ORGANIZER_ENTRY: match.reporter_id,
     }.get(method)
     recipients = [player for player in match.players if player.id != acting_user_id]
-    template = TEMPLATE_BY_METHOD.get(method, notices.RESULT_CONFIRMED)
-    notices.notify_players(transaction, match, template, recipients)
+    template = TEMPLATE_BY_METHOD.get(method, notifications.RESULT_CONFIRMED)
+    notifications.notify_players(transaction, match, template, recipients)
     publish_change(transaction, match.player_ids, *RESULT_TAGS)
     if match.reporter_id not in match.player_ids:
         publish_match_change(transaction, match)

@@ -15,7 +15,7 @@ from cueline.core.transaction import Transaction
 from cueline.leagues.points import publish_season_match_change
 from cueline.matches.changes import publish_match_change
 from cueline.matches.models import Match, MatchStatus
-from cueline.results import errors, notices
+from cueline.results import errors, notifications
 from cueline.rules.game_types import GameType
 from cueline.rules.leagues import FriendlyReason
 
@@ -88,7 +88,9 @@ def store_entry(entry: ResultEntry, reporter: User, scheduled_match: Match | Non
 
 
 def request_confirmation(transaction: Transaction, match: Match) -> None:
-    confirmer = notices.get_confirmer(match)
-    notices.notify_players(transaction, match, notices.RESULT_REPORTED, [confirmer], "/confirm")
+    confirmer = notifications.get_confirmer(match)
+    notifications.notify_players(
+        transaction, match, notifications.RESULT_REPORTED, [confirmer], "/confirm"
+    )
     publish_match_change(transaction, match)
     publish_season_match_change(transaction, match)

@@ -5,12 +5,12 @@ or tournament row, the user rows by id, the match rows by id. Locked rows are re
 caller checks their status afterwards.
 """
 
-from collections.abc import Collection, Iterable
+from collections.abc import Collection
 from uuid import UUID
 
 from sqlalchemy import func, select
 
-from cueline.accounts.models import User
+from cueline.accounts.users import lock_users
 from cueline.core.database import db, lock_row
 from cueline.core.database_timeouts import extend_database_timeouts
 from cueline.core.errors import NOT_FOUND, RefusalError
@@ -39,18 +39,6 @@ def lock_event(league_season_id: UUID | None, tournament_match_id: UUID | None) 
         lock_row(Season, league_season_id)
     if tournament_match_id is not None:
         lock_parent_tournament(tournament_match_id)
-
-
-def lock_users(user_ids: Iterable[UUID]) -> dict[UUID, User]:
-    """Lock the users that exist among `user_ids`."""
-    users = db.session.scalars(
-        select(User)
-        .where(User.id.in_(user_ids))
-        .order_by(User.id)
-        .with_for_update(key_share=True)
-        .execution_options(populate_existing=True)
-    )
-    return {user.id: user for user in users}
 
 
 def lock_matches(match_ids: Collection[UUID], *, is_replay: bool = False) -> list[Match]:

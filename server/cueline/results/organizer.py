@@ -1,6 +1,7 @@
 """Result writes of an organizer. The caller has checked the organizer's rights to the event."""
 
 from cueline.accounts.models import User
+from cueline.accounts.users import lock_users
 from cueline.achievements.service import update_achievements
 from cueline.core.realtime import publish_change
 from cueline.core.transaction import Transaction
@@ -8,14 +9,13 @@ from cueline.matches.changes import RESULT_TAGS
 from cueline.matches.models import ConfirmationMethod, Match, MatchStatus
 from cueline.ratings.history import store_corrected_matches
 from cueline.ratings.replay import plan_insertion
-from cueline.results import notices
+from cueline.results import notifications
 from cueline.results.confirmation import apply_confirmation
 from cueline.results.entries import (
     ResultEntry,
     store_entry,
 )
 from cueline.results.entry_checks import check_entry, check_frames
-from cueline.results.locks import lock_users
 from cueline.results.responses import check_confirmable
 from cueline.results.voiding import finish_replay
 from cueline.tournaments.match_sync import sync_bracket
@@ -46,7 +46,7 @@ def change_frames(transaction: Transaction, match: Match, frames_a: int, frames_
     if (frames_a, frames_b) == (match.frames_a, match.frames_b):
         return
     match.frames_a, match.frames_b = frames_a, frames_b
-    notices.notify_players(transaction, match, notices.SCORE_CORRECTED, match.players)
+    notifications.notify_players(transaction, match, notifications.SCORE_CORRECTED, match.players)
     sync_bracket(transaction, match)
     update_achievements(transaction, match.players)
     publish_change(transaction, match.player_ids, *RESULT_TAGS)
@@ -64,5 +64,5 @@ def change_winner(transaction: Transaction, match: Match, frames_a: int, frames_
         rated_match, plan = plan_insertion(match, match.confirmation_sequence)
         store_corrected_matches([rated_match])
         plans.append(plan)
-    notices.notify_players(transaction, match, notices.SCORE_CORRECTED, match.players)
+    notifications.notify_players(transaction, match, notifications.SCORE_CORRECTED, match.players)
     finish_replay(transaction, [match], plans)

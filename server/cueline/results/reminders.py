@@ -13,7 +13,7 @@ from cueline.core.services import MailMessage, get_services
 from cueline.core.transaction import Transaction
 from cueline.matches.models import Match, MatchStatus
 from cueline.notifications.service import ACTOR_PLACEHOLDER, LINK_PREFIX
-from cueline.results.notices import describe_result, get_confirmer
+from cueline.results.notifications import describe_result, get_confirmer
 
 REMINDER_DELAY = timedelta(hours=24)
 REMINDER_LOCK_KEY = 2
@@ -67,7 +67,7 @@ def build_reminder(match: Match) -> MailMessage | None:
     if confirmer.is_deleted or confirmer.email is None or match.auto_confirms_at is None:
         return None
     language = confirmer.language
-    name = match.get_opponent(confirmer.id).public_name
+    name = match.get_opponent(confirmer.id).get_public_name(language)
     result = describe_result(match, confirmer).get_template(language)
     body = BODY.render(
         language,

@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy import and_, not_, select, true
 
 from cueline.accounts.models import User
+from cueline.accounts.users import lock_users
 from cueline.clubs.service import get_approved_club
 from cueline.core.database import db, get_row, lock_row
 from cueline.core.errors import NOT_FOUND, RefusalError
@@ -26,7 +27,7 @@ from cueline.results.entry_checks import (
     check_pending_limit,
 )
 from cueline.results.league_results import apply_league_rules
-from cueline.results.locks import lock_event, lock_results, lock_users
+from cueline.results.locks import lock_event, lock_results
 from cueline.rules.game_types import GameType
 from cueline.tournaments.bracket_models import TournamentMatch
 from cueline.tournaments.match_sync import check_report, has_players, sync_bracket

@@ -18,7 +18,7 @@ from cueline.leagues.standings import build_table
 from cueline.matches.changes import publish_match_change
 from cueline.matches.models import ConfirmationMethod, Match, MatchStatus
 from cueline.matches.scheduling import cancel_match, cancel_match_for_player
-from cueline.results import errors, notices
+from cueline.results import errors, notifications
 from cueline.results.confirmation import apply_confirmation
 from cueline.results.league_results import find_challenge_season_id
 from cueline.results.locks import lock_match
@@ -44,7 +44,7 @@ def dispute_match(transaction: Transaction, user: User, match_id: UUID, reason: 
     match.disputed_at = get_current_time()
     match.dispute_reason = reason
     opponent = match.get_opponent(user.id)
-    notices.notify_players(transaction, match, notices.RESULT_DISPUTED, [opponent])
+    notifications.notify_players(transaction, match, notifications.RESULT_DISPUTED, [opponent])
     sync_bracket(transaction, match)
     publish_match_change(transaction, match)
     publish_season_match_change(transaction, match)
@@ -59,8 +59,8 @@ def withdraw_match(transaction: Transaction, user: User, match_id: UUID) -> Matc
     if match.status in (MatchStatus.CANCELLED, MatchStatus.SCHEDULED):
         return match
     check_pending(match)
-    confirmer = notices.get_confirmer(match)
-    notices.notify_players(transaction, match, notices.RESULT_WITHDRAWN, [confirmer])
+    confirmer = notifications.get_confirmer(match)
+    notifications.notify_players(transaction, match, notifications.RESULT_WITHDRAWN, [confirmer])
     publish_season_match_change(transaction, match)
     challenge_season_id = find_challenge_season_id(match)
     if match.scheduled_at is not None and is_still_playable(match, challenge_season_id):

@@ -15,8 +15,6 @@ from cueline.results.details import MatchDetail, build_match_detail, mark_match_
 from cueline.results.stakes import MatchStakes, calculate_stakes
 from cueline.rules.game_types import GameType
 
-RECENT_OPPONENT_COUNT = 20
-
 blueprint = Blueprint("matches", __name__, url_prefix="/matches")
 
 
@@ -56,13 +54,6 @@ def get_match_stakes(
 ) -> MatchStakes:
     """Return the rating points at stake against an opponent, or why a match would be unrated."""
     return calculate_stakes(get_current_user(), opponent_id, game_type, played_at)
-
-
-@blueprint.get("/opponents")
-@blueprint.response(200, build_page_schema(schemas.RecentOpponentSchema))
-def list_recent_opponents() -> Page[queries.RecentOpponent]:
-    """List the players whom the caller played most recently."""
-    return Page(queries.list_recent_opponents(get_current_user().id, RECENT_OPPONENT_COUNT))
 
 
 @blueprint.get("/<uuid:match_id>")

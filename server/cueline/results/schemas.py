@@ -1,6 +1,5 @@
 from marshmallow import fields
 
-from cueline.accounts.schemas import PlayerSummarySchema
 from cueline.core.pagination import PageQuerySchema
 from cueline.core.schemas import BoundedInteger, RequestSchema, ResponseSchema, Text, Timestamp
 from cueline.matches.models import MatchStatus
@@ -77,8 +76,3 @@ class MatchStakesSchema(ResponseSchema):
     win_probability = fields.Float()
     unrated_reason = fields.Enum(UnratedReason, by_value=True, allow_none=True)
     head_to_head = fields.Nested(HeadToHeadSchema)
-
-
-class RecentOpponentSchema(ResponseSchema):
-    player = fields.Nested(PlayerSummarySchema)
-    last_played_at = fields.DateTime()

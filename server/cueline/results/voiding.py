@@ -18,7 +18,7 @@ from cueline.ratings.models import ReputationReason
 from cueline.ratings.replay import ReplayPlan, apply_plan, plan_insertion, plan_removal
 from cueline.ratings.reputation import add_reputation, reverse_incident_reputation
 from cueline.ratings.updates import add_rated_match, find_pair_unrated_reason, remove_rated_match
-from cueline.results import errors, notices
+from cueline.results import errors, notifications
 from cueline.results.confirmation import apply_confirmation
 from cueline.tournaments.match_sync import sync_bracket
 
@@ -42,7 +42,7 @@ def void_matches(transaction: Transaction, matches: Sequence[Match], reason: str
         match.restored_at = None
         if match.rated:
             remove_rated_match(match)
-        notices.notify_players(transaction, match, notices.MATCH_VOIDED, match.players)
+        notifications.notify_players(transaction, match, notifications.MATCH_VOIDED, match.players)
     reverse_incident_reputation(ReputationReason.MATCH_PLAYED, [match.id for match in matches])
     finish_replay(transaction, matches, plans)
 
@@ -59,7 +59,7 @@ def restore_match(transaction: Transaction, match: Match) -> None:
         return
     plans = reinsert_match(match, match.confirmation_sequence)
     add_reputation(match.player_ids, ReputationReason.MATCH_PLAYED, match.id)
-    notices.notify_players(transaction, match, notices.MATCH_RESTORED, match.players)
+    notifications.notify_players(transaction, match, notifications.MATCH_RESTORED, match.players)
     finish_replay(transaction, [match], plans)
 
 
@@ -107,4 +107,4 @@ def notify_rating_changes(transaction: Transaction, plan: ReplayPlan) -> None:
         for change in plan.rating_changes
     }
     path = f"stats?gameType={plan.game_type}"
-    notify_each_user(transaction, values_by_user, notices.RATING_RECALCULATED, path)
+    notify_each_user(transaction, values_by_user, notifications.RATING_RECALCULATED, path)

@@ -5,14 +5,11 @@ from uuid import UUID
 from cueline.accounts.authentication import get_current_user
 from cueline.core.blueprint import Blueprint
 from cueline.core.database import get_row
-from cueline.core.errors import NOT_FOUND, RefusalError
 from cueline.core.transaction import open_transaction
 from cueline.rules.brackets.layout import BracketSection
 from cueline.tournaments import bracket_schemas as schemas
 from cueline.tournaments import draw, tables
 from cueline.tournaments.access import (
-    can_view_bracket,
-    get_visible_row,
     lock_own_tournament,
     lock_own_tournament_match,
     lock_tournament_match,
@@ -97,16 +94,6 @@ def set_round_time(
             tournament, TournamentMatch.bracket == bracket, TournamentMatch.round == round_number
         )
         tables.schedule_rows(transaction, tournament, rows, scheduled_at)
-
-
-@blueprint.get(MATCH_PATH)
-@blueprint.response(200, schemas.TournamentMatchSchema)
-def get_tournament_match(tournament_match_id: UUID) -> TournamentMatch:
-    """Return one match of a bracket."""
-    row = get_visible_row(tournament_match_id)
-    if not can_view_bracket(row.tournament, get_current_user()):
-        raise RefusalError(NOT_FOUND)
-    return row
 
 
 @blueprint.put(f"{MATCH_PATH}/time")

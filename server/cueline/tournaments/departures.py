@@ -7,10 +7,10 @@ from cueline.accounts.status_lock import lock_user_status
 from cueline.core.database import db
 from cueline.core.errors import RefusalError
 from cueline.core.transaction import Transaction
-from cueline.tournaments import errors, messages
+from cueline.tournaments import errors, notifications
 from cueline.tournaments.access import lock_tournament, require_status
+from cueline.tournaments.changes import publish_tournament_change
 from cueline.tournaments.entries import remove_entries
-from cueline.tournaments.events import publish_tournament_change
 from cueline.tournaments.models import (
     ACTIVE_STATUSES,
     Tournament,
@@ -29,7 +29,9 @@ def withdraw_entry(transaction: Transaction, entry: TournamentEntry, actor: User
     elif not entry.is_withdrawn:
         apply_withdrawal(transaction, entry)
         if entry.user_id != actor.id:
-            messages.notify_entrants(transaction, tournament, [entry], messages.ENTRY_WITHDRAWN)
+            notifications.notify_entrants(
+                transaction, tournament, [entry], notifications.ENTRY_WITHDRAWN
+            )
         publish_tournament_change(transaction, tournament, [entry.user_id])
 
 

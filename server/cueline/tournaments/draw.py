@@ -16,7 +16,7 @@ from cueline.rules.brackets.resolution import resolve_bracket
 from cueline.tournaments import errors
 from cueline.tournaments.access import require_status
 from cueline.tournaments.bracket_models import TournamentMatch
-from cueline.tournaments.events import DETAIL_TAGS, publish_tournament_change
+from cueline.tournaments.changes import DETAIL_TAGS, publish_tournament_change
 from cueline.tournaments.models import Tournament, TournamentStatus
 from cueline.tournaments.rows import build_row_values
 

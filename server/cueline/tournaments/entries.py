@@ -8,10 +8,10 @@ from cueline.core.database import db
 from cueline.core.errors import RefusalError
 from cueline.core.text import normalize_search_text
 from cueline.core.transaction import Transaction
-from cueline.tournaments import errors, messages
+from cueline.tournaments import errors, notifications
 from cueline.tournaments.access import require_entrant_or_organizer, require_status
+from cueline.tournaments.changes import publish_tournament_change
 from cueline.tournaments.draw import discard_draft, refresh_seeds
-from cueline.tournaments.events import publish_tournament_change
 from cueline.tournaments.models import Tournament, TournamentEntry, TournamentStatus
 
 
@@ -45,7 +45,9 @@ def remove_entries(
         return
     discard_draft(tournament)
     other_entries = [entry for entry in entries if entry.user_id != actor.id]
-    messages.notify_entrants(transaction, tournament, other_entries, messages.ENTRY_REMOVED)
+    notifications.notify_entrants(
+        transaction, tournament, other_entries, notifications.ENTRY_REMOVED
+    )
     publish_tournament_change(transaction, tournament, [entry.user_id for entry in entries])
     for entry in entries:
         tournament.entries.remove(entry)
@@ -65,7 +67,9 @@ def set_check_in_open(transaction: Transaction, tournament: Tournament, is_open:
     require_status(tournament, TournamentStatus.REGISTRATION)
     if is_open and not tournament.is_check_in_open:
         absent_entries = [entry for entry in tournament.entries if not entry.is_checked_in]
-        messages.notify_entrants(transaction, tournament, absent_entries, messages.CHECK_IN_OPENED)
+        notifications.notify_entrants(
+            transaction, tournament, absent_entries, notifications.CHECK_IN_OPENED
+        )
     tournament.is_check_in_open = is_open
     publish_tournament_change(transaction, tournament)
 

@@ -10,7 +10,7 @@ from cueline.rules.brackets.resolution import Outcome
 from cueline.rules.game_types import GameType
 from cueline.tournaments import errors
 from cueline.tournaments.bracket_models import TournamentMatch
-from cueline.tournaments.events import publish_bracket_update
+from cueline.tournaments.changes import publish_bracket_update
 from cueline.tournaments.models import Tournament, TournamentStatus
 from cueline.tournaments.placings import set_title_validity
 from cueline.tournaments.progression import apply_outcome

@@ -11,7 +11,7 @@ from cueline.rules.brackets.resolution import MatchState, resolve_bracket
 from cueline.rules.brackets.round_robin import compute_standings
 from cueline.tournaments.access import require_status
 from cueline.tournaments.bracket_models import TournamentMatch
-from cueline.tournaments.events import publish_tournament_change
+from cueline.tournaments.changes import publish_tournament_change
 from cueline.tournaments.models import (
     ACTIVE_STATUSES,
     Prize,

@@ -16,7 +16,7 @@ from cueline.rules.brackets.resolution import (
     find_dependent_numbers,
     resolve_bracket,
 )
-from cueline.tournaments import messages
+from cueline.tournaments import notifications
 from cueline.tournaments.bracket_models import DECIDED_STATES, TournamentMatch
 from cueline.tournaments.models import Tournament, TournamentEntry
 from cueline.tournaments.rows import (
@@ -113,15 +113,15 @@ def _notify_changes(
         if values["state"] is MatchState.WALKOVER:
             walkover_entry_ids |= {values["entry_a_id"], values["entry_b_id"]}
     for entry_ids, template in (
-        (reset_entry_ids, messages.MATCH_RESET),
-        (walkover_entry_ids, messages.WALKOVER_RECORDED),
+        (reset_entry_ids, notifications.MATCH_RESET),
+        (walkover_entry_ids, notifications.WALKOVER_RECORDED),
     ):
         entries = [
             entry
             for entry in tournament.entries
             if entry.id in entry_ids and not entry.is_withdrawn
         ]
-        messages.notify_entrants(transaction, tournament, entries, template)
+        notifications.notify_entrants(transaction, tournament, entries, template)
 
 
 def _has_other_entries(row: TournamentMatch, values: Mapping[str, Any]) -> bool:

@@ -10,11 +10,11 @@ from cueline.core.database import db
 from cueline.core.errors import RefusalError
 from cueline.core.transaction import Transaction
 from cueline.notifications.service import NotificationTemplate, notify_user
-from cueline.tournaments import errors, messages
+from cueline.tournaments import errors, notifications
 from cueline.tournaments.access import require_status
 from cueline.tournaments.bracket_queries import count_open_rows
+from cueline.tournaments.changes import publish_bracket_update, publish_tournament_change
 from cueline.tournaments.draw import discard_draft, generate_draft, refresh_seeds
-from cueline.tournaments.events import publish_bracket_update, publish_tournament_change
 from cueline.tournaments.models import ACTIVE_STATUSES, Tournament, TournamentStatus
 from cueline.tournaments.placings import assign_final_places
 from cueline.tournaments.rows import load_rows
@@ -53,7 +53,7 @@ def update_tournament(transaction: Transaction, tournament: Tournament, **settin
         discard_draft(tournament)
         refresh_seeds(tournament)
     if changed_names & ANNOUNCED_SETTINGS:
-        _announce_change(transaction, tournament, messages.DETAILS_CHANGED)
+        _announce_change(transaction, tournament, notifications.DETAILS_CHANGED)
     else:
         publish_tournament_change(transaction, tournament)
 
@@ -73,7 +73,7 @@ def start_tournament(
     tournament.status = TournamentStatus.LIVE
     tournament.started_at = get_current_time()
     tournament.is_check_in_open = False
-    _announce_change(transaction, tournament, messages.STARTED)
+    _announce_change(transaction, tournament, notifications.STARTED)
     fill_tables_and_publish(transaction, tournament, [])
 
 
@@ -88,7 +88,7 @@ def finish_tournament(transaction: Transaction, tournament: Tournament) -> None:
     tournament.status = TournamentStatus.FINISHED
     tournament.finished_at = get_current_time()
     assign_final_places(transaction, tournament)
-    _announce_change(transaction, tournament, messages.FINISHED)
+    _announce_change(transaction, tournament, notifications.FINISHED)
 
 
 def cancel_tournament(transaction: Transaction, tournament: Tournament) -> None:
@@ -103,7 +103,7 @@ def cancel_tournament(transaction: Transaction, tournament: Tournament) -> None:
     publish_bracket_update(transaction, tournament, interrupted_rows)
     tournament.status = TournamentStatus.CANCELLED
     tournament.is_check_in_open = False
-    _announce_change(transaction, tournament, messages.CANCELLED)
+    _announce_change(transaction, tournament, notifications.CANCELLED)
 
 
 def reassign_tournament(transaction: Transaction, tournament: Tournament, organizer: User) -> None:
@@ -113,7 +113,11 @@ def reassign_tournament(transaction: Transaction, tournament: Tournament, organi
     tournament.organizer = organizer
     db.session.flush()
     notify_user(
-        transaction, organizer, messages.REASSIGNED, tournament.path, tournament=tournament.name
+        transaction,
+        organizer,
+        notifications.REASSIGNED,
+        tournament.path,
+        tournament=tournament.name,
     )
     publish_tournament_change(transaction, tournament)
 
@@ -128,5 +132,5 @@ def _announce_change(
     transaction: Transaction, tournament: Tournament, template: NotificationTemplate
 ) -> None:
     entries = [entry for entry in tournament.entries if entry.user_id != tournament.organizer_id]
-    messages.notify_entrants(transaction, tournament, entries, template)
+    notifications.notify_entrants(transaction, tournament, entries, template)
     publish_tournament_change(transaction, tournament, [entry.user_id for entry in entries])

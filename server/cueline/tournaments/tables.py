@@ -9,10 +9,10 @@ from sqlalchemy import ColumnElement
 from cueline.accounts.models import User
 from cueline.core.errors import RefusalError
 from cueline.core.transaction import Transaction
-from cueline.tournaments import errors, messages
+from cueline.tournaments import errors, notifications
 from cueline.tournaments.access import require_playable, require_status
 from cueline.tournaments.bracket_models import OPEN_STATES, TournamentMatch
-from cueline.tournaments.events import (
+from cueline.tournaments.changes import (
     publish_bracket_update,
     publish_row_changes,
     publish_tournament_change,
@@ -96,8 +96,8 @@ def schedule_rows(
     if scheduled_at is not None and not tournament.is_draft:
         entries = [entry for row in changed_rows for entry in row.entries]
         local_time = scheduled_at.astimezone(ZoneInfo(tournament.city.time_zone))
-        messages.notify_entrants(
-            transaction, tournament, entries, messages.MATCH_SCHEDULED, time=local_time
+        notifications.notify_entrants(
+            transaction, tournament, entries, notifications.MATCH_SCHEDULED, time=local_time
         )
     fill_tables_and_publish(transaction, tournament, changed_rows)
 
@@ -136,11 +136,13 @@ def _call_proposed_rows(
 def _call_to_table(transaction: Transaction, row: TournamentMatch, table_number: int) -> None:
     row.table_number = table_number
     for entry, opponent in zip(row.entries, reversed(row.entries), strict=True):
-        messages.notify_entrants(
+        notifications.notify_entrants(
             transaction,
             row.tournament,
             [entry],
-            messages.CALLED_AGAINST_PLAYER if opponent.user else messages.CALLED_AGAINST_GUEST,
+            notifications.CALLED_AGAINST_PLAYER
+            if opponent.user
+            else notifications.CALLED_AGAINST_GUEST,
             opponent.user,
             table_number=table_number,
             guest=opponent.guest_name,

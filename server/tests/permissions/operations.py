@@ -48,7 +48,6 @@ ACCOUNT_OPERATIONS = {
     "getNotificationSettings": Operation(SIGNED_IN),
     "updateNotificationSettings": Operation(ACTIVE, {"invites": False}),
     "registerPushToken": Operation(ACTIVE, {"token": "sample-push-token"}),
-    "unregisterPushToken": Operation(ACTIVE),
     "getHome": Operation(SIGNED_IN),
     "getStats": Operation(SIGNED_IN, query=POOL),
     "getReputation": Operation(SIGNED_IN),
@@ -86,7 +85,6 @@ COMMUNITY_OPERATIONS = {
 
 MATCH_OPERATIONS = {
     "listMatches": Operation(SIGNED_IN),
-    "listRecentOpponents": Operation(SIGNED_IN),
     "getMatchStakes": Operation(SIGNED_IN, query=POOL | {"opponentId": "$player_id"}),
     "reportMatch": Operation(
         ACTIVE,
@@ -162,7 +160,6 @@ TOURNAMENT_OPERATIONS = {
     "getBracket": Operation(SIGNED_IN, path=LIVE),
     "getTournamentSchedule": Operation(SIGNED_IN, path=LIVE),
     "getRoundRobinStandings": Operation(SIGNED_IN, path={"tournament_id": "round_robin_id"}),
-    "getTournamentMatch": Operation(SIGNED_IN),
     "createTournament": Operation(ACTIVE, build_tournament_body(startsAt="$future_time")),
     "registerForTournament": Operation(ACTIVE, owner="organizer"),
     "withdrawEntry": Operation(OWNER),

@@ -18,6 +18,13 @@ def test_recent_opponents_precede_followed_players(client, user, opponent):
     assert list_opponent_names(client, user) == ["Tom Reyes", "Ivan Orlov", "Ana Petrov"]
 
 
+def test_repeated_opponent_is_listed_once_by_the_latest_match(client, user, opponent):
+    for player in (opponent, create_user("Ana Petrov"), opponent):
+        create_confirmed_match(user, player)
+
+    assert list_opponent_names(client, user) == ["Tom Reyes", "Ana Petrov"]
+
+
 def test_blocked_opponent_is_omitted(client, user, opponent):
     create_confirmed_match(user, opponent)
     create_block(opponent, user)

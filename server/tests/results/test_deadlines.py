@@ -94,6 +94,18 @@ def test_email_uses_the_language_of_the_recipient(run_jobs_after, services, user
     assert "Пул: ваше поражение 3:5" in services.mail_sender.messages[0].body
 
 
+def test_email_names_a_deleted_reporter_in_that_language(
+    run_jobs_after, client, services, user, opponent
+):
+    opponent.language = Language.RU
+    create_pending_match(user, opponent)
+    client.post("/me/deletion", user=user)
+
+    run_jobs_after(hours=24)
+
+    assert "Удалённый игрок" in services.mail_sender.messages[0].subject
+
+
 def test_opened_result_is_not_emailed(run_jobs_after, client, services, user, opponent):
     client.get(f"/matches/{create_pending_match(user, opponent).id}", user=opponent)
 

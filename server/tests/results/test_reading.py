@@ -5,7 +5,6 @@ from cueline.rules.game_types import GameType
 from tests.clubs.factories import create_club
 from tests.database import count_request_queries
 from tests.factories import create_user, create_users
-from tests.players.factories import create_block
 from tests.results.factories import (
     create_confirmed_match,
     create_confirmed_matches,
@@ -22,11 +21,6 @@ def list_match_ids(client, user, **query):
 def get_stakes(client, user, opponent):
     query = {"opponentId": opponent.id, "gameType": "pool"}
     return client.get("/matches/stakes", user=user, query_string=query).json
-
-
-def list_opponent_names(client, user):
-    items = client.get("/matches/opponents", user=user).json["items"]
-    return [item["player"]["displayName"] for item in items]
 
 
 def test_history_pages_cover_both_sides_newest_first(client, user, opponent):
@@ -118,17 +112,3 @@ def test_head_to_head_counts_confirmed_matches_of_the_game_type(client, user, op
     create_pending_match(user, opponent)
 
     assert get_stakes(client, user, opponent)["headToHead"] == {"wins": 2, "losses": 1}
-
-
-def test_recent_opponents_are_listed_once_most_recent_first(client, user, opponent):
-    for player in (opponent, create_user("Ana Petrov"), opponent):
-        create_pending_match(user, player)
-
-    assert list_opponent_names(client, user) == ["Tom Reyes", "Ana Petrov"]
-
-
-def test_recent_opponents_omit_blocked_players(client, user, opponent):
-    create_confirmed_match(user, opponent)
-    create_block(opponent, user)
-
-    assert list_opponent_names(client, user) == []
