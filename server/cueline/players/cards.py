@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, bindparam, exists, select
+from sqlalchemy import Select, bindparam, exists, select
 from sqlalchemy.orm import load_only
 from sqlalchemy.sql.selectable import LateralFromClause
 
@@ -39,17 +39,16 @@ def select_other_player_ids(viewer: User) -> Select[UUID]:
     )
 
 
-def select_player_ratings(
-    game_types: Sequence[GameType], *conditions: ColumnElement[bool]
-) -> LateralFromClause:
-    """Select the ratings of each `User` row of the enclosing statement.
+@cache
+def select_player_rating(game_type: GameType) -> LateralFromClause:
+    """Select the rating of each `User` row of the enclosing statement.
 
     The limit removes no row. It makes PostgreSQL look ratings up by key instead of scanning all.
     """
     return (
-        select(Rating.game_type, Rating.value, Rating.rated_matches)
-        .where(Rating.user_id == User.id, Rating.game_type.in_(game_types), *conditions)
-        .limit(len(game_types))
+        select(Rating.value, Rating.rated_matches)
+        .where(Rating.user_id == User.id, Rating.game_type == game_type)
+        .limit(1)
         .lateral()
     )
 

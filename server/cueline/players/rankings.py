@@ -6,17 +6,28 @@ from enum import StrEnum
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import Integer, Select, Subquery, bindparam, func, select, true
+from sqlalchemy import (
+    ColumnElement,
+    Integer,
+    Select,
+    Subquery,
+    and_,
+    any_,
+    bindparam,
+    case,
+    func,
+    select,
+)
 from sqlalchemy.orm import Bundle
 
 from cueline.accounts.blocks import select_hidden_user_ids
 from cueline.accounts.cities import select_region_city_ids
 from cueline.accounts.models import City, User, UserStatus
-from cueline.core.database import db
+from cueline.core.database import build_id_condition, db
 from cueline.core.pagination import Page, fetch_page
-from cueline.players.cards import PlayerCard, fetch_player_cards, select_player_ratings
+from cueline.players.cards import PlayerCard, fetch_player_cards
 from cueline.ratings.models import Rating
-from cueline.ratings.service import build_initial_rating
+from cueline.ratings.service import CurrentRating, list_ratings
 from cueline.rules.game_types import GameType
 
 REQUIRED_MATCH_COUNT = 5
@@ -41,7 +52,7 @@ class RankingStanding:
     area_name: str
     ranked_player_count: int
     position: int | None
-    rating: Rating
+    rating: CurrentRating
     required_match_count: int = REQUIRED_MATCH_COUNT
     required_opponent_count: int = REQUIRED_OPPONENT_COUNT
 
@@ -52,24 +63,26 @@ def list_scope_city_ids(city: City, scope: RankingScope) -> Sequence[UUID]:
     return db.session.scalars(select_region_city_ids(city)).all()
 
 
-@cache
-def select_positions(*game_types: GameType) -> Subquery:
-    """Select each ranked player's position per game type in the bound `city_ids`.
-
-    Equal ratings share a position.
-    """
-    rating = select_player_ratings(
-        game_types,
+def build_ranked_condition() -> ColumnElement[bool]:
+    """Match the ratings that are ranked in the bound `city_ids`."""
+    user_ids = select(User.id).where(
+        build_id_condition(User.city_id, "city_ids"), User.status == UserStatus.ACTIVE
+    )
+    return and_(
+        # An array takes one pass over the index, at half the cost of a join.
+        Rating.user_id == any_(func.array(user_ids.scalar_subquery())),
         Rating.rated_matches >= REQUIRED_MATCH_COUNT,
         Rating.rated_opponent_count >= REQUIRED_OPPONENT_COUNT,
     )
-    position = func.rank(type_=Integer).over(
-        partition_by=rating.c.game_type, order_by=rating.c.value.desc()
-    )
+
+
+@cache
+def select_positions(game_type: GameType) -> Subquery:
+    """Select each ranked player's position. Equal ratings share a position."""
+    position = func.rank(type_=Integer).over(order_by=Rating.value.desc())
     return (
-        select(User.id.label("user_id"), rating.c.game_type, position.label("position"))
-        .join_from(User, rating, true())
-        .where(User.city_id.in_(bindparam("city_ids")), User.status == UserStatus.ACTIVE)
+        select(Rating.user_id, position.label("position"))
+        .where(build_ranked_condition(), Rating.game_type == game_type)
         .subquery()
     )
 
@@ -101,24 +114,33 @@ def get_standing(user: User, game_type: GameType, scope: RankingScope) -> Rankin
         select(func.count(), own_position), {"city_ids": list_scope_city_ids(user.city, scope)}
     ).one()
     region_name = user.city.region if scope is RankingScope.REGION else None
-    rating = db.session.get(Rating, (user.id, game_type))
     return RankingStanding(
         area_name=region_name or user.city.name,
         ranked_player_count=ranked_player_count,
         position=position,
-        rating=rating or build_initial_rating(user.id, game_type),
+        rating=next(rating for rating in list_ratings(user.id) if rating.game_type is game_type),
     )
 
 
 @cache
 def select_own_positions() -> Select[GameType, int]:
-    position = select_positions(*GameType).c
-    return select(position.game_type, position.position).where(
-        position.user_id == bindparam("user_id")
+    """Count the ratings above the user's, which spares sorting the city in every game type."""
+    own_value = case(
+        *(
+            (Rating.game_type == game_type, bindparam(game_type.value, type_=Integer))
+            for game_type in GameType
+        )
+    )
+    return (
+        select(Rating.game_type, func.count().filter(Rating.value > own_value) + 1)
+        .where(build_ranked_condition(), Rating.value >= own_value)
+        .group_by(Rating.game_type)
+        .having(func.bool_or(Rating.user_id == bindparam("user_id")))
     )
 
 
 def get_city_positions(user: User) -> dict[GameType, int]:
     """Return the user's position in their city for each game type in which they are ranked."""
-    parameters = {"city_ids": [user.city_id], "user_id": user.id}
+    own_values = {rating.game_type.value: rating.value for rating in list_ratings(user.id)}
+    parameters = {"city_ids": [user.city_id], "user_id": user.id, **own_values}
     return dict(db.session.execute(select_own_positions(), parameters).all())

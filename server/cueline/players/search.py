@@ -14,7 +14,7 @@ from cueline.players.cards import (
     PlayerCard,
     fetch_player_cards,
     select_other_player_ids,
-    select_player_ratings,
+    select_player_rating,
 )
 from cueline.players.follows import list_followee_ids
 from cueline.ratings.service import get_rating_values
@@ -49,7 +49,7 @@ def search_players(
     if criteria.followed_only:
         statement = statement.where(User.id.in_(list_followee_ids(viewer.id)))
     if (game_type := criteria.similar_rating_in) is not None:
-        rating = select_player_ratings([game_type])
+        rating = select_player_rating(game_type)
         distance = build_rating_distance(viewer, game_type, rating.c.value)
         statement = statement.outerjoin(rating, true()).where(distance <= SIMILAR_RATING_RANGE)
     sort_keys = (
@@ -96,7 +96,7 @@ def build_query_condition(search_text: str) -> ColumnElement[bool]:
 
 def list_suggested_opponents(viewer: User, game_type: GameType) -> Sequence[PlayerCard]:
     """Return the closest ratings nearby: the city before its region, players of the game first."""
-    rating = select_player_ratings([game_type])
+    rating = select_player_rating(game_type)
     statement = (
         select_other_player_ids(viewer)
         .outerjoin(rating, true())
