@@ -15,7 +15,7 @@ function RestrictedScreen() {
         title={translateMessage('moderation.restricted.title')}
         message={translateMessage('moderation.restricted.message')}
         action={{
-          label: translateMessage('moderation.restricted.action'),
+          label: translateMessage('common.loadError.goHome'),
           onPress: () =>
             navigation.navigate('Tabs', {screen: 'Home'}, {pop: true}),
         }}

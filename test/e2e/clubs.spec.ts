@@ -115,9 +115,7 @@ test('the club picker searches the cached clubs offline', async ({
   await page.getByRole('radio', {name: /Alpha Hall/}).waitFor();
   await goOffline(page);
 
-  await page
-    .getByRole('searchbox', {name: 'Search by club or city'})
-    .fill('cafe');
+  await page.getByRole('searchbox', {name: 'Club or city'}).fill('cafe');
 
   await expect(page.getByRole('dialog').getByRole('radio')).toHaveText([
     /No club/,

@@ -2,7 +2,12 @@ import type {Page} from '@playwright/test';
 
 import type {CaseKind, ModerationAction, ModerationQueue} from '@/data/api';
 
-import {defineShots, type Shot, type TestUser} from '../harness';
+import {
+  buildStateShots,
+  defineShots,
+  type Shot,
+  type TestUser,
+} from '../harness';
 
 async function findCase(user: TestUser, kind: CaseKind, index = 0) {
   const queue = await user.api.get<ModerationQueue>(
@@ -78,13 +83,13 @@ async function selectMatches({page, messages}) {
 }
 
 const queue = {user: 'max', path: '/moderation'};
+const cities = {user: 'max', path: '/moderation/cities'};
+const auditLog = {user: 'max', path: '/moderation/audit-log'};
 const record = {user: 'max', path: getRecordPath};
 
 defineShots('moderation', {
   queue,
-  'queue-loading': {...queue, state: 'loading'},
-  'queue-error': {...queue, state: 'error'},
-  'queue-offline': {...queue, state: 'offline'},
+  ...buildStateShots('queue', queue),
   restricted: {path: '/moderation'},
   dispute: buildCaseShot('dispute'),
   'match-report': buildCaseShot('report'),
@@ -94,7 +99,7 @@ defineShots('moderation', {
   club: buildCaseShot('club'),
   league: buildCaseShot('league'),
   tournament: buildCaseShot('tournament'),
-  'case-loading': {...buildCaseShot('dispute'), state: 'loading'},
+  ...buildStateShots('case', buildCaseShot('dispute')),
   'case-gone': {user: 'max', path: '/moderation/cases/unknown?kind=club'},
   'decision-menu': buildDecisionShot('dispute'),
   'decision-void': buildDecisionShot('report', 'void_match'),
@@ -102,6 +107,7 @@ defineShots('moderation', {
   'decision-warn': buildDecisionShot('report', 'warn', 1),
   'decision-reassign': buildDecisionShot('league', 'reassign_event'),
   record,
+  ...buildStateShots('record', record),
   'record-selection': {...record, prepare: selectMatches},
   'record-void': {
     ...record,
@@ -114,10 +120,12 @@ defineShots('moderation', {
     },
   },
   match: {user: 'max', path: getMatchPath, isFullHeight: true},
-  cities: {user: 'max', path: '/moderation/cities'},
+  cities,
+  ...buildStateShots('cities', cities),
   'city-edit': buildCityShot('edit_city'),
   'city-merge': buildCityShot('merge_city'),
-  'audit-log': {user: 'max', path: '/moderation/audit-log'},
+  'audit-log': auditLog,
+  ...buildStateShots('audit-log', auditLog),
 });
 
 defineShots('reputation', {
@@ -125,4 +133,6 @@ defineShots('reputation', {
   penalized: {user: 'marcus', path: '/reputation', isFullHeight: true},
   suspended: {user: 'sam', path: '/reputation', isFullHeight: true},
   loading: {path: '/reputation', state: 'loading'},
+  error: {path: '/reputation', state: 'error'},
+  offline: {path: '/reputation', state: 'offline'},
 });

@@ -5,7 +5,7 @@ import type {MatchSide} from '@/utils/matchSides';
 
 import {AnimatedNumber} from '../AnimatedNumber';
 import {Avatar} from '../Avatar';
-import {CenteredName} from '../CenteredName';
+import {FittedName} from '../FittedName';
 import {Icon} from '../Icon';
 import {RatingDelta} from '../RatingDelta';
 import {Row} from '../Row';
@@ -38,7 +38,7 @@ export function PlayerColumn({side, isWinner, onPress}: PlayerColumnProps) {
           </View>
         )}
       </View>
-      <CenteredName name={player.displayName} />
+      <FittedName align="center" name={player.displayName} />
       {ratingBefore !== null &&
         ratingAfter !== null &&
         ratingDelta !== null && (

@@ -5,7 +5,7 @@ import {FIXED_WIDTH_FONT_SCALE, useTheme} from '@/theme';
 
 import {Avatar, type AvatarPlayer} from '../Avatar';
 import {Card} from '../Card';
-import {CenteredName} from '../CenteredName';
+import {FittedName} from '../FittedName';
 import {Icon} from '../Icon';
 import {Text} from '../Text';
 import {Touchable} from '../Touchable';
@@ -58,7 +58,8 @@ export function PlayerPanel({
   const identity = (
     <>
       <Avatar player={player} size={44} />
-      <CenteredName
+      <FittedName
+        align="center"
         name={name}
         tone={player === null && onPressPlayer ? 'link' : 'text'}
         style={styles.name}

@@ -1,6 +1,6 @@
 export const clubs = {
   title: 'Clubs',
-  search: 'Search by club or city',
+  search: 'Club or city',
   nearYou: 'Near you',
   inCity: 'In {{city}}',
   searchResults: 'Search results',

@@ -2,7 +2,6 @@ export const moderation = {
   restricted: {
     title: 'Moderators only',
     message: 'To flag a problem, use Report on the player or the match.',
-    action: 'Go to Home',
   },
   kinds: {
     dispute: {name: 'Dispute', filter: 'Disputes'},

@@ -5,7 +5,6 @@ export const moderation: Translation<typeof source> = {
   restricted: {
     title: 'Только для модераторов',
     message: 'Чтобы сообщить о проблеме, пожалуйтесь на игрока или матч.',
-    action: 'На главную',
   },
   kinds: {
     dispute: {name: 'Спор', filter: 'Споры'},

@@ -1,8 +1,8 @@
 import {Avatar} from '@/components/Avatar';
 import {Card} from '@/components/Card';
-import {CenteredName} from '@/components/CenteredName';
 import {Column} from '@/components/Column';
 import {Divider} from '@/components/Divider';
+import {FittedName} from '@/components/FittedName';
 import {GameBall} from '@/components/GameBall';
 import {Row} from '@/components/Row';
 import {Tag} from '@/components/Tag';
@@ -19,7 +19,7 @@ function PlayerSide({player, name}: {player: PlayerSummary; name: string}) {
   return (
     <Column align="center" gap="sm">
       <Avatar player={player} size={64} />
-      <CenteredName name={name} variant="smallStrong" />
+      <FittedName align="center" name={name} variant="smallStrong" />
     </Column>
   );
 }

@@ -1,8 +1,8 @@
 import {useWindowDimensions, View} from 'react-native';
 
 import {Avatar, type AvatarPlayer} from '@/components/Avatar';
-import {CenteredName} from '@/components/CenteredName';
 import {Column} from '@/components/Column';
+import {FittedName} from '@/components/FittedName';
 import {Tag} from '@/components/Tag';
 import {Text} from '@/components/Text';
 import {Touchable} from '@/components/Touchable';
@@ -72,7 +72,8 @@ export function ScorePanel({
       ]}>
       <Column gap="xs" align="center" style={styles.identity}>
         {!isCompact && <Avatar player={player} size={hasClock ? 44 : 72} />}
-        <CenteredName
+        <FittedName
+          align="center"
           name={player.displayName}
           variant="heading"
           numberOfLines={1}

@@ -1,6 +1,7 @@
 import {Avatar} from '@/components/Avatar';
 import {Banner} from '@/components/Banner';
 import {Column} from '@/components/Column';
+import {FittedName} from '@/components/FittedName';
 import {ListGroup} from '@/components/ListGroup';
 import {ListRow} from '@/components/ListRow';
 import {Row} from '@/components/Row';
@@ -20,13 +21,12 @@ export function IdentitySection({player, viewModel}: ProfileSectionProps) {
         <Avatar player={player} size={80} />
         <Column isFlexible gap="xs">
           <Column>
-            <Text
+            <FittedName
               role="heading"
               aria-level={2}
               variant="title"
-              maxFontSizeMultiplier={1.5}>
-              {player.displayName}
-            </Text>
+              name={player.displayName}
+            />
             <Text variant="small" tone="mutedText">
               {translateMessage('players.profile.joined', {
                 city: player.cityName,

@@ -2,6 +2,7 @@ import {Avatar} from '@/components/Avatar';
 import {Card} from '@/components/Card';
 import {Column} from '@/components/Column';
 import {Divider} from '@/components/Divider';
+import {FittedName} from '@/components/FittedName';
 import {GameBall} from '@/components/GameBall';
 import {Icon} from '@/components/Icon';
 import {Row} from '@/components/Row';
@@ -10,6 +11,7 @@ import {Text} from '@/components/Text';
 import type {Account, HomeRating} from '@/data/api';
 import {formatMonthAndYear, translateMessage} from '@/i18n';
 import {FIXED_WIDTH_FONT_SCALE} from '@/theme';
+import {useIsNarrow} from '@/utils/useIsNarrow';
 
 interface AccountCardProps {
   account: Account;
@@ -40,15 +42,16 @@ function RatingColumn({rating}: {rating: HomeRating}) {
 }
 
 export function AccountCard({account, ratings, onPress}: AccountCardProps) {
+  const isNarrow = useIsNarrow();
   return (
     <Card
       isGlowing
       accessibilityLabel={`${account.displayName}. ${translateMessage('profile.viewPublic')}`}
       onPress={onPress}>
-      <Row gap="lg">
-        <Avatar player={account} size={68} />
+      <Row>
+        <Avatar player={account} size={isNarrow ? 48 : 68} />
         <Column isFlexible gap="xs">
-          <Text variant="title">{account.displayName}</Text>
+          <FittedName name={account.displayName} variant="title" />
           <Text variant="small" tone="mutedText">
             {translateMessage('players.profile.joined', {
               city: account.city.name,

@@ -23,12 +23,19 @@ export function ProfileScene() {
       title={translateMessage('tabs.Profile')}
       onRefresh={refreshAccount}
       actions={
-        <IconButton
-          requiresWriteAccess
-          icon="pencil-outline"
-          label={translateMessage('profile.edit')}
-          onPress={() => openScene('EditProfile')}
-        />
+        <>
+          <IconButton
+            requiresWriteAccess
+            icon="pencil-outline"
+            label={translateMessage('profile.edit')}
+            onPress={() => openScene('EditProfile')}
+          />
+          <IconButton
+            icon="cog-outline"
+            label={translateMessage('profile.settings')}
+            onPress={() => openScene('Settings')}
+          />
+        </>
       }>
       <AccountCard
         account={account}
@@ -85,14 +92,6 @@ export function ProfileScene() {
             onPress={() => openScene('ModerationQueue')}
           />
         )}
-      </ListGroup>
-
-      <ListGroup>
-        <ListRow
-          icon="cog-outline"
-          title={translateMessage('profile.settings')}
-          onPress={() => openScene('Settings')}
-        />
       </ListGroup>
     </Screen>
   );

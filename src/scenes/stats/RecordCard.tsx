@@ -6,6 +6,7 @@ import {Row} from '@/components/Row';
 import {Text} from '@/components/Text';
 import type {Stats} from '@/data/api';
 import {formatPercent, translateMessage} from '@/i18n';
+import {FIXED_WIDTH_FONT_SCALE} from '@/theme';
 
 import {useStyles} from './styles';
 
@@ -49,15 +50,22 @@ export function RecordCard({stats}: {stats: Stats}) {
   return (
     <Card>
       <Row isWrapping gap="sm" justify="space-between">
-        <Text variant="bodyStrong" tone="positive">
+        <Text
+          variant="bodyStrong"
+          maxFontSizeMultiplier={FIXED_WIDTH_FONT_SCALE}
+          tone="positive">
           {translateMessage('stats.wins', {count: wins})}
         </Text>
         <Text
           variant="bodyStrong"
+          maxFontSizeMultiplier={FIXED_WIDTH_FONT_SCALE}
           accessibilityLabel={translateMessage('stats.winRate', {percent})}>
           {percent}
         </Text>
-        <Text variant="bodyStrong" tone="negative">
+        <Text
+          variant="bodyStrong"
+          maxFontSizeMultiplier={FIXED_WIDTH_FONT_SCALE}
+          tone="negative">
           {translateMessage('stats.losses', {count: losses})}
         </Text>
       </Row>
