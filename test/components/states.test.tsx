@@ -62,6 +62,12 @@ describe('QueryBoundary', () => {
 
     expect(screen.queryByText('Cached')).toBeNull();
   });
+
+  test('offers the Home tab when the resource is unavailable', () => {
+    renderBoundary(createFailure(404));
+
+    expect(screen.getByRole('button', {name: 'Go to Home'})).toBeOnTheScreen();
+  });
 });
 
 describe('PagedList', () => {
