@@ -40,6 +40,23 @@ def test_sign_up_returns_a_working_access_token(client, request_code):
     assert response.json["displayName"] == "Nina Clarke"
 
 
+@pytest.mark.parametrize(
+    "field",
+    [
+        {"birthDate": "0001-01-01"},
+        {"birthDate": "9999-12-31"},
+        {"displayName": "a\0b"},
+        {"city": "a\0b"},
+        {"region": "a\0b"},
+        {"country": "a\0"},
+        {"timeZone": "a\0b"},
+        {"timeZone": "Europe"},
+    ],
+)
+def test_sign_up_with_an_extreme_value_is_no_server_error(client, request_code, field):
+    assert verify_code(client, request_code(), **PROFILE | field).status_code < 500
+
+
 def test_email_case_and_padding_reach_the_same_account(client, request_code, user):
     typed_email = f"  {user.email.upper()} "
 

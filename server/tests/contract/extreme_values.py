@@ -25,9 +25,13 @@ def get_body_field_schemas(operation):
 
 
 def iterate_extreme_inputs(operation, valid_input):
-    """Yield copies of `valid_input` in which one query parameter or body field is extreme."""
+    """Yield copies of `valid_input` in which one parameter or body field is extreme."""
+    path_item = operation.schema.raw_schema["paths"][operation.path]
     parameters = operation.definition.raw.get("parameters", [])
     field_schemas_by_location = {
+        "path_parameters": {
+            item["name"]: item["schema"] for item in path_item.get("parameters", [])
+        },
         "query": {item["name"]: item["schema"] for item in parameters if item["in"] == "query"},
         "body": get_body_field_schemas(operation),
     }

@@ -21,7 +21,7 @@ from tests.players.factories import create_follow
 from tests.results import factories as results
 from tests.tournaments import factories as tournaments
 
-VARIANTS = range(3)
+VARIANT_COUNT = 4
 
 
 @dataclass(frozen=True)
@@ -31,6 +31,9 @@ class Scenario:
     moderator_headers: dict[str, str]
     values_by_name: dict[str, list]
     """Stored ids and usable values. Those at one index, called a variant, fit together."""
+
+    def list_variants(self, value):
+        return [self.replace_values(value, variant) for variant in range(VARIANT_COUNT)]
 
     def replace_values(self, value, variant, name=""):
         """Return the JSON `value` with the scenario's values in place of generated ones."""
@@ -59,7 +62,9 @@ def create_scenario(client):
         results.create_pending_match(opponent, user, league_season_id=seasons[0].id),
         results.create_confirmed_match(user, opponent),
         results.create_disputed_match(user, opponent),
+        results.create_confirmed_match(rival, opponent),
     ]
+    results.void_matches(matches[-1])
     entrants = [user, opponent, rival, "Guest"]
     open_tournament = tournaments.create_tournament(user, entrants)
     live_tournament = tournaments.create_live_tournament(user, entrants, format=tournaments.DOUBLE)
@@ -74,14 +79,16 @@ def create_scenario(client):
     ]
     rows_by_names = {
         "caseId": [rival, create_club("New Hall", suggested_by=user), matches[2]],
-        "cityId targetCityId": [user.city, visitor.city],
+        "cityId": [user.city, visitor.city],
+        "targetCityId": [visitor.city],
+        "opponentId toId": [create_user("Ada Frost"), opponent],
         "clubId": [create_club()],
         "entryId winnerEntryId": [tournament.entries[0] for tournament in events],
         "eventId": [live_tournament, running_league.leagues[0]],
         "inviteId": [create_invite(opponent, user), create_invite(user, rival)],
         "leagueId": [season.league for season in seasons],
         "matchId": matches,
-        "opponentId playerId playerAId targetId toId": [opponent, visitor, user],
+        "playerId playerAId targetId": [opponent, visitor, user],
         "playerBId": [rival],
         "reportId": [create_user_report(user, rival)],
         "scheduledMatchId": [results.create_scheduled_match(user, opponent)],
@@ -105,6 +112,8 @@ def build_values_by_name(rows_by_names):
         "startDate": [now.date().isoformat()],
         "endDate": [(now + timedelta(days=60)).date().isoformat()],
         "framesA framesWon": [5],
+        "bracket": ["winners"],
+        "round": [1],
         "framesB framesLost": [3],
         "reason": [MODERATOR_REASON],
         "timeZone": ["Europe/London"],
