@@ -22,6 +22,12 @@ const stackScenes = Object.entries(STACK_SCENES) as [
 
 const DOCUMENT_TITLE = {formatter: () => 'Cueline'};
 
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // From iOS 26, any rightward drag would go back, also on the rating chart and the bracket.
+  fullScreenGestureEnabled: false,
+};
+
 export function RootNavigator() {
   const isSignedIn = useSessionStatus() === 'signedIn';
   const linking = useSessionLinking(isSignedIn);
@@ -34,7 +40,7 @@ export function RootNavigator() {
       <Stack.Navigator
         // Continues to a link that launched the app while signed out.
         UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
-        screenOptions={{headerShown: false}}>
+        screenOptions={SCREEN_OPTIONS}>
         {isSignedIn ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />

@@ -20,10 +20,9 @@ export function TabNavigator() {
       tabBar={renderTabBar}
       screenLayout={renderSceneLayout}
       screenOptions={{headerShown: false}}>
-      {TABS.map(({name}) => {
-        const scene = TAB_SCENES[name];
-        return scene && <Tab.Screen key={name} name={name} component={scene} />;
-      })}
+      {TABS.map(({name}) => (
+        <Tab.Screen key={name} name={name} component={TAB_SCENES[name]} />
+      ))}
     </Tab.Navigator>
   );
 }

@@ -42,7 +42,7 @@ import {TournamentsScene} from '@/scenes/tournaments';
 import {requireModerator} from './requireModerator';
 import type {SceneParamList, SceneProps, TabParamList} from './types';
 
-export const TAB_SCENES: {[Name in keyof TabParamList]?: ComponentType} = {
+export const TAB_SCENES: {[Name in keyof TabParamList]: ComponentType} = {
   Home: HomeScene,
   Leagues: LeaguesScene,
   Tournaments: TournamentsScene,
@@ -51,7 +51,7 @@ export const TAB_SCENES: {[Name in keyof TabParamList]?: ComponentType} = {
 };
 
 export const STACK_SCENES: {
-  [Name in keyof SceneParamList]?: ComponentType<SceneProps<Name>>;
+  [Name in keyof SceneParamList]: ComponentType<SceneProps<Name>>;
 } = {
   Stats: StatsScene,
   Achievements: AchievementsScene,

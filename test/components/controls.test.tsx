@@ -6,6 +6,7 @@ import {DateTimeField} from '@/components/DateTimeField';
 import {IconButton} from '@/components/IconButton';
 import {PlayerPanel} from '@/components/PlayerPanel';
 import {ReasonSheet} from '@/components/ReasonSheet';
+import {Sheet} from '@/components/Sheet';
 import {Stepper} from '@/components/Stepper';
 
 import {createFakeServices} from '../fakes/createFakeServices';
@@ -104,6 +105,27 @@ test('DateTimeField keeps its value when the picker is dismissed', async () => {
   expect(handler).not.toHaveBeenCalled();
 });
 
+test('DateTimeField drops a minimum that is after its maximum', async () => {
+  const services = createFakeServices();
+  renderComponent(
+    <DateTimeField
+      mode="date"
+      label="Start"
+      value={null}
+      minimumDate={new Date(2027, 0, 2)}
+      maximumDate={new Date(2027, 0, 1)}
+      onChange={handler}
+    />,
+    {services},
+  );
+
+  await act(async () => fireEvent.press(getButton(/Start/)));
+
+  expect(services.dateTimePicker.pickDateTime).toHaveBeenCalledWith(
+    expect.objectContaining({minimumDate: undefined}),
+  );
+});
+
 describe('CityField', () => {
   const leeds = {
     id: '1',
@@ -130,6 +152,17 @@ describe('CityField', () => {
 
     expect(screen.getByLabelText('Region (optional)')).toBeOnTheScreen();
   });
+});
+
+test('a Sheet that replaces another is presented after the dismissal', async () => {
+  const {rerender} = renderComponent(
+    <Sheet isVisible key="menu" title="Menu" onClose={handler} />,
+  );
+
+  rerender(<Sheet isVisible key="removal" title="Remove?" onClose={handler} />);
+
+  expect(screen.queryByText('Remove?')).toBeNull();
+  expect(await screen.findByText('Remove?')).toBeOnTheScreen();
 });
 
 describe('ReasonSheet', () => {

@@ -2,6 +2,7 @@ import type {IconName} from '../Icon';
 import {ListGroup} from '../ListGroup';
 import {ListRow} from '../ListRow';
 import {Sheet, type SheetProps} from '../Sheet';
+import {MODAL_DISMISS_DELAY_MS} from '../Sheet/useIsPresentable';
 import type {AvailabilityProps} from '../Touchable';
 
 export interface SheetAction extends AvailabilityProps {
@@ -15,9 +16,6 @@ export interface SheetAction extends AvailabilityProps {
 interface ActionSheetProps extends SheetProps {
   actions: readonly SheetAction[];
 }
-
-// iOS drops a modal, such as a picker, that is presented while another is dismissed.
-const MODAL_DISMISS_DELAY_MS = 100;
 
 /** Closes itself, then runs the chosen action. */
 export function ActionSheet({actions, children, ...sheet}: ActionSheetProps) {

@@ -42,12 +42,15 @@ export function DateTimeField({
   );
 
   async function openPicker() {
+    // The native picker throws on an empty range, which bounds from two time zones can form.
+    const isRangeEmpty =
+      minimumDate && maximumDate && minimumDate > maximumDate;
     Keyboard.dismiss();
     const pickedDate = await dateTimePicker.pickDateTime({
       mode,
       title: label,
       value: value ?? initialDate ?? new Date(),
-      minimumDate,
+      minimumDate: isRangeEmpty ? undefined : minimumDate,
       maximumDate,
     });
     if (pickedDate) {

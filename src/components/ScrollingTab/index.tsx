@@ -17,6 +17,7 @@ export function ScrollingTab({children, onRefresh}: ScrollingTabProps) {
     <View style={styles.frame}>
       <ScrollView
         tabIndex={0}
+        keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         contentContainerStyle={styles.content}>
         {children}

@@ -18,6 +18,8 @@ import {
   InertBackdrop,
 } from './sheetParts';
 import {useStyles} from './styles';
+import {useIsCovered} from './useIsCovered';
+import {useIsPresentable} from './useIsPresentable';
 
 export interface SheetProps {
   isVisible: boolean;
@@ -40,12 +42,16 @@ function OpenSheet({
 }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // A modal would stay above a screen that a notification or a link opens.
+  const isCovered = useIsCovered();
+  const isPresentable = useIsPresentable();
 
   // A modal covers the root toast host, so it has its own and hands back on closing.
   useEffect(() => resumeLatestToast, []);
 
   return (
     <Modal
+      visible={isPresentable && !isCovered}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

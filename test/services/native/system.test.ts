@@ -1,12 +1,20 @@
 import NetInfo from '@react-native-community/netinfo';
+import NativeKeepAwake from '@sayem314/react-native-keep-awake/NativeKCKeepAwake';
 import {Appearance} from 'react-native';
 
-import {createNetworkStatus, systemSettings} from '@/services/native/system';
+import {
+  createNetworkStatus,
+  keepAwake,
+  systemSettings,
+} from '@/services/native/system';
 
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
-jest.mock('@sayem314/react-native-keep-awake', () => ({}));
+jest.mock('@sayem314/react-native-keep-awake/NativeKCKeepAwake', () => ({
+  __esModule: true,
+  default: {activate: jest.fn(), deactivate: jest.fn()},
+}));
 
 test.each([
   [true, true],
@@ -34,3 +42,12 @@ test.each([
 
   expect(Appearance.setColorScheme).toHaveBeenCalledWith(expectedAppearance);
 });
+
+test.each(['activate', 'deactivate'])(
+  'keepAwake.%s calls the native module',
+  methodName => {
+    keepAwake[methodName]();
+
+    expect(NativeKeepAwake[methodName]).toHaveBeenCalledTimes(1);
+  },
+);
