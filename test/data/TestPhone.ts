@@ -1,5 +1,8 @@
 import type {Account} from '@/data/api';
-import {networkChanged} from '@/data/connectivity/connectivitySlice';
+import {
+  networkChanged,
+  socketConnected,
+} from '@/data/connectivity/connectivitySlice';
 import {submitMatch} from '@/data/offlineQueue/queueSending';
 import {startSession} from '@/data/session/sessionThunks';
 import {type AppStore, createAppStore} from '@/data/store/createAppStore';
@@ -67,11 +70,14 @@ export class TestPhone {
   }
 
   /** Stops the app without a final write, then starts it from the stored state. */
-  async restart() {
+  async restart({hasSocket = true} = {}) {
     this.appStore?.stopListeners();
     jest.clearAllTimers();
     this.appStore = createAppStore(this.services, this.server.httpClient);
     await this.appStore.restoreState();
+    if (hasSocket) {
+      this.dispatch(socketConnected());
+    }
     await advanceTime();
   }
 
@@ -80,6 +86,7 @@ export class TestPhone {
     await this.dispatch(
       startSession({account, ...this.server.issueTokens(accountId)}),
     );
+    this.dispatch(socketConnected());
     await advanceTime();
   }
 

@@ -1,5 +1,6 @@
 import {api} from '@/data/api';
 import {invalidateTags} from '@/data/api/tags';
+import {socketConnected} from '@/data/connectivity/connectivitySlice';
 import {RECENT_MATCHES_ARG} from '@/data/matches/matchQueries';
 import {MAX_CACHE_BYTES} from '@/data/offline/cacheSnapshot';
 import {signOut} from '@/data/session/sessionThunks';
@@ -135,6 +136,25 @@ test('restored data is refetched', async () => {
   phone.server.handlers['GET /home'] = () => [200, {owner: 'changed'}];
 
   await phone.restart();
+
+  expect(selectHome().data).toEqual({owner: 'changed'});
+});
+
+test('a launch sends each prefetch request once', async () => {
+  phone.server.requests.length = 0;
+  await phone.restart({hasSocket: false});
+
+  phone.dispatch(socketConnected());
+  await advanceTime(HOUR_MS);
+
+  expect(phone.server.listRequests('GET /home')).toHaveLength(1);
+});
+
+test('restored data is refetched although the socket never connects', async () => {
+  phone.server.handlers['GET /home'] = () => [200, {owner: 'changed'}];
+  await phone.restart({hasSocket: false});
+
+  await advanceTime(2 * WRITE_DELAY_MS);
 
   expect(selectHome().data).toEqual({owner: 'changed'});
 });

@@ -12,6 +12,7 @@ import {
   networkChanged,
   probeRequested,
   selectIsOffline,
+  socketConnected,
 } from './connectivitySlice';
 
 const PROBE_TIMEOUT_MS = 5_000;
@@ -46,8 +47,9 @@ export function addConnectivityListeners(
     },
   });
 
+  // Changes made while the socket was not connected are not delivered.
   startListening({
-    matcher: isAnyOf(connectionRestored, appForegrounded),
+    matcher: isAnyOf(connectionRestored, appForegrounded, socketConnected),
     effect(_action, {dispatch}) {
       dispatch(invalidateAllTags());
     },

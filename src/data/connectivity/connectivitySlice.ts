@@ -1,6 +1,7 @@
 import {createAction, createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
 export const probeRequested = createAction('connectivity/probeRequested');
+export const socketConnected = createAction('connectivity/socketConnected');
 export const appForegrounded = createAction('connectivity/appForegrounded');
 
 /** `isOffline` means that the API is unreachable, which includes a Wi-Fi network with no internet. */

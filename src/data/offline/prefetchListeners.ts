@@ -1,12 +1,25 @@
+import {socketConnected} from '../connectivity/connectivitySlice';
 import {selectSignedInAccountId, sessionStarted} from '../session/sessionSlice';
 import type {AppStartListening} from '../store/types';
 import {offlineEndpoints} from './offlineEndpoints';
+
+const SOCKET_TIMEOUT_MS = 1_500;
 
 /** Keeps the prefetched queries subscribed during a session, so that invalidation refetches them. */
 export function addPrefetchListeners(startListening: AppStartListening): void {
   startListening({
     actionCreator: sessionStarted,
-    async effect(_action, {dispatch, condition}) {
+    async effect(
+      _action,
+      {cancelActiveListeners, condition, dispatch, getState},
+    ) {
+      cancelActiveListeners();
+      // The socket's first connection refetches every subscribed query, so subscribe after it.
+      await condition(socketConnected.match, SOCKET_TIMEOUT_MS);
+      if (!selectSignedInAccountId(getState())) {
+        return;
+      }
+
       const subscriptions = offlineEndpoints
         .flatMap(({prefetches}) => prefetches)
         .map(subscribe => dispatch(subscribe));

@@ -1,6 +1,7 @@
 import {type PropsWithChildren, useEffect, useState} from 'react';
 
-import {invalidateAllTags, invalidateTags} from '../api/tags';
+import {invalidateTags} from '../api/tags';
+import {socketConnected} from '../connectivity/connectivitySlice';
 import {useIsOffline} from '../connectivity/useIsOffline';
 import {selectSignedInAccountId} from '../session/sessionSlice';
 import type {StoreDependencies} from '../store/dependencies';
@@ -29,8 +30,7 @@ export function RealtimeProvider({dependencies, children}: Props) {
       return undefined;
     }
     const subscriptions = [
-      // Changes made while the socket was not connected are not delivered.
-      client.addListener('connect', () => dispatch(invalidateAllTags())),
+      client.addListener('connect', () => dispatch(socketConnected())),
       client.addListener<{tags: string[]}>('data:changed', ({tags}) =>
         dispatch(invalidateTags(tags)),
       ),

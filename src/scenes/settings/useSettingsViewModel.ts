@@ -1,22 +1,29 @@
 import {useNavigation} from '@react-navigation/native';
-import dayjs from 'dayjs';
 
-import {useLazyExportAccountDataQuery} from '@/data/api';
+import {api} from '@/data/api';
 import {useAccount} from '@/data/session/hooks';
+import {useAppDispatch} from '@/data/store/hooks';
 import {useAsyncSubmit} from '@/data/useSubmit';
 import {translateMessage} from '@/i18n';
 import {useServices} from '@/services';
+import {formatIsoDate} from '@/utils/isoDates';
 
 export function useSettingsViewModel() {
   const navigation = useNavigation();
   const {shareSheet} = useServices();
-  const [fetchAccountData] = useLazyExportAccountDataQuery();
+  const dispatch = useAppDispatch();
 
   const dataExport = useAsyncSubmit<void, void>(async () => {
-    const accountData = await fetchAccountData().unwrap();
+    // A subscription would download the export again on every return to the foreground.
+    const accountData = await dispatch(
+      api.endpoints.exportAccountData.initiate(undefined, {
+        subscribe: false,
+        forceRefetch: true,
+      }),
+    ).unwrap();
     await shareSheet.shareFile({
       title: translateMessage('settings.privacy.exportTitle'),
-      fileName: `cueline-${dayjs().format('YYYY-MM-DD')}.json`,
+      fileName: `cueline-${formatIsoDate(new Date())}.json`,
       mimeType: 'application/json',
       text: JSON.stringify(accountData, null, 2),
     });
