@@ -2,6 +2,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {Provider} from 'react-redux';
 
+import {invalidateTags} from '@/data/api/tags';
 import type {SceneProps, StackParamList} from '@/navigation/types';
 import {RecordMatchScene} from '@/scenes/recordMatch';
 
@@ -112,6 +113,18 @@ test('a match scheduled for now is suggested and then filled', async () => {
   await pressText(/^Send to/);
 
   expect(listReports()).toMatchObject([{scheduledMatchId: 'tonight'}]);
+});
+
+test('a match that arrives while the form is open does not change its game type', async () => {
+  serveList('/matches', [createMatch('earlier', {gameType: 'pyramid'})]);
+  await openForm();
+
+  serveList('/matches', [createMatch('incoming', {gameType: 'snooker'})]);
+  phone.dispatch(invalidateTags(['matches']));
+  await act(() => advanceTime(100));
+  await pressText(/^Send to/);
+
+  expect(listReports()).toMatchObject([{gameType: 'pyramid'}]);
 });
 
 describe('a league match', () => {

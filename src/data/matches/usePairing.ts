@@ -1,4 +1,5 @@
 import {skipToken} from '@reduxjs/toolkit/query';
+import {useState} from 'react';
 
 import {
   type GameType,
@@ -60,6 +61,16 @@ function usePlayerSummary(
   return cachedPlayer ?? query.currentData;
 }
 
+/** Keeps its first known value, so that a match arriving later cannot change an open form. */
+function useLastGameType(): GameType | undefined {
+  const latestGameType = useRecentMatches().data?.items[0]?.gameType;
+  const [gameType, setGameType] = useState(latestGameType);
+  if (gameType === undefined && latestGameType !== undefined) {
+    setGameType(latestGameType);
+  }
+  return gameType;
+}
+
 /** Resolves the route parameters of Record Match and Live Score. Works offline. */
 export function usePairing(params: PairingParams) {
   const {opponentId, scheduledMatchId, leagueSeasonId, tournamentMatchId} =
@@ -70,14 +81,13 @@ export function usePairing(params: PairingParams) {
   const hasFixedOpponent =
     opponentId !== undefined || fixture?.kind !== 'league';
   const namedOpponent = usePlayerSummary(opponentId);
-  const latestMatch = useRecentMatches().data?.items[0];
+  const lastGameType = useLastGameType();
   const pairing: Pairing = {
     opponent:
       (hasFixedOpponent ? fixture?.opponent : undefined) ??
       namedOpponent ??
       null,
-    gameType:
-      fixture?.gameType ?? params.gameType ?? latestMatch?.gameType ?? 'pool',
+    gameType: fixture?.gameType ?? params.gameType ?? lastGameType ?? 'pool',
     link,
   };
   return {pairing, fixture, fixtures};

@@ -1,17 +1,17 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
 
 import {useGetStatsQuery} from '@/data/api';
 import {useRecentMatches} from '@/data/matches/matchQueries';
+import {useGameTypeChoice} from '@/data/players/useGameTypeChoice';
 import {useAccount} from '@/data/session/hooks';
 import type {GameType} from '@/utils/gameTypes';
 
 const RECENT_MATCH_COUNT = 3;
 
-export function useStatsViewModel(initialGameType: GameType = 'pool') {
+export function useStatsViewModel(initialGameType?: GameType) {
   const navigation = useNavigation();
   const account = useAccount();
-  const [gameType, setGameType] = useState(initialGameType);
+  const [gameType, setGameType] = useGameTypeChoice(initialGameType);
   const query = useGetStatsQuery({gameType});
   const recentMatches = (useRecentMatches().data?.items ?? [])
     .filter(
