@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 
 import {expect, goOffline, test, type TestUser} from '../harness';
+import {createLeague} from './leagueSteps';
 
 async function reportWin(winner: TestUser, loser: TestUser) {
   const id = randomUUID();
@@ -49,6 +50,23 @@ test.describe('Home', () => {
     await expect(
       page.getByRole('button', {name: `${opponent.displayName} Tomorrow`}),
     ).toBeVisible();
+  });
+
+  test('an entrant whose season has not started is not prompted to find a league', async ({
+    createUser,
+    openApp,
+  }) => {
+    const player = await createUser();
+    const league = await createLeague(player);
+    const page = await openApp(player);
+    const prompt = page.getByRole('button', {name: 'Find a league'});
+    await prompt.waitFor();
+
+    await player.api.put(`/leagues/${league.id}/entrants/${player.id}`, {
+      division: 1,
+    });
+
+    await expect(prompt).toBeHidden();
   });
 
   test('a new account is prompted to find a league', async ({

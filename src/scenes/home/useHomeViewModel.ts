@@ -6,6 +6,8 @@ import {
   useGetHomeQuery,
   type Home,
 } from '@/data/api';
+import {usePageItems} from '@/data/api/pagination';
+import {leaguePagesApi} from '@/data/leagues/pagedQueries';
 import {useResultResponse} from '@/data/matches/useResultResponse';
 import {useOfflineQueue} from '@/data/offlineQueue/useOfflineQueue';
 import {useAccount} from '@/data/session/hooks';
@@ -18,7 +20,8 @@ export function useHomeViewModel() {
   const query = useGetHomeQuery();
   const {queuedMatches} = useOfflineQueue();
   // Both are fetched ahead for offline use, so reading them sends no request.
-  const seasons = api.endpoints.listOwnLeagueSeasons.useQueryState().data;
+  const leagueQuery =
+    leaguePagesApi.endpoints.leaguePages.useInfiniteQueryState({});
   const achievements = api.endpoints.listAchievements.useQueryState().data;
   const resultResponse = useResultResponse(query.refetch);
   const acceptance = useSubmit(useAcceptInviteMutation(), {
@@ -31,7 +34,7 @@ export function useHomeViewModel() {
     queuedMatchCount: queuedMatches.length,
     refusedMatchCount: queuedMatches.filter(match => match.refusal).length,
     newAchievements: achievements?.items.filter(({isNew}) => isNew) ?? [],
-    isInLeague: seasons && seasons.items.length > 0,
+    isInLeague: usePageItems(leagueQuery)?.some(({ownRow}) => ownRow !== null),
     resultResponse,
     acceptingInviteId: acceptance.pendingArg?.inviteId,
     acceptInvite: (inviteId: string) => acceptance.submit({inviteId}),
