@@ -3,7 +3,14 @@ import dayjs from 'dayjs';
 
 import type {LeagueSummaryPage} from '@/data/api';
 
-import {expect, goOffline, pickDateTime, test, type TestUser} from '../harness';
+import {
+  expect,
+  getDeviceState,
+  goOffline,
+  pickDateTime,
+  test,
+  type TestUser,
+} from '../harness';
 import {createRunningLeague} from './leagueSteps';
 import {
   addFrames,
@@ -265,4 +272,19 @@ test('an organizer runs three divisions for two seasons through the screens', as
       await expect(getRow(page, '2nd', second)).toBeVisible();
     }
   });
+});
+
+test('a league is shared with a link into the app', async ({
+  createUser,
+  openApp,
+}) => {
+  const league = await createRunningLeague(await createUser(), []);
+  const page = await openApp(await createUser(), `/leagues/${league.id}`);
+
+  await pressButton(page, 'More');
+  await pressButton(page, 'Share league');
+
+  await expect
+    .poll(async () => (await getDeviceState(page)).shares)
+    .toMatchObject([{url: `cueline://leagues/${league.id}`}]);
 });

@@ -10,6 +10,7 @@ export const common = {
   seeAll: 'See all',
   all: 'All',
   more: 'More',
+  shareMessage: '{{name}} on Cueline',
   you: 'You',
   game: 'Game',
   loading: 'Loading',

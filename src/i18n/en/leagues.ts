@@ -80,6 +80,7 @@ export const leagues = {
   menu: {
     recordResult: 'Record result',
     manage: 'Manage league',
+    share: 'Share league',
   },
   join: {
     league: 'Join league',

@@ -1,7 +1,6 @@
 export const tournamentDetail = {
   title: 'Tournament',
   share: 'Share',
-  shareMessage: '{{name}} on Cueline',
   manage: 'Manage tournament',
   tabs: {
     label: 'Tournament sections',

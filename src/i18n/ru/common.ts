@@ -13,6 +13,7 @@ export const common: Translation<typeof source> = {
   seeAll: 'Все',
   all: 'Все',
   more: 'Ещё',
+  shareMessage: '{{name}} в Cueline',
   you: 'Вы',
   game: 'Игра',
   loading: 'Загрузка',

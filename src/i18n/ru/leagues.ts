@@ -92,7 +92,11 @@ export const leagues: Translation<typeof source> = {
     range: 'Вызвать можно игрока не дальше 10 мест от вашего.',
     limit: 'Очки дают не больше 3 матчей в неделю с одним соперником.',
   },
-  menu: {recordResult: 'Записать счёт', manage: 'Управлять лигой'},
+  menu: {
+    recordResult: 'Записать счёт',
+    manage: 'Управлять лигой',
+    share: 'Поделиться лигой',
+  },
   join: {
     league: 'Вступить в лигу',
     division: 'Вступить в дивизион {{division}}',

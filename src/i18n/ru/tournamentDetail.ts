@@ -4,7 +4,6 @@ import type {Translation} from '../types';
 export const tournamentDetail: Translation<typeof source> = {
   title: 'Турнир',
   share: 'Поделиться',
-  shareMessage: '{{name}} в Cueline',
   manage: 'Управлять турниром',
   tabs: {
     label: 'Разделы турнира',

@@ -4,7 +4,7 @@ import {translateMessage} from '@/i18n';
 
 import type {LeagueSectionProps} from './useLeagueDetailViewModel';
 
-export function listMenuActions({league, viewModel}: LeagueSectionProps) {
+function listMenuActions({league, viewModel}: LeagueSectionProps) {
   const {group, ownSeason} = league;
   const actions: SheetAction[] = [];
   if (ownSeason?.status === 'running') {
@@ -22,6 +22,11 @@ export function listMenuActions({league, viewModel}: LeagueSectionProps) {
       onPress: viewModel.openConsole,
     });
   }
+  actions.push({
+    label: translateMessage('leagues.menu.share'),
+    icon: 'share-variant',
+    onPress: () => viewModel.shareLeague({id: league.id, name: group.name}),
+  });
   if (ownSeason) {
     actions.push({
       label: translateMessage('leagues.leave.action'),

@@ -6,7 +6,7 @@ import {Screen} from '@/components/Screen';
 import {translateMessage} from '@/i18n';
 import type {SceneProps} from '@/navigation/types';
 
-import {LeagueSheets, listMenuActions} from './LeagueSheets';
+import {LeagueSheets} from './LeagueSheets';
 import {MatchesTab} from './MatchesTab';
 import {PastSeasonsTab} from './PastSeasonsTab';
 import {TableTab} from './TableTab';
@@ -62,13 +62,11 @@ export function LeagueDetailScene(props: SceneProps<'LeagueDetail'>) {
       isScrollable={false}
       title={title}
       actions={
-        listMenuActions(section).length > 0 && (
-          <IconButton
-            icon="dots-horizontal"
-            label={translateMessage('common.more')}
-            onPress={() => viewModel.setSheet('menu')}
-          />
-        )
+        <IconButton
+          icon="dots-horizontal"
+          label={translateMessage('common.more')}
+          onPress={() => viewModel.setSheet('menu')}
+        />
       }
       footer={league.joinSeason && <JoinButton {...section} />}>
       <Tab {...section} />

@@ -9,6 +9,7 @@ import {
 } from '@/data/api';
 import {useRealtimeRoom} from '@/data/realtime/hooks';
 import {useAccount} from '@/data/session/hooks';
+import {useShareEvent} from '@/data/useShareEvent';
 import {useSubmit} from '@/data/useSubmit';
 import {translateMessage} from '@/i18n';
 import type {SceneProps} from '@/navigation/types';
@@ -64,6 +65,7 @@ export function useLeagueDetailViewModel({
     isJoining: join.isSubmitting,
     leaveLeague: () => leave.submit({leagueId}),
     isLeaving: leave.isSubmitting,
+    shareLeague: useShareEvent('leagues'),
     openPastSeason: (season: Season) =>
       navigation.push('LeagueDetail', {leagueId, seasonNumber: season.number}),
     openPlayer: (playerId: string) =>

@@ -5,7 +5,7 @@ import {Card} from '@/components/Card';
 import {Column} from '@/components/Column';
 import {Icon} from '@/components/Icon';
 import {Text} from '@/components/Text';
-import {useShareTournament} from '@/data/tournaments/useShareTournament';
+import {useShareEvent} from '@/data/useShareEvent';
 import {translateMessage} from '@/i18n';
 
 import {describeStep} from './describeStep';
@@ -21,7 +21,7 @@ export function NextStepCard({viewModel}: ConsoleProps) {
   const styles = useStyles();
   const hasIcon = useWindowDimensions().width >= MINIMUM_WIDTH_FOR_ICON;
   const {tournament, scheduleQuery} = viewModel;
-  const shareTournament = useShareTournament();
+  const shareTournament = useShareEvent('tournaments');
   const step = selectNextStep(tournament, scheduleQuery.currentData);
   const {icon, titleValues, detail, action} = describeStep(
     step,

@@ -9,7 +9,7 @@ import {
 import {useOfflineQueue} from '@/data/offlineQueue/useOfflineQueue';
 import {useAccount} from '@/data/session/hooks';
 import {useTournamentUpdates} from '@/data/tournaments/liveQueries';
-import {useShareTournament} from '@/data/tournaments/useShareTournament';
+import {useShareEvent} from '@/data/useShareEvent';
 import {translateMessage} from '@/i18n';
 import type {SceneProps} from '@/navigation/types';
 
@@ -22,7 +22,7 @@ export function useTournamentDetailViewModel({
 }: SceneProps<'TournamentDetail'>) {
   const {tournamentId} = route.params;
   const accountId = useAccount().id;
-  const shareTournament = useShareTournament();
+  const shareTournament = useShareEvent('tournaments');
   const {queuedMatches} = useOfflineQueue();
   const query = useGetTournamentQuery({tournamentId});
   const tournament = query.currentData;
