@@ -9,6 +9,7 @@ import {
   shotStarted,
 } from '@/data/liveScore/liveScoreSlice';
 import {
+  buildFrameWinners,
   countFrames,
   getBreaker,
   getMatchWinner,
@@ -187,6 +188,15 @@ describe('running score', () => {
     startMatch({}, TOURNAMENT_SETUP);
 
     winFrames('own', 'own', 'opponent');
+    await advanceTime();
+
+    expect(getLastSentScore()).toEqual({framesA: 1, framesB: 2});
+  });
+
+  test('continues from the score that the bracket shows', async () => {
+    const frameWinners = buildFrameWinners({own: 2, opponent: 1});
+
+    startMatch({}, {...TOURNAMENT_SETUP, frameWinners});
     await advanceTime();
 
     expect(getLastSentScore()).toEqual({framesA: 1, framesB: 2});

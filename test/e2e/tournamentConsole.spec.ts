@@ -209,3 +209,26 @@ test('cancelling closes the console', async ({createUser, openApp}) => {
 
   await expect(page.getByText('Matches already played stay')).toBeVisible();
 });
+
+test('a player’s scoreboard continues from the organizer’s running score', async ({
+  createUser,
+  openApp,
+}) => {
+  const [organizer, ann, ben] = await Promise.all(
+    ['Olive', 'Ann', 'Ben'].map(displayName => createUser({displayName})),
+  );
+  const {path} = await startTournament(organizer, {players: [ann, ben]});
+  const consolePage = await openApp(organizer, `${path}/console`);
+  await getMatch(consolePage, 'Ann', 'Ben').click();
+  await pressButton(consolePage, 'Show a running score');
+  await pressButton(consolePage, 'Increase: Ben');
+  await submitSheet(consolePage, 'Show in the bracket');
+
+  const playerPage = await openApp(ben, path);
+  await pressButton(playerPage, 'Score live');
+  await playerPage.getByText('The bracket shows 1–0 for you').waitFor();
+  await pressButton(playerPage, 'Start match');
+  await pressButton(playerPage, /^Frame to Ben/);
+
+  await expect(getMatch(consolePage, 'Ann 0', 'Ben 2')).toBeVisible();
+});

@@ -43,7 +43,7 @@ export const liveScoreSlice = createSlice({
     matchStarted(state, {payload}: PayloadAction<MatchSetup>) {
       state.scoreboard = {
         ...payload,
-        frameWinners: [],
+        frameWinners: payload.frameWinners ?? [],
         clock: {status: 'ready'},
         extendedSides: [],
       };

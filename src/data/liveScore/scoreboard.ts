@@ -21,10 +21,11 @@ export interface MatchSetup {
   link: MatchLink;
   tournament?: TournamentFixture;
   rules: MatchRules;
+  /** The winner of each frame, in order. The score and the break derive from it. */
+  frameWinners?: Side[];
 }
 
 export interface Scoreboard extends MatchSetup {
-  /** The winner of each frame, in order. The score and the break derive from it. */
   frameWinners: Side[];
   clock: ShotClock;
   /** The players who have used their extension in the current frame. */
@@ -37,6 +38,13 @@ function getOtherSide(side: Side): Side {
 
 export function countFrames({frameWinners}: Scoreboard, side: Side): number {
   return frameWinners.filter(winner => winner === side).length;
+}
+
+/** The order of the frames of `score` is unknown, so the leader's frames come last. */
+export function buildFrameWinners(score: Record<Side, number>): Side[] {
+  return [...SIDES]
+    .sort((first, second) => score[first] - score[second])
+    .flatMap(side => Array.from({length: score[side]}, () => side));
 }
 
 export function getMatchWinner(scoreboard: Scoreboard): Side | undefined {

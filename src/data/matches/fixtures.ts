@@ -33,6 +33,8 @@ export interface Fixture {
   /** True if a result recorded now against this opponent probably belongs to the fixture. */
   isDue: boolean;
   tournament?: TournamentFixture;
+  /** The score that the bracket shows for a tournament match in progress. */
+  runningScore?: {own: number; opponent: number};
 }
 
 export interface TournamentFixture {
@@ -70,6 +72,8 @@ export function createTournamentFixture(
   {tournament, match, opponent}: PlayableMatch,
   accountId: string,
 ): Fixture {
+  const ownSide = match.playerAId === accountId ? 'A' : 'B';
+  const opponentSide = ownSide === 'A' ? 'B' : 'A';
   return {
     kind: 'tournament',
     link: {tournamentMatchId: match.id},
@@ -86,8 +90,12 @@ export function createTournamentFixture(
     isDue: true,
     tournament: {
       raceTo: tournament.raceTo,
-      ownSide: match.playerAId === accountId ? 'A' : 'B',
+      ownSide,
       isOpponentGuest: opponent.player === null,
+    },
+    runningScore: {
+      own: match[`provisionalFrames${ownSide}`] ?? 0,
+      opponent: match[`provisionalFrames${opponentSide}`] ?? 0,
     },
   };
 }

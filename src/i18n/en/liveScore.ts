@@ -1,6 +1,8 @@
 export const liveScore = {
   title: 'Live score',
   start: 'Start match',
+  continuation:
+    'The bracket shows {{score}} for you. Scoring continues from there.',
   opponent: 'Opponent',
   options: 'Match options',
   raceTo: 'Race to',

@@ -191,6 +191,12 @@ export const tournamentConsole = {
     release: 'Take off the table',
     released: 'Match taken off the table',
   },
+  runningScore: {
+    action: 'Show a running score',
+    hint: 'Everyone sees this score in the bracket. Nobody advances until you save the result.',
+    save: 'Show in the bracket',
+    clear: 'Remove the score',
+  },
   time: {
     action: 'Time',
     label: 'Expected start',

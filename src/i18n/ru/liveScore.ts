@@ -4,6 +4,7 @@ import type {Translation} from '../types';
 export const liveScore: Translation<typeof source> = {
   title: 'Табло',
   start: 'Начать матч',
+  continuation: 'В сетке ваш счёт {{score}}. Продолжим с него.',
   opponent: 'Соперник',
   options: 'Настройки матча',
   raceTo: 'Игра до',

@@ -221,6 +221,12 @@ export const tournamentConsole: Translation<typeof source> = {
     release: 'Снять со стола',
     released: 'Матч снят со стола',
   },
+  runningScore: {
+    action: 'Показать текущий счёт',
+    hint: 'Этот счёт увидят все в сетке. Никто не пройдёт дальше, пока вы не сохраните результат.',
+    save: 'Показать в сетке',
+    clear: 'Убрать счёт',
+  },
   time: {
     action: 'Время',
     label: 'Ожидаемое начало',

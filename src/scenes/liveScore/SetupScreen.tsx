@@ -1,5 +1,6 @@
 import {useState} from 'react';
 
+import {Banner} from '@/components/Banner';
 import {Button} from '@/components/Button';
 import {GameTypeSelector} from '@/components/GameTypeSelector';
 import {ListGroup} from '@/components/ListGroup';
@@ -9,7 +10,7 @@ import {Card} from '@/components/Card';
 import {OpponentSheet} from '@/components/OpponentSheet';
 import {Screen} from '@/components/Screen';
 import {matchStarted, selectLastRules} from '@/data/liveScore/liveScoreSlice';
-import type {MatchRules} from '@/data/liveScore/scoreboard';
+import {buildFrameWinners, type MatchRules} from '@/data/liveScore/scoreboard';
 import {getLinkId} from '@/data/matches/fixtures';
 import {useOpponentPicker} from '@/data/matches/useOpponentPicker';
 import {
@@ -19,7 +20,7 @@ import {
   usePairing,
 } from '@/data/matches/usePairing';
 import {useAppDispatch, useAppSelector} from '@/data/store/hooks';
-import {translateMessage} from '@/i18n';
+import {formatScore, translateMessage} from '@/i18n';
 
 import {RulesForm} from './RulesForm';
 
@@ -40,6 +41,9 @@ export function SetupScreen({
     fixture?.tournament?.raceTo ?? (params.raceTo || lastRules.raceTo);
   const rules = {...lastRules, raceTo, ...ruleEdits};
 
+  const runningScore = fixture?.runningScore ?? {own: 0, opponent: 0};
+  const frameWinners = buildFrameWinners(runningScore);
+
   function startMatch(): void {
     if (opponent) {
       dispatch(
@@ -49,6 +53,7 @@ export function SetupScreen({
           link,
           tournament: fixture?.tournament,
           rules,
+          frameWinners,
         }),
       );
     } else {
@@ -88,10 +93,19 @@ export function SetupScreen({
           onPress={isPairingFixed ? undefined : picker.open}
         />
       </ListGroup>
+      {frameWinners.length > 0 && (
+        <Banner
+          icon="scoreboard-outline"
+          message={translateMessage('liveScore.continuation', {
+            score: formatScore(runningScore.own, runningScore.opponent),
+          })}
+        />
+      )}
       <Card>
         <RulesForm
           rules={rules}
           opponentName={opponent?.displayName}
+          minimumRaceTo={Math.max(runningScore.own, runningScore.opponent) + 1}
           onChange={change => setRuleEdits({...ruleEdits, ...change})}
         />
       </Card>

@@ -12,6 +12,7 @@ import {CorrectionPreview} from './CorrectionPreview';
 import {isMatchDecided, listEntrants} from './decision';
 import {MatchList} from './MatchList';
 import {ResultForm} from './ResultForm';
+import {RunningScoreForm} from './RunningScoreForm';
 import {TableForm} from './TableForm';
 import {TimeForm} from './TimeForm';
 import {useDecision} from './useDecision';
@@ -21,7 +22,7 @@ interface MatchSheetProps extends ConsoleProps {
   match: TournamentMatch;
 }
 
-type Page = 'result' | 'table' | 'time' | 'summary';
+type Page = 'result' | 'runningScore' | 'table' | 'time' | 'summary';
 
 interface SecondaryActionsProps extends MatchSheetProps {
   onSelectPage: (page: Page) => void;
@@ -66,22 +67,31 @@ function SecondaryActions({
     );
   }
   return (
-    <Row gap="sm" align="stretch">
-      {viewModel.tournament.tableCount > 0 && (
+    <>
+      <Row gap="sm" align="stretch">
+        {viewModel.tournament.tableCount > 0 && (
+          <Button
+            {...SECONDARY_BUTTON}
+            icon="table-furniture"
+            label={translateMessage('tournamentConsole.tables.action')}
+            onPress={() => onSelectPage('table')}
+          />
+        )}
         <Button
           {...SECONDARY_BUTTON}
-          icon="table-furniture"
-          label={translateMessage('tournamentConsole.tables.action')}
-          onPress={() => onSelectPage('table')}
+          icon="clock-outline"
+          label={translateMessage('tournamentConsole.time.action')}
+          onPress={() => onSelectPage('time')}
         />
-      )}
+      </Row>
       <Button
-        {...SECONDARY_BUTTON}
-        icon="clock-outline"
-        label={translateMessage('tournamentConsole.time.action')}
-        onPress={() => onSelectPage('time')}
+        requiresWriteAccess
+        variant="link"
+        icon="scoreboard-outline"
+        label={translateMessage('tournamentConsole.runningScore.action')}
+        onPress={() => onSelectPage('runningScore')}
       />
-    </Row>
+    </>
   );
 }
 
@@ -124,6 +134,7 @@ export function MatchSheet(props: MatchSheetProps) {
     return (
       <>
         <MatchList viewModel={viewModel} matches={[match]} />
+        {page === 'runningScore' && <RunningScoreForm {...props} />}
         {page === 'table' && <TableForm {...props} />}
         {page === 'time' && <TimeForm {...props} />}
         {page !== initialPage && (

@@ -2,14 +2,10 @@ import {useState} from 'react';
 
 import {Banner} from '@/components/Banner';
 import {Button} from '@/components/Button';
-import {Card} from '@/components/Card';
 import {OptionList} from '@/components/OptionList';
 import {SegmentedControl} from '@/components/SegmentedControl';
-import {Stepper} from '@/components/Stepper';
 import type {TournamentMatch} from '@/data/api';
-import {schemaLimits} from '@/data/api/generated/limits';
 import {translateMessage} from '@/i18n';
-import {formatSideName} from '@/i18n/brackets';
 import {formatRaceLength} from '@/i18n/tournaments';
 
 import {
@@ -23,6 +19,7 @@ import {
 } from './decision';
 import {formatReport} from './descriptions';
 import {ScoreOptions} from './ScoreOptions';
+import {ScoreSteppers} from './ScoreSteppers';
 
 type Mode = 'race' | 'custom' | 'walkover';
 
@@ -33,7 +30,6 @@ interface ResultFormProps {
   onSubmit: (decision: Decision) => void;
 }
 
-const FRAME_LIMITS = schemaLimits.TournamentResultRequest.framesA;
 /** A longer race has too many scores to list. */
 const MAXIMUM_LISTED_RACE = 10;
 
@@ -135,20 +131,7 @@ export function ResultForm({
         />
       )}
       {mode === 'custom' && (
-        <Card>
-          <Stepper
-            {...FRAME_LIMITS}
-            label={formatSideName(match.sideA)}
-            value={score.framesA}
-            onChange={framesA => setScore({...score, framesA})}
-          />
-          <Stepper
-            {...FRAME_LIMITS}
-            label={formatSideName(match.sideB)}
-            value={score.framesB}
-            onChange={framesB => setScore({...score, framesB})}
-          />
-        </Card>
+        <ScoreSteppers match={match} value={score} onChange={setScore} />
       )}
       {mode === 'walkover' && (
         <OptionList
