@@ -20,8 +20,6 @@ interface ClubFieldProps extends AvailabilityProps {
   appearance?: 'field' | 'row';
 }
 
-const MAXIMUM_SEARCH_LENGTH = 60;
-
 export function ClubField({
   picker,
   value,
@@ -71,7 +69,6 @@ export function ClubField({
       <Sheet isVisible={isSheetVisible} title={title} onClose={closeSheet}>
         <SearchField
           label={translateMessage('clubs.search')}
-          maxLength={MAXIMUM_SEARCH_LENGTH}
           value={picker.searchText}
           onChangeText={picker.setSearchText}
         />

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import type {GameType, PlayerCard} from '@/data/api';
 import type {OpponentPicker} from '@/data/matches/useOpponentPicker';
 import {translateMessage} from '@/i18n';
+import {findRating} from '@/utils/ratings';
 
 import {Banner} from '../Banner';
 import {Column} from '../Column';
@@ -21,8 +22,6 @@ interface OpponentSheetProps {
   gameType: GameType;
   onChoose: (player: PlayerCard) => void;
 }
-
-const MAXIMUM_SEARCH_LENGTH = 60;
 
 export function OpponentSheet({
   picker,
@@ -48,11 +47,7 @@ export function OpponentSheet({
                 subtitle={player.cityName}
                 trailing={
                   <Text variant="bodyStrong" tone="mutedText">
-                    {
-                      player.ratings.find(
-                        rating => rating.gameType === gameType,
-                      )?.value
-                    }
+                    {findRating(player.ratings, gameType)?.value}
                   </Text>
                 }
                 onPress={() => {
@@ -74,7 +69,6 @@ export function OpponentSheet({
       onClose={picker.close}>
       <SearchField
         label={translateMessage('matches.picker.search')}
-        maxLength={MAXIMUM_SEARCH_LENGTH}
         value={picker.searchText}
         onChangeText={picker.setSearchText}
       />

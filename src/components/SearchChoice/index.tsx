@@ -14,8 +14,6 @@ interface SearchChoiceProps extends OptionListProps<string> {
   onChangeSearchText: (text: string) => void;
 }
 
-const MAXIMUM_SEARCH_LENGTH = 60;
-
 /** A search field with its first results as radio buttons. */
 export function SearchChoice({
   query,
@@ -28,7 +26,6 @@ export function SearchChoice({
       <SearchField
         label={list.label}
         value={searchText}
-        maxLength={MAXIMUM_SEARCH_LENGTH}
         onChangeText={onChangeSearchText}
       />
       <QueryBoundary query={query} skeleton={<ListSkeleton rowCount={3} />}>

@@ -11,6 +11,8 @@ interface SearchFieldProps extends InputBoxProps {
   onChangeText: (text: string) => void;
 }
 
+const MAXIMUM_SEARCH_LENGTH = 60;
+
 export function SearchField(props: SearchFieldProps) {
   const styles = useStyles();
   const clearButton = (
@@ -31,6 +33,7 @@ export function SearchField(props: SearchFieldProps) {
       autoCapitalize="none"
       autoCorrect={false}
       returnKeyType="search"
+      maxLength={MAXIMUM_SEARCH_LENGTH}
       trailing={props.value !== '' && clearButton}
       {...props}
     />

@@ -1,5 +1,5 @@
 import {isAnyOf} from '@reduxjs/toolkit';
-import {v4 as generateUuid} from 'uuid';
+import {v4 as createUuid} from 'uuid';
 
 import type {KeyValueStorage} from '@/services';
 
@@ -32,7 +32,7 @@ async function loadPushToken(storage: KeyValueStorage): Promise<string> {
   if (storedToken !== null) {
     return storedToken;
   }
-  const token = generateUuid();
+  const token = createUuid();
   await storage.setItem(PUSH_TOKEN_KEY, token);
   return token;
 }

@@ -19,6 +19,7 @@ import {useAccount} from '@/data/session/hooks';
 import {useSubmit} from '@/data/useSubmit';
 import {translateMessage} from '@/i18n';
 import {formatDivision} from '@/i18n/seasons';
+import {findRating} from '@/utils/ratings';
 import {useDebouncedValue} from '@/utils/useDebouncedValue';
 
 import type {ConsoleSectionProps} from './useLeagueConsoleViewModel';
@@ -81,7 +82,7 @@ export function AddPlayersSheet({viewModel, ...section}: ConsoleSectionProps) {
 
   function describePlayer({ratings, cityName}: PlayerCard) {
     const {gameType} = section.league.group;
-    const rating = ratings.find(item => item.gameType === gameType);
+    const rating = findRating(ratings, gameType);
     return [rating?.value, cityName].filter(Boolean).join(' · ');
   }
 

@@ -16,6 +16,7 @@ import {
 } from '@/data/leagues/seasonSettings';
 import {useAccount} from '@/data/session/hooks';
 import {useSubmit} from '@/data/useSubmit';
+import {createLengthValidator} from '@/data/validators';
 import {translateMessage} from '@/i18n';
 import type {StackNavigation} from '@/navigation/types';
 import type {GameType} from '@/utils/gameTypes';
@@ -32,12 +33,7 @@ export type EditedLeague = Pick<League, 'id' | 'group'>;
 
 export const LEAGUE_LIMITS = schemaLimits.LeagueCreation;
 
-function validateName(text: string): true | string {
-  const count = LEAGUE_LIMITS.name.minLength;
-  return (
-    text.trim().length >= count || translateMessage('common.tooShort', {count})
-  );
-}
+const validateName = createLengthValidator(LEAGUE_LIMITS.name);
 
 /** Edits `league`, or creates a league if it is undefined. */
 export function useLeagueFormViewModel(league: EditedLeague | undefined) {

@@ -3,6 +3,7 @@ import {type Control, useController} from 'react-hook-form';
 
 import {TextField} from '@/components/TextField';
 import {schemaLimits} from '@/data/api/generated/limits';
+import {createLengthValidator} from '@/data/validators';
 import {translateMessage} from '@/i18n';
 
 import type {CityForm} from './useCityChange';
@@ -18,12 +19,7 @@ interface CityTextFieldProps extends Omit<
 
 const LIMITS = schemaLimits.CityEditRequest;
 
-function validateName(text: string): true | string {
-  const count = LIMITS.name.minLength;
-  return (
-    text.trim().length >= count || translateMessage('common.tooShort', {count})
-  );
-}
+const validateName = createLengthValidator(LIMITS.name);
 
 function validateCountry(text: string): true | string {
   return (

@@ -14,8 +14,6 @@ import {useStyles} from './styles';
 import {SuggestedOpponents} from './SuggestedOpponents';
 import {usePlayersViewModel} from './usePlayersViewModel';
 
-const MAXIMUM_SEARCH_LENGTH = 60;
-
 export function PlayersScene() {
   const styles = useStyles();
   const viewModel = usePlayersViewModel();
@@ -59,7 +57,6 @@ export function PlayersScene() {
       title={translateMessage('tabs.Players')}>
       <SearchField
         label={translateMessage('players.search')}
-        maxLength={MAXIMUM_SEARCH_LENGTH}
         value={viewModel.searchText}
         onChangeText={viewModel.setSearchText}
       />

@@ -1,6 +1,7 @@
 import {skipToken} from '@reduxjs/toolkit/query';
 
-import {api, type Rating, useGetMatchStakesQuery} from '@/data/api';
+import {api, useGetMatchStakesQuery} from '@/data/api';
+import {findRating} from '@/utils/ratings';
 
 import type {MatchDraft} from './matchDraft';
 
@@ -17,17 +18,13 @@ export function useStakes({opponent, gameType, playedAt}: MatchDraft) {
     .data?.items.find(({id}) => id === opponent?.id);
   const stakes = query.currentData;
 
-  function findRating(
-    ratings: Pick<Rating, 'gameType' | 'value'>[] | undefined,
-  ) {
-    return ratings?.find(rating => rating.gameType === gameType)?.value;
-  }
-
   return {
     stakes,
     isLoading: query.isFetching && !stakes,
-    ownRating: stakes?.player.rating ?? findRating(home?.ratings),
+    ownRating:
+      stakes?.player.rating ?? findRating(home?.ratings ?? [], gameType)?.value,
     opponentRating:
-      stakes?.opponent.rating ?? findRating(knownOpponent?.ratings),
+      stakes?.opponent.rating ??
+      findRating(knownOpponent?.ratings ?? [], gameType)?.value,
   };
 }

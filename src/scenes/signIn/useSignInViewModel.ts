@@ -7,7 +7,8 @@ import {
   useVerifyCodeMutation,
   type VerifyRequest,
 } from '@/data/api';
-import {getFieldErrors, type ApiError} from '@/data/api/errors';
+import {type ApiError} from '@/data/api/errors';
+import {showFieldErrors} from '@/data/api/formErrors';
 import {buildCityRequest, type CityChoice} from '@/data/cities/cityChoice';
 import {
   useOptionalAccount,
@@ -65,14 +66,12 @@ export function useSignInViewModel() {
 
   useStepBack(step === 'email' ? null : returnToEmail);
 
-  function showFieldErrors(error: ApiError): boolean {
-    const messages: Record<string, string | undefined> =
-      error.code === 'underage'
-        ? {birthDate: error.message}
-        : getFieldErrors(error);
-    const fields = REFUSABLE_FIELDS.filter(field => messages[field]);
-    fields.forEach(field => form.setError(field, {message: messages[field]}));
-    return fields.length > 0;
+  function showRefusal(error: ApiError): boolean {
+    if (error.code === 'underage') {
+      form.setError('birthDate', {message: error.message});
+      return true;
+    }
+    return showFieldErrors(error, REFUSABLE_FIELDS, form.setError);
   }
 
   function handleVerifyRefusal(error: ApiError): boolean {
@@ -86,7 +85,7 @@ export function useSignInViewModel() {
       setStep('code');
       return true;
     }
-    return showFieldErrors(error);
+    return showRefusal(error);
   }
 
   const codeRequest = useSubmit(useRequestCodeMutation(), {
@@ -96,7 +95,7 @@ export function useSignInViewModel() {
       setResendAvailableAt(Date.now() + RESEND_DELAY_MS);
       setStep('code');
     },
-    onError: showFieldErrors,
+    onError: showRefusal,
   });
   const verification = useSubmit(useVerifyCodeMutation(), {
     onSuccess: startSession,

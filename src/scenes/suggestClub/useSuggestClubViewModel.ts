@@ -12,6 +12,7 @@ import {
 } from '@/data/cities/cityChoice';
 import {useAccount} from '@/data/session/hooks';
 import {useSubmit} from '@/data/useSubmit';
+import {createLengthValidator} from '@/data/validators';
 import {translateMessage} from '@/i18n';
 
 import {useClubPin} from './useClubPin';
@@ -25,12 +26,7 @@ interface ClubForm {
 
 export const CLUB_LIMITS = schemaLimits.ClubRequest;
 
-function validateName(text: string): true | string {
-  const count = CLUB_LIMITS.name.minLength;
-  return (
-    text.trim().length >= count || translateMessage('common.tooShort', {count})
-  );
-}
+const validateName = createLengthValidator(CLUB_LIMITS.name);
 
 function validateTables(text: string): true | string {
   const {minimum, maximum} = CLUB_LIMITS.tables;

@@ -11,8 +11,8 @@ import {SyncLabel} from '@/components/SyncLabel';
 import type {Prize, Tournament} from '@/data/api';
 import {schemaLimits} from '@/data/api/generated/limits';
 import {formatDateTime, formatOrdinal, translateMessage} from '@/i18n';
+import {formatTournamentRules} from '@/i18n/tournaments';
 
-import {formatRules} from './descriptions';
 import type {ConsoleProps} from './useTournamentConsoleViewModel';
 
 function formatTables({tableCount, autoAssignTables}: Tournament): string {
@@ -94,7 +94,7 @@ export function SetupTab({viewModel}: ConsoleProps) {
             requiresWriteAccess
             icon="pencil-outline"
             title={translateMessage('tournamentForm.editTitle')}
-            subtitle={`${formatDateTime(tournament.startsAt)}\n${formatRules(tournament)}`}
+            subtitle={`${formatDateTime(tournament.startsAt)}\n${formatTournamentRules(tournament)}`}
             onPress={viewModel.openForm}
           />
           <ListRow

@@ -1,13 +1,9 @@
 import type {ButtonProps} from '@/components/Button';
 import type {IconName} from '@/components/Icon';
 import {formatDateTime, translateMessage} from '@/i18n';
+import {formatTournamentRules} from '@/i18n/tournaments';
 
-import {
-  formatPairing,
-  formatReport,
-  formatRules,
-  formatSeeding,
-} from './descriptions';
+import {formatPairing, formatReport, formatSeeding} from './descriptions';
 import {getPreviewFilter} from './previewFilter';
 import type {NextStep} from './nextStep';
 import type {ConsoleViewModel} from './useTournamentConsoleViewModel';
@@ -88,7 +84,7 @@ export function describeStep(
     case 'start':
       return {
         icon: 'play-circle-outline',
-        detail: formatRules(tournament),
+        detail: formatTournamentRules(tournament),
         action: {onPress: () => setSheet({name: 'start'})},
       };
     case 'approve':
@@ -133,7 +129,7 @@ export function describeStep(
       return {
         icon: 'clock-outline',
         titleValues: {count: tournament.openMatchCount},
-        detail: formatRules(tournament),
+        detail: formatTournamentRules(tournament),
         action: {
           requiresWriteAccess: false,
           onPress: () => selectTab('bracket'),

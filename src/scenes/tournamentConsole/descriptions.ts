@@ -1,7 +1,6 @@
 import type {Tournament, TournamentEntry, TournamentMatch} from '@/data/api';
 import {formatScore, translateMessage} from '@/i18n';
 import {formatSideName} from '@/i18n/brackets';
-import {formatRaceLength, formatTournamentFormat} from '@/i18n/tournaments';
 
 /** "Mira Holt vs Joe Marsh". */
 export function formatPairing({sideA, sideB}: TournamentMatch): string {
@@ -18,11 +17,6 @@ export function formatReport(match: TournamentMatch): string {
     match.provisionalFramesB ?? 0,
   );
   return `${formatSideName(match.sideA)} ${score} ${formatSideName(match.sideB)}`;
-}
-
-/** "Double elimination · Race to 5". */
-export function formatRules({format, raceTo}: Tournament): string {
-  return `${formatTournamentFormat(format)} · ${formatRaceLength(raceTo)}`;
 }
 
 /** The rating or "Guest", and whether the entrant has withdrawn. */

@@ -14,6 +14,7 @@ import {schemaLimits} from '@/data/api/generated/limits';
 import {useClubPicker} from '@/data/clubs/useClubPicker';
 import {useAccount} from '@/data/session/hooks';
 import {useSubmit} from '@/data/useSubmit';
+import {createLengthValidator} from '@/data/validators';
 import {translateMessage} from '@/i18n';
 import type {StackNavigation} from '@/navigation/types';
 
@@ -39,12 +40,7 @@ function buildDefaultValues(tournament?: Tournament): TournamentValues {
   };
 }
 
-function validateName(text: string): true | string {
-  const count = TOURNAMENT_LIMITS.name.minLength;
-  return (
-    text.trim().length >= count || translateMessage('common.tooShort', {count})
-  );
-}
+const validateName = createLengthValidator(TOURNAMENT_LIMITS.name);
 
 /** Edits `tournament`, or creates a tournament if it is undefined. */
 export function useTournamentFormViewModel(tournament: Tournament | undefined) {
