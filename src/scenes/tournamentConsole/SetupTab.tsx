@@ -1,8 +1,8 @@
 import {Button} from '@/components/Button';
 import {EmptyState} from '@/components/EmptyState';
-import {Icon} from '@/components/Icon';
 import {ListGroup} from '@/components/ListGroup';
 import {ListRow} from '@/components/ListRow';
+import {PlaceBadge} from '@/components/PlaceBadge';
 import {PublicLinkSection} from '@/components/PublicLinkSection';
 import {useIsStale} from '@/components/QueryBoundary/queryStatus';
 import {ScrollingTab} from '@/components/ScrollingTab';
@@ -65,12 +65,7 @@ function PrizesSection({viewModel}: ConsoleProps) {
             <ListRow
               requiresWriteAccess
               key={prize.id}
-              leading={
-                <Icon
-                  name={prize.place === 1 ? 'trophy' : 'medal'}
-                  tone="gold"
-                />
-              }
+              leading={<PlaceBadge finalPlace={prize.place} />}
               title={prize.description}
               subtitle={formatPrizeDetail(prize)}
               onPress={() => viewModel.setSheet({name: 'prize', prize})}

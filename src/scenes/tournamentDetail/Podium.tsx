@@ -2,12 +2,12 @@ import {View} from 'react-native';
 
 import {EntrantAvatar} from '@/components/EntrantAvatar';
 import {Icon} from '@/components/Icon';
+import {getMedalColor} from '@/components/PlaceBadge';
 import {Text} from '@/components/Text';
 import {Touchable} from '@/components/Touchable';
 import type {TournamentEntry} from '@/data/api';
 import {formatOrdinal, translateMessage} from '@/i18n';
 
-import {getMedalColor} from './PlaceBadge';
 import {useStyles} from './styles';
 import type {TournamentSectionProps} from './useTournamentDetailViewModel';
 

@@ -1,11 +1,10 @@
 import {Icon} from '@/components/Icon';
 import {ListGroup} from '@/components/ListGroup';
 import {ListRow} from '@/components/ListRow';
+import {PlaceBadge} from '@/components/PlaceBadge';
 import {SectionHeader} from '@/components/SectionHeader';
 import type {Prize} from '@/data/api';
 import {translateMessage} from '@/i18n';
-
-import {PlaceBadge} from './PlaceBadge';
 
 export function PrizeSection({prizes}: {prizes: Prize[]}) {
   if (prizes.length === 0) {

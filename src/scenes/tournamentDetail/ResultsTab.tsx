@@ -1,13 +1,13 @@
 import {EntrantAvatar} from '@/components/EntrantAvatar';
 import {ListRow} from '@/components/ListRow';
 import {PagedList} from '@/components/PagedList';
+import {PlaceBadge} from '@/components/PlaceBadge';
 import {SectionHeader} from '@/components/SectionHeader';
 import {useListTournamentEntriesQuery, type TournamentEntry} from '@/data/api';
 import {translateMessage} from '@/i18n';
 
 import {combineRefresh} from './combineRefresh';
 import {describeEntrant} from './describeEntrant';
-import {PlaceBadge} from './PlaceBadge';
 import {Podium} from './Podium';
 import {PrizeSection} from './PrizeSection';
 import {TournamentHeader} from './TournamentHeader';

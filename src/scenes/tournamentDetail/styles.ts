@@ -2,15 +2,6 @@ import {createStyles, getCardSurface, radii, spacing} from '@/theme';
 
 export const useStyles = createStyles(({colors}) => ({
   nextMatch: {gap: spacing.xs, paddingVertical: spacing.md},
-  placeBadge: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    minWidth: 32,
-    height: 32,
-    borderRadius: radii.pill,
-    borderWidth: 2,
-    borderColor: colors.border,
-  },
   podium: {flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm},
   podiumColumn: {flex: 1, gap: spacing.xs},
   podiumEntry: {alignItems: 'center', gap: 2},

@@ -1,8 +1,8 @@
 import {View} from 'react-native';
 
-import {Text} from '@/components/Text';
 import {materials} from '@/theme';
 
+import {Text} from '../Text';
 import {useStyles} from './styles';
 
 const MEDALS = [materials.gold, materials.steel, materials.wood];
@@ -16,7 +16,7 @@ export function PlaceBadge({finalPlace}: {finalPlace: number}) {
   const styles = useStyles();
   const borderColor = getMedalColor(finalPlace);
   return (
-    <View style={[styles.placeBadge, Boolean(borderColor) && {borderColor}]}>
+    <View style={[styles.badge, Boolean(borderColor) && {borderColor}]}>
       <Text variant="smallStrong" maxFontSizeMultiplier={1.3}>
         {finalPlace}
       </Text>
