@@ -171,7 +171,7 @@ test('12 entrants, 2 of them guests, play to the end on 3 tables', async ({
     await addGuest(page, 'Guest One');
     await addGuest(page, 'Guest Two');
     await expect(getNextStep(page)).toContainText('12 of 13 are here');
-    await pressButton(getNextStep(page), 'Remove…');
+    await pressButton(getNextStep(page), 'Remove');
     await expect(getSheet(page)).toContainText('Player K');
     await submitSheet(page, 'Remove the absent');
   });

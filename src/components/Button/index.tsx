@@ -53,7 +53,13 @@ export function Button({
       disabled={isLoading}
       onPress={() => onPress()}
       style={[styles.target, isFlexible && styles.flexible]}>
-      <View style={[styles.surface, styles[size], styles[variant]]}>
+      <View
+        style={[
+          styles.surface,
+          styles[size],
+          styles[variant],
+          isFlexible && size !== 'small' && styles.filling,
+        ]}>
         {isGradient && <GradientFill />}
         <View style={[styles.content, isLoading && styles.hidden]}>
           {icon && (

@@ -16,13 +16,21 @@ export const useStyles = createStyles(({colors}) => ({
     maxWidth: '100%',
     justifyContent: 'center',
   },
-  flexible: {flexGrow: 1, flexShrink: 1, flexBasis: 'auto', minWidth: '40%'},
+  flexible: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 'auto',
+    minWidth: '40%',
+    alignSelf: 'stretch',
+  },
   surface: {
     justifyContent: 'center',
     borderRadius: radii.button,
     paddingVertical: spacing.xs,
   },
   small: {minHeight: 34, paddingHorizontal: spacing.md},
+  // Buttons of one row keep one height when a label wraps.
+  filling: {flexGrow: 1},
   regular: {minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg},
   large: {
     minHeight: sizes.header,

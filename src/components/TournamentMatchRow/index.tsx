@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import type {TournamentMatch} from '@/data/api';
 import {translateMessage} from '@/i18n';
 import {describeMatch, formatSideName} from '@/i18n/brackets';
+import {FIXED_WIDTH_FONT_SCALE} from '@/theme';
 import {getScoredSides, hasEntrant, type ScoredSide} from '@/utils/brackets';
 
 import {EntrantAvatar} from '../EntrantAvatar';
@@ -33,12 +34,17 @@ function SideLine({side, frameCount, outcome}: ScoredSide) {
       <Text
         variant={isMuted ? 'body' : 'bodyStrong'}
         tone={tone}
+        numberOfLines={2}
+        maxFontSizeMultiplier={FIXED_WIDTH_FONT_SCALE}
         style={styles.name}>
         {formatSideName(side)}
       </Text>
       {outcome === 'won' && <Icon name="check" size={16} tone="positive" />}
       {frameCount !== null && (
-        <Text variant="heading" tone={tone}>
+        <Text
+          variant="heading"
+          tone={tone}
+          maxFontSizeMultiplier={FIXED_WIDTH_FONT_SCALE}>
           {frameCount}
         </Text>
       )}
