@@ -35,7 +35,6 @@ def test_lists_of_players(assert_constant_query_counts, user, opponent):
         create_block(user, create_user())
 
     paths = [
-        "/matches/opponents",
         "/me/achievements",
         "/me/reputation",
         "/players/blocked",

@@ -85,6 +85,7 @@ def create_leagues(organizer, entrants):
         "league_id": running.league_id,
         "season_id": running.id,
         "league_match_id": match.id,
+        "third_entrant_id": entrants[2].id,
         "unstarted_season_id": unstarted.id,
         "older_league_id": closed.league_id,
     }

@@ -144,7 +144,7 @@ LEAGUE_OPERATIONS = {
     "startSeason": build_organizer_operation(season_id="unstarted_season_id"),
     "closeSeason": build_organizer_operation(),
     "enterLeagueResult": build_organizer_operation(
-        SCORE | {"id": NEW_ID, "playerAId": "$reporter_id", "playerBId": "$player_id"}
+        SCORE | {"id": NEW_ID, "playerAId": "$third_entrant_id", "playerBId": "$player_id"}
     ),
     "approveLeagueResult": build_organizer_operation(match_id="league_match_id"),
 }
