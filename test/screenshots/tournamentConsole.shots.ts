@@ -132,6 +132,10 @@ defineShots('tournamentConsole', {
     await selectTab(page, messages.brackets.status.walkover);
     await page.getByRole('radio').first().click();
   }),
+  runningScore: buildSeededShot('Winter Open', async ({page, messages}) => {
+    await openFirstTable(page);
+    await pressButton(page, messages.tournamentConsole.runningScore.action);
+  }),
   table: buildSeededShot('Winter Open', async ({page, messages}) => {
     await openFirstTable(page);
     await pressButton(page, messages.tournamentConsole.tables.action);

@@ -9,6 +9,8 @@ import {Avatar} from '@/components/Avatar';
 import {Card} from '@/components/Card';
 import {OpponentSheet} from '@/components/OpponentSheet';
 import {Screen} from '@/components/Screen';
+import {api} from '@/data/api';
+import {useIsOffline} from '@/data/connectivity/useIsOffline';
 import {matchStarted, selectLastRules} from '@/data/liveScore/liveScoreSlice';
 import {buildFrameWinners, type MatchRules} from '@/data/liveScore/scoreboard';
 import {getLinkId} from '@/data/matches/fixtures';
@@ -43,6 +45,14 @@ export function SetupScreen({
 
   const runningScore = fixture?.runningScore ?? {own: 0, opponent: 0};
   const frameWinners = buildFrameWinners(runningScore);
+  // A scoreboard started without its fixture would never reach the bracket.
+  const {isFetching} = api.endpoints.listPlayableMatches.useQueryState();
+  const isOffline = useIsOffline();
+  const isFixtureLoading =
+    params.tournamentMatchId !== undefined &&
+    !fixture &&
+    isFetching &&
+    !isOffline;
 
   function startMatch(): void {
     if (opponent) {
@@ -70,6 +80,7 @@ export function SetupScreen({
           variant="gradient"
           icon="play"
           label={translateMessage('liveScore.start')}
+          isLoading={isFixtureLoading}
           onPress={startMatch}
         />
       }>
