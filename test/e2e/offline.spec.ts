@@ -73,6 +73,21 @@ test('a match is scored offline across a restart and sent once', async ({
   expect(await listMatches(player)).toMatchObject([{framesA: 2, framesB: 1}]);
 });
 
+test('Home leads back to an unfinished scoreboard', async ({
+  createUser,
+  openApp,
+}) => {
+  const [player, opponent] = [await createUser(), await createUser()];
+  const page = await openApp(player, `/live?opponentId=${opponent.id}`);
+  await getButton(page, opponent.displayName).waitFor();
+  await getButton(page, 'Start match').click();
+  await getButton(page, 'Back').click();
+
+  await getButton(page, 'Resume').click();
+
+  await expect(getButton(page, `Frame to ${player.displayName}`)).toBeVisible();
+});
+
 test('a refused match is edited and resent', async ({createUser, openApp}) => {
   const [player, blocker, opponent] = [
     await createUser(),

@@ -10,6 +10,7 @@ export const home = {
   cityPosition: '#{{position}} in {{city}}',
   startingRating: 'Your starting rating',
   recordMatch: 'Record match',
+  resumeLive: 'Resume',
   scoreLive: 'Score live',
   queuedMatches: {
     one: '{{count}} match is waiting to send.',

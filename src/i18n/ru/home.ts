@@ -13,6 +13,7 @@ export const home: Translation<typeof source> = {
   cityPosition: '№{{position}} · {{city}}',
   startingRating: 'Ваш начальный рейтинг',
   recordMatch: 'Записать матч',
+  resumeLive: 'Продолжить',
   scoreLive: 'Вести счёт',
   queuedMatches: {
     one: '{{count}} матч ждёт отправки.',

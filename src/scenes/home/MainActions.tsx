@@ -7,7 +7,11 @@ import {translateMessage} from '@/i18n';
 import {useStyles} from './styles';
 import type {HomeViewModel} from './useHomeViewModel';
 
-export function MainActions({openRecordMatch, openLiveScore}: HomeViewModel) {
+export function MainActions({
+  hasScoreboard,
+  openRecordMatch,
+  openLiveScore,
+}: HomeViewModel) {
   const styles = useStyles();
   return (
     <Row isWrapping>
@@ -26,7 +30,9 @@ export function MainActions({openRecordMatch, openLiveScore}: HomeViewModel) {
           variant="outline"
           size="large"
           icon="scoreboard-outline"
-          label={translateMessage('home.scoreLive')}
+          label={translateMessage(
+            hasScoreboard ? 'home.resumeLive' : 'home.scoreLive',
+          )}
           onPress={openLiveScore}
         />
       </View>

@@ -8,9 +8,11 @@ import {
 } from '@/data/api';
 import {usePageItems} from '@/data/api/pagination';
 import {leaguePagesApi} from '@/data/leagues/pagedQueries';
+import {selectScoreboard} from '@/data/liveScore/liveScoreSlice';
 import {useResultResponse} from '@/data/matches/useResultResponse';
 import {useOfflineQueue} from '@/data/offlineQueue/useOfflineQueue';
 import {useAccount} from '@/data/session/hooks';
+import {useAppSelector} from '@/data/store/hooks';
 import {useSubmit} from '@/data/useSubmit';
 import {translateMessage} from '@/i18n';
 import type {GameType} from '@/utils/gameTypes';
@@ -31,6 +33,7 @@ export function useHomeViewModel() {
   return {
     query,
     account: useAccount(),
+    hasScoreboard: useAppSelector(state => selectScoreboard(state) !== null),
     queuedMatchCount: queuedMatches.length,
     refusedMatchCount: queuedMatches.filter(match => match.refusal).length,
     newAchievements: achievements?.items.filter(({isNew}) => isNew) ?? [],
