@@ -25,6 +25,11 @@ export function formatDate(value: DateInput): string {
   return date.format(date.isSame(dayjs(), 'year') ? 'D MMM' : 'D MMM YYYY');
 }
 
+/** "8 Jan", in any year. */
+export function formatDayAndMonth(value: DateInput): string {
+  return localizeDate(value).format('D MMM');
+}
+
 /** "8 January 1990". */
 export function formatLongDate(value: DateInput): string {
   return localizeDate(value).format('D MMMM YYYY');

@@ -46,9 +46,7 @@ describe('buildTimeTicks', () => {
   test('gives one evening one label', () => {
     const evening = ['2024-10-15T19:00', '2024-10-15T21:00'].map(Date.parse);
 
-    expect(buildTimeTicks(evening, 0)).toEqual([
-      {index: 0, label: '15 Oct 2024'},
-    ]);
+    expect(buildTimeTicks(evening, 0)).toEqual([{index: 0, label: '15 Oct'}]);
   });
 });
 

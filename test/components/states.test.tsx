@@ -1,6 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
 import {ErrorBoundary} from '@/components/ErrorBoundary';
+import {OfflineBanner} from '@/components/OfflineBanner';
 import {PagedList} from '@/components/PagedList';
 import {QueryBoundary} from '@/components/QueryBoundary';
 import {Screen} from '@/components/Screen';
@@ -103,6 +104,12 @@ test('Screen tells a suspended player the reason', () => {
   });
 
   expect(screen.getByText('Reason: False results')).toBeOnTheScreen();
+});
+
+test('OfflineBanner warns while the app is offline', () => {
+  renderComponent(<OfflineBanner />, {status: {isOffline: true}});
+
+  expect(screen.getByText(/sending it needs a signal/)).toBeOnTheScreen();
 });
 
 test('ErrorBoundary reports a render error and offers Retry', () => {

@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 
-import {formatDate, formatMonth, formatMonthAndYear} from '@/i18n';
+import {formatDayAndMonth, formatMonth, formatMonthAndYear} from '@/i18n';
 import type {Interval} from '@/utils/chartGeometry';
 
 const RATING_STEPS = [10, 20, 25, 50, 100, 200, 500];
@@ -29,7 +29,7 @@ export function buildRatingTicks([minimum, maximum]: Interval): number[] {
 
 function selectTimeFormat(dayCount: number): (time: number) => string {
   if (dayCount < MINIMUM_DAYS_FOR_MONTH_TICKS) {
-    return formatDate;
+    return formatDayAndMonth;
   }
   return dayCount > 366 ? formatMonthAndYear : formatMonth;
 }

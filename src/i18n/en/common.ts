@@ -34,6 +34,8 @@ export const common = {
     offline: 'Offline · last synced {{time}}',
     failed: 'Couldn’t refresh · last synced {{time}}',
   },
+  offlineForm:
+    'You’re offline. You can fill this in now, but sending it needs a signal.',
   loadError: {
     title: 'Couldn’t load this',
     message: 'Check your connection and try again.',

@@ -3,7 +3,7 @@ export const matchHistory = {
   status: 'Status',
   anyStatus: 'Any status',
   empty: 'No matches yet.',
-  emptyMessage: 'Every match you play or schedule is kept here.',
+  emptyMessage: 'Every match you play is kept here.',
   recordFirst: 'Record your first match',
   noResults: 'No matches fit these filters',
   clearFilters: 'Clear filters',

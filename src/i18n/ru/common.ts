@@ -38,6 +38,8 @@ export const common: Translation<typeof source> = {
     offline: 'Нет сети · обновлено {{time}}',
     failed: 'Не удалось обновить · данные на {{time}}',
   },
+  offlineForm:
+    'Нет сети. Заполнить можно сейчас, а отправить — когда появится связь.',
   loadError: {
     title: 'Не удалось загрузить',
     message: 'Проверьте соединение и попробуйте ещё раз.',

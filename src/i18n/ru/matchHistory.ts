@@ -6,7 +6,7 @@ export const matchHistory: Translation<typeof source> = {
   status: 'Статус',
   anyStatus: 'Любой статус',
   empty: 'Матчей пока нет.',
-  emptyMessage: 'Здесь будут все ваши сыгранные и запланированные матчи.',
+  emptyMessage: 'Здесь будут все ваши матчи.',
   recordFirst: 'Записать первый матч',
   noResults: 'Таких матчей нет',
   clearFilters: 'Сбросить фильтры',

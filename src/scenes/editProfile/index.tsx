@@ -4,6 +4,7 @@ import {Column} from '@/components/Column';
 import {DiscardGuard} from '@/components/DiscardGuard';
 import {ListGroup} from '@/components/ListGroup';
 import {ListRow} from '@/components/ListRow';
+import {OfflineBanner} from '@/components/OfflineBanner';
 import {Screen} from '@/components/Screen';
 import {SectionHeader} from '@/components/SectionHeader';
 import {TextField} from '@/components/TextField';
@@ -35,6 +36,7 @@ export function EditProfileScene() {
           onPress={saveProfile}
         />
       }>
+      <OfflineBanner />
       <PhotoSection account={account} />
       <Column gap="lg">
         <TextField

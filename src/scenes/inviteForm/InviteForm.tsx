@@ -6,6 +6,7 @@ import {DiscardGuard} from '@/components/DiscardGuard';
 import {GameTypeSelector} from '@/components/GameTypeSelector';
 import {ListGroup} from '@/components/ListGroup';
 import {MatchupCard} from '@/components/MatchupCard';
+import {OfflineBanner} from '@/components/OfflineBanner';
 import {Screen} from '@/components/Screen';
 import {SectionHeader} from '@/components/SectionHeader';
 import {Text} from '@/components/Text';
@@ -45,6 +46,7 @@ export function InviteForm({
   );
   return (
     <Screen title={title} footer={footer}>
+      <OfflineBanner />
       {!subject.fixedGameType && (
         <GameTypeSelector value={gameType} onChange={viewModel.setGameType} />
       )}

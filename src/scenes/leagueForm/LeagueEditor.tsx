@@ -4,6 +4,7 @@ import {Card} from '@/components/Card';
 import {Column} from '@/components/Column';
 import {DiscardGuard} from '@/components/DiscardGuard';
 import {GameTypeSelector} from '@/components/GameTypeSelector';
+import {OfflineBanner} from '@/components/OfflineBanner';
 import {Screen} from '@/components/Screen';
 import {SeasonSettingsFields} from '@/components/SeasonSettingsFields';
 import {SectionHeader} from '@/components/SectionHeader';
@@ -40,6 +41,7 @@ export function LeagueEditor({league}: {league?: EditedLeague}) {
           onPress={saveLeague}
         />
       }>
+      <OfflineBanner />
       <Column gap="lg">
         {!league && (
           <GameTypeSelector

@@ -4,6 +4,7 @@ import {DateTimeField} from '@/components/DateTimeField';
 import {DiscardGuard} from '@/components/DiscardGuard';
 import {FieldError} from '@/components/Field/FieldError';
 import {ListGroup} from '@/components/ListGroup';
+import {OfflineBanner} from '@/components/OfflineBanner';
 import {PendingScreen} from '@/components/PendingScreen';
 import {PlayerPanel} from '@/components/PlayerPanel';
 import {Row} from '@/components/Row';
@@ -57,6 +58,7 @@ function ResultEditor({league}: {league: League}) {
           onPress={viewModel.submitResult}
         />
       }>
+      <OfflineBanner />
       <SectionHeader
         title={formatSeasonName(league.season, league.group.divisionCount)}
       />

@@ -1,8 +1,10 @@
 import {IconButton} from '@/components/IconButton';
 import {ListGroup} from '@/components/ListGroup';
 import {ListRow} from '@/components/ListRow';
+import {useIsStale} from '@/components/QueryBoundary/queryStatus';
 import {Screen} from '@/components/Screen';
 import {SectionHeader} from '@/components/SectionHeader';
+import {SyncLabel} from '@/components/SyncLabel';
 import {translateMessage} from '@/i18n';
 
 import {AccountCard} from './AccountCard';
@@ -11,17 +13,18 @@ import {useProfileViewModel} from './useProfileViewModel';
 export function ProfileScene() {
   const {
     account,
-    ratings,
+    homeQuery,
     isModerator,
-    refreshAccount,
+    refreshProfile,
     openScene,
     openPublicProfile,
   } = useProfileViewModel();
+  const isStale = useIsStale(homeQuery);
   return (
     <Screen
       isTabRoot
       title={translateMessage('tabs.Profile')}
-      onRefresh={refreshAccount}
+      onRefresh={refreshProfile}
       actions={
         <>
           <IconButton
@@ -37,9 +40,10 @@ export function ProfileScene() {
           />
         </>
       }>
+      {isStale && <SyncLabel syncedAt={homeQuery.fulfilledTimeStamp} />}
       <AccountCard
         account={account}
-        ratings={ratings}
+        ratings={homeQuery.data?.ratings}
         onPress={openPublicProfile}
       />
 

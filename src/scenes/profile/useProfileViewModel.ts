@@ -19,12 +19,12 @@ export function useProfileViewModel() {
   const navigation = useNavigation();
   const account = useAccount();
   const {refetch} = useGetAccountQuery();
-  const {data: home} = useGetHomeQuery();
+  const homeQuery = useGetHomeQuery();
   return {
     account,
-    ratings: home?.ratings,
+    homeQuery,
     isModerator: account.role === 'moderator',
-    refreshAccount: refetch,
+    refreshProfile: () => Promise.all([refetch(), homeQuery.refetch()]),
     openScene: (name: ProfileLink) => navigation.navigate(name),
     openPublicProfile: () =>
       navigation.navigate('PlayerProfile', {playerId: account.id}),

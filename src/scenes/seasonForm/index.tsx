@@ -2,6 +2,7 @@ import {Button} from '@/components/Button';
 import {Column} from '@/components/Column';
 import {DiscardGuard} from '@/components/DiscardGuard';
 import {ListGroup} from '@/components/ListGroup';
+import {OfflineBanner} from '@/components/OfflineBanner';
 import {PendingScreen} from '@/components/PendingScreen';
 import {Screen} from '@/components/Screen';
 import {SeasonSettingsFields} from '@/components/SeasonSettingsFields';
@@ -30,6 +31,7 @@ function SeasonEditor({league}: {league: League}) {
           onPress={viewModel.saveSeason}
         />
       }>
+      <OfflineBanner />
       <Column gap="lg">
         <SectionHeader
           title={formatSeasonName(league.season, league.group.divisionCount)}

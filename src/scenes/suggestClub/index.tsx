@@ -3,6 +3,7 @@ import {CityField} from '@/components/CityField';
 import {Column} from '@/components/Column';
 import {DiscardGuard} from '@/components/DiscardGuard';
 import {ListGroup} from '@/components/ListGroup';
+import {OfflineBanner} from '@/components/OfflineBanner';
 import {Screen} from '@/components/Screen';
 import {SwitchRow} from '@/components/SwitchRow';
 import {Text} from '@/components/Text';
@@ -34,6 +35,7 @@ export function SuggestClubScene() {
           onPress={submitSuggestion}
         />
       }>
+      <OfflineBanner />
       <Column gap="lg">
         <Text tone="mutedText">
           {translateMessage('clubs.suggest.introduction')}

@@ -4,6 +4,7 @@ import {DateTimeField} from '@/components/DateTimeField';
 import {DiscardGuard} from '@/components/DiscardGuard';
 import {GameTypeSelector} from '@/components/GameTypeSelector';
 import {ListGroup} from '@/components/ListGroup';
+import {OfflineBanner} from '@/components/OfflineBanner';
 import {Screen} from '@/components/Screen';
 import {SectionHeader} from '@/components/SectionHeader';
 import {SwitchRow} from '@/components/SwitchRow';
@@ -80,6 +81,7 @@ export function TournamentEditor({tournament}: {tournament?: Tournament}) {
           onPress={viewModel.saveTournament}
         />
       }>
+      <OfflineBanner />
       <GameTypeSelector
         isDisabled={viewModel.isDrawLocked}
         value={gameType.field.value}
