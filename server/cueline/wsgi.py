@@ -13,3 +13,5 @@ enable_database_timeouts(app, settings.database_timeout_seconds)
 start_session_checks(app)
 # Full garbage collections would otherwise traverse every imported module.
 gc.freeze()
+# At the default of 700, a large response triggers dozens of collections that free nothing.
+gc.set_threshold(10_000)

@@ -5,12 +5,17 @@ import pytest
 from cueline.accounts.cities import CityChoice
 from tests.clubs.factories import create_club
 from tests.database import count_request_queries, record_queries
-from tests.factories import create_moderator, create_user
+from tests.factories import create_moderator, create_user, create_users
 from tests.leagues import factories as leagues
 from tests.moderation.factories import create_user_report
 from tests.players.factories import create_block, create_follow
 from tests.results.factories import create_confirmed_match, create_pending_match
-from tests.tournaments.factories import create_tournament
+from tests.tournaments.factories import (
+    create_live_tournament,
+    create_tournament,
+    get_match_path,
+    record_result,
+)
 
 
 @pytest.fixture
@@ -102,6 +107,17 @@ def test_lists_of_own_events(assert_constant_query_counts, user):
         f"/clubs/{club.id}/tournaments",
     ]
     assert_constant_query_counts(paths, user, add_events)
+
+
+def test_list_of_dependent_matches(assert_constant_query_counts, user):
+    tournament = create_live_tournament(user, create_users(8))
+    for number in range(1, 5):
+        record_result(tournament, number)
+
+    def add_result(index):
+        record_result(tournament, 5 + index)
+
+    assert_constant_query_counts([f"{get_match_path(tournament, 1)}/dependents"], user, add_result)
 
 
 def test_list_of_nearby_clubs(client, user):

@@ -81,11 +81,12 @@ def get_player_profile(viewer: User, player_id: UUID) -> PlayerProfile:
 
 def list_recent_matches(viewer: User, player: User) -> Sequence[Match]:
     """Return the player's newest confirmed matches against opponents whom no block hides."""
+    hidden_ids = select_hidden_user_ids(viewer.id)
     return list_player_matches(
         player.id,
         Match.status == MatchStatus.CONFIRMED,
-        Match.player_a_id.not_in(select_hidden_user_ids(viewer.id)),
-        Match.player_b_id.not_in(select_hidden_user_ids(viewer.id)),
+        Match.player_a_id.not_in(hidden_ids),
+        Match.player_b_id.not_in(hidden_ids),
         limit=RECENT_MATCH_COUNT,
     )
 

@@ -9,6 +9,7 @@ from cueline.results import tournament_results as results
 from cueline.results import tournament_schemas as schemas
 from cueline.tournaments.access import get_visible_row
 from cueline.tournaments.bracket_models import TournamentMatch
+from cueline.tournaments.bracket_queries import load_display_rows
 from cueline.tournaments.bracket_schemas import TournamentMatchSchema
 from cueline.tournaments.progression import list_dependent_rows
 
@@ -73,4 +74,5 @@ def list_dependent_matches(
     row = get_visible_row(tournament_match_id)
     results.check_decidable(row, get_current_user())
     outcome = results.build_walkover(row, winner_entry_id) if winner_entry_id else None
-    return Page(list_dependent_rows(row, outcome))
+    dependent_ids = [dependent.id for dependent in list_dependent_rows(row, outcome)]
+    return Page(load_display_rows(row.tournament, TournamentMatch.id.in_(dependent_ids)))
