@@ -1,5 +1,6 @@
 """Base schemas and fields. Attributes are snake_case in Python and camelCase in JSON."""
 
+import re
 import unicodedata
 from datetime import UTC, datetime
 from functools import cached_property
@@ -13,6 +14,8 @@ from cueline.core.localization import LocalizedText, get_request_language, local
 
 EARLIEST_TIME = datetime(2000, 1, 1, tzinfo=UTC)
 LATEST_TIME = datetime(2100, 1, 1, tzinfo=UTC)
+# Invisible, often pasted by accident, and able to reverse a score shown after a name.
+DIRECTION_CONTROL_PATTERN = re.compile(r"[\u202a-\u202e\u2066-\u2069]")
 
 UNSUPPORTED_CHARACTER = LocalizedText(
     en="The text contains a character that can't be saved.",
@@ -81,7 +84,7 @@ class Text(fields.String):
         text = super()._deserialize(value, attr, data, **kwargs)
         if any(unicodedata.category(char) in ("Cc", "Cs") and not char.isspace() for char in text):
             raise ValidationError(localize_text(UNSUPPORTED_CHARACTER))
-        text = unicodedata.normalize("NFC", text)
+        text = unicodedata.normalize("NFC", DIRECTION_CONTROL_PATTERN.sub("", text))
         return text.strip() if self.multiline else " ".join(text.split())
 
 
