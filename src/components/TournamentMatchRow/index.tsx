@@ -66,6 +66,7 @@ export function TournamentMatchRow({
     <>
       <MatchStatusLine
         match={match}
+        maxFontSizeMultiplier={FIXED_WIDTH_FONT_SCALE}
         detail={roundName ? `${roundName} · ${matchName}` : matchName}
       />
       <SideLine {...sideA} />

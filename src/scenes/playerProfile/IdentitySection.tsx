@@ -25,6 +25,7 @@ export function IdentitySection({player, viewModel}: ProfileSectionProps) {
               role="heading"
               aria-level={2}
               variant="title"
+              numberOfLines={3}
               name={player.displayName}
             />
             <Text variant="small" tone="mutedText">
