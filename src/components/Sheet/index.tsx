@@ -1,6 +1,6 @@
 import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
 import {useEffect, type ReactNode} from 'react';
-import {Modal, View} from 'react-native';
+import {Keyboard, Modal, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -26,7 +26,7 @@ export interface SheetProps {
   title: string;
   message?: string;
   onClose: () => void;
-  /** False keeps a stray swipe or backdrop tap from closing the sheet. */
+  /** False keeps a stray swipe, backdrop tap or back press from closing the sheet. */
   isDismissible?: boolean;
   children?: ReactNode;
 }
@@ -56,7 +56,7 @@ function OpenSheet({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      onRequestClose={onClose}>
+      onRequestClose={isDismissible ? onClose : Keyboard.dismiss}>
       <GestureHandlerRootView style={styles.root}>
         <BottomSheet
           accessible={false}
