@@ -149,6 +149,26 @@ test('signing out warns about an unsent match', async ({
   );
 });
 
+test('signing out warns about an unfinished scoreboard', async ({
+  createUser,
+  openApp,
+}) => {
+  const [user, opponent] = [await createUser(), await createUser()];
+  const page = await openApp(user, `/live?opponentId=${opponent.id}`);
+  await page.getByRole('button', {name: opponent.displayName}).waitFor();
+  await page.getByRole('button', {name: 'Start match'}).click();
+  await page
+    .getByRole('button', {name: `Frame to ${user.displayName}`})
+    .click();
+  await page.goto('/settings');
+
+  await page.getByRole('button', {name: /Sign out/}).click();
+
+  await expect(page.getByRole('dialog')).toContainText(
+    'Its score will be lost',
+  );
+});
+
 test('a deletion request signs out and shows "Deleted player" to the opponent', async ({
   createUser,
   openApp,

@@ -45,6 +45,8 @@ export const settings = {
     title: 'Sign out?',
     message:
       'Your data will be removed from this phone. Your account stays as it is.',
+    unfinishedScore:
+      'The match you’re scoring isn’t finished. Its score will be lost.',
     confirmAnyway: 'Sign out anyway',
   },
   deletion: {

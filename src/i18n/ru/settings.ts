@@ -49,6 +49,8 @@ export const settings: Translation<typeof source> = {
     label: 'Выйти',
     title: 'Выйти из аккаунта?',
     message: 'Ваши данные удалятся с этого телефона. Аккаунт сохранится.',
+    unfinishedScore:
+      'Матч, в котором вы ведёте счёт, не завершён. Счёт пропадёт.',
     confirmAnyway: 'Всё равно выйти',
   },
   deletion: {

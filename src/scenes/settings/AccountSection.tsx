@@ -11,6 +11,7 @@ import {useAccountActions} from './useAccountActions';
 export function AccountSection({email}: {email: string}) {
   const actions = useAccountActions();
   const hasUnsentMatches = actions.unsentMatchCount > 0;
+  const losesData = hasUnsentMatches || actions.hasScoreboard;
   const unsentMatchWarning = hasUnsentMatches && (
     <Banner
       tone="warning"
@@ -38,11 +39,11 @@ export function AccountSection({email}: {email: string}) {
       </ListGroup>
       <ConfirmSheet
         isVisible={actions.visibleSheet === 'signOut'}
-        isDestructive={hasUnsentMatches}
+        isDestructive={losesData}
         title={translateMessage('settings.signOut.title')}
         message={translateMessage('settings.signOut.message')}
         confirmLabel={translateMessage(
-          hasUnsentMatches
+          losesData
             ? 'settings.signOut.confirmAnyway'
             : 'settings.signOut.label',
         )}
@@ -50,6 +51,12 @@ export function AccountSection({email}: {email: string}) {
         onConfirm={actions.signOut}
         onClose={actions.closeSheet}>
         {unsentMatchWarning}
+        {actions.hasScoreboard && (
+          <Banner
+            tone="warning"
+            message={translateMessage('settings.signOut.unfinishedScore')}
+          />
+        )}
       </ConfirmSheet>
       <ConfirmSheet
         isDestructive

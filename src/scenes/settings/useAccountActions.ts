@@ -1,9 +1,10 @@
 import {useState} from 'react';
 
 import {useRequestDeletionMutation} from '@/data/api';
+import {selectScoreboard} from '@/data/liveScore/liveScoreSlice';
 import {useSignOut} from '@/data/session/hooks';
 import {eraseLocalSession} from '@/data/session/sessionThunks';
-import {useAppDispatch} from '@/data/store/hooks';
+import {useAppDispatch, useAppSelector} from '@/data/store/hooks';
 import {useSubmit} from '@/data/useSubmit';
 import {formatLongDate, translateMessage} from '@/i18n';
 import {showInfoToast} from '@/services/toasts';
@@ -27,6 +28,7 @@ export function useAccountActions() {
     openSheet: setVisibleSheet,
     closeSheet: () => setVisibleSheet(undefined),
     unsentMatchCount,
+    hasScoreboard: useAppSelector(selectScoreboard) !== null,
     signOut,
     isSigningOut,
     requestDeletion: () => deletion.submit(),
