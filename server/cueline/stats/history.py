@@ -1,5 +1,6 @@
 """Loading of the matches from which statistics are calculated."""
 
+from collections.abc import Sequence
 from datetime import datetime
 from functools import cache
 from typing import Any, NamedTuple
@@ -13,16 +14,21 @@ from cueline.matches.queries import select_player_matches
 from cueline.rules.game_types import GameType
 
 
-class PlayedMatch(NamedTuple):
-    """A confirmed match from one player's side. The ratings are None if it was unrated."""
+class History(NamedTuple):
+    """One player's confirmed matches in played order, by column, which spares an object per match.
 
-    sequence: int
-    played_at: datetime
-    opponent_id: str
+    The ratings of an unrated match are None.
+    """
+
+    sequences: Sequence[int] = ()
+    played_times: Sequence[datetime] = ()
+    opponent_ids: Sequence[str] = ()
     """Text, because parsing and hashing thousands of UUIDs would double the time of Stats."""
-    frame_difference: int
-    rating_after: int | None
-    opponent_rating: int | None
+    outcomes: Sequence[bool] = ()
+    """True is a win."""
+    frame_differences: Sequence[int] = ()
+    ratings_after: Sequence[int | None] = ()
+    opponent_ratings: Sequence[int | None] = ()
 
 
 @cache
@@ -36,14 +42,14 @@ def select_played_matches() -> Select[*tuple[Any, ...]]:
         match.confirmation_sequence,
         match.played_at,
         match.opponent_id.cast(Text),
+        match.frames_won > match.frames_lost,
         match.frames_won - match.frames_lost,
         match.rating_before + match.rating_delta,
         match.opponent_rating_before,
     ).order_by(match.played_at, match.confirmation_sequence)
 
 
-def list_played_matches(user_id: UUID, game_type: GameType) -> list[PlayedMatch]:
-    """Return the player's confirmed matches in the order in which they were played."""
+def load_history(user_id: UUID, game_type: GameType) -> History:
     parameters = {"user_id": user_id, "game_type": game_type}
-    rows = db.session.connection().execute(select_played_matches(), parameters)
-    return list(map(PlayedMatch._make, rows.all()))
+    rows = db.session.connection().execute(select_played_matches(), parameters).all()
+    return History(*zip(*rows, strict=True))

@@ -1,15 +1,13 @@
 """Results by calendar month."""
 
 from bisect import bisect_left
-from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date, datetime
 from itertools import pairwise
-from operator import attrgetter
 from zoneinfo import ZoneInfo
 
 from cueline.core.clock import get_current_time
-from cueline.stats.history import PlayedMatch
+from cueline.stats.history import History
 
 MONTH_COUNT = 12
 
@@ -28,12 +26,12 @@ def get_month_start(time_zone: str, month_offset: int = 0) -> datetime:
     return datetime(year, month_index + 1, 1, tzinfo=local_time.tzinfo)
 
 
-def build_month_results(matches: Sequence[PlayedMatch], time_zone: str) -> list[MonthResult]:
-    """Count `matches`, given in played order, in each of the last 12 months, oldest first."""
+def build_month_results(history: History, time_zone: str) -> list[MonthResult]:
+    """Count the results in each of the last 12 months, oldest first."""
     boundaries = [get_month_start(time_zone, offset) for offset in range(1 - MONTH_COUNT, 2)]
-    indexes = [bisect_left(matches, time, key=attrgetter("played_at")) for time in boundaries]
+    indexes = [bisect_left(history.played_times, time) for time in boundaries]
     results = []
     for month_start, (start, stop) in zip(boundaries, pairwise(indexes), strict=False):
-        win_count = sum(match.frame_difference > 0 for match in matches[start:stop])
+        win_count = sum(history.outcomes[start:stop])
         results.append(MonthResult(month_start.date(), win_count, stop - start - win_count))
     return results

@@ -1,9 +1,9 @@
 """Statistics of one player in one game type. Unrated matches count for all but the ratings."""
 
 from collections import Counter
-from collections.abc import Sequence
 from dataclasses import dataclass
 from functools import cache
+from itertools import compress
 from uuid import UUID
 
 from sqlalchemy import Select, bindparam, select
@@ -16,7 +16,7 @@ from cueline.matches.queries import MATCH_LOAD_OPTIONS
 from cueline.rules.elo import INITIAL_RATING, PROVISIONAL_MATCH_COUNT
 from cueline.rules.game_types import GameType
 from cueline.rules.streaks import calculate_best_win_streak, calculate_current_streak
-from cueline.stats.history import PlayedMatch, list_played_matches
+from cueline.stats.history import History, load_history
 from cueline.stats.months import MonthResult, build_month_results
 from cueline.stats.trend import Trend, build_trends
 
@@ -52,11 +52,11 @@ class Stats:
 
 
 def calculate_stats(user: User, game_type: GameType) -> Stats:
-    matches = list_played_matches(user.id, game_type)
-    outcomes = [match.frame_difference > 0 for match in matches]
-    wins = [match for match in matches if match.frame_difference > 0]
-    rated_match_count = sum(match.rating_after is not None for match in matches)
-    trends = build_trends(matches)
+    history = load_history(user.id, game_type)
+    outcomes = list(history.outcomes)
+    win_count = sum(outcomes)
+    rated_match_count = len(outcomes) - history.ratings_after.count(None)
+    trends = build_trends(history)
     ratings = [point.rating for point in trends["all"].points] or [INITIAL_RATING]
     return Stats(
         game_type=game_type,
@@ -65,22 +65,23 @@ def calculate_stats(user: User, game_type: GameType) -> Stats:
         rated_matches=rated_match_count,
         matches_until_settled=max(0, PROVISIONAL_MATCH_COUNT - rated_match_count),
         trends=trends,
-        wins=len(wins),
-        losses=len(matches) - len(wins),
-        win_rate=len(wins) / len(matches) if matches else None,
-        frame_difference=sum(match.frame_difference for match in matches),
+        wins=win_count,
+        losses=len(outcomes) - win_count,
+        win_rate=win_count / len(outcomes) if outcomes else None,
+        frame_difference=sum(history.frame_differences),
         current_streak=calculate_current_streak(outcomes),
         best_streak=calculate_best_win_streak(outcomes),
         form=outcomes[-FORM_MATCH_COUNT:],
-        best_win=find_best_win(wins),
-        months=build_month_results(matches, user.city.time_zone),
-        rivals=list_rivals(matches),
+        best_win=find_best_win(history),
+        months=build_month_results(history, user.city.time_zone),
+        rivals=list_rivals(history),
     )
 
 
-def find_best_win(wins: Sequence[PlayedMatch]) -> Match | None:
+def find_best_win(history: History) -> Match | None:
     """Return the latest rated win over the opponent who had the highest rating at the time."""
-    rated_wins = [(win.opponent_rating, win.sequence) for win in wins if win.opponent_rating]
+    wins = compress(zip(history.opponent_ratings, history.sequences, strict=True), history.outcomes)
+    rated_wins = [(rating, sequence) for rating, sequence in wins if rating is not None]
     if not rated_wins:
         return None
     _, sequence = max(rated_wins)
@@ -93,10 +94,10 @@ def select_match_by_sequence() -> Select[Match]:
     return statement.options(*MATCH_LOAD_OPTIONS)
 
 
-def list_rivals(matches: Sequence[PlayedMatch]) -> list[Rival]:
+def list_rivals(history: History) -> list[Rival]:
     """Return the most frequent opponents; of equally frequent ones, the most recent first."""
-    match_counts = Counter(match.opponent_id for match in reversed(matches))
-    win_counts = Counter(match.opponent_id for match in matches if match.frame_difference > 0)
+    match_counts = Counter(reversed(history.opponent_ids))
+    win_counts = Counter(compress(history.opponent_ids, history.outcomes))
     rival_counts = dict(match_counts.most_common(RIVAL_COUNT))
     rivals = load_users(list(map(UUID, rival_counts)))
     return [

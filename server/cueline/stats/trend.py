@@ -1,7 +1,6 @@
 """Ratings over time."""
 
 from bisect import bisect_left
-from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from functools import cache
@@ -17,7 +16,7 @@ from cueline.matches.queries import select_player_matches
 from cueline.rules.downsampling import select_sample_indexes
 from cueline.rules.elo import INITIAL_RATING
 from cueline.rules.game_types import GameType
-from cueline.stats.history import PlayedMatch
+from cueline.stats.history import History
 
 MAX_POINT_COUNT = 60
 RECENT_MATCH_COUNT = 20
@@ -41,13 +40,14 @@ class Trend:
         return self.points[-1].rating - self.points[0].rating if self.points else 0
 
 
-def build_trends(matches: Sequence[PlayedMatch]) -> dict[str, Trend]:
+def build_trends(history: History) -> dict[str, Trend]:
     """Return the downsampled trend of each range. A range without rated matches has no points."""
     ratings, played_times = [INITIAL_RATING], []
-    for match in sorted(matches):
-        if match.rating_after is not None:
-            ratings.append(match.rating_after)
-            played_times.append(match.played_at)
+    matches = zip(history.sequences, history.played_times, history.ratings_after, strict=True)
+    for _, played_at, rating_after in sorted(matches):
+        if rating_after is not None:
+            ratings.append(rating_after)
+            played_times.append(played_at)
     # Ratings follow the order of confirmation, so a late report takes its predecessor's time.
     times = list(accumulate(played_times, max))
 
