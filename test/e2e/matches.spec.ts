@@ -172,13 +172,11 @@ test('a tournament match scored live shows in the bracket and is reported to it'
 
   await getButton(page, 'Start match').click();
   await getButton(page, `Frame to ${player.displayName}`).click();
-  await expect
-    .poll(getFinal)
-    .toMatchObject({
-      playerBId: player.id,
-      provisionalFramesB: 1,
-      winnerId: null,
-    });
+  await expect.poll(getFinal).toMatchObject({
+    playerBId: player.id,
+    provisionalFramesB: 1,
+    winnerId: null,
+  });
   await getButton(page, 'Record result').click();
   await getButton(page, /^Send to/).click();
 
