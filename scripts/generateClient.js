@@ -61,7 +61,6 @@ async function generateClient() {
     apiImport: 'baseApi',
     exportName: 'api',
     encodePathParams: true,
-    hooks: {queries: true, lazyQueries: true, mutations: true},
     mergeReadWriteOnly: true,
     tag: true,
     useUnknown: true,
