@@ -61,6 +61,7 @@ async function generateClient() {
     apiImport: 'baseApi',
     exportName: 'api',
     encodePathParams: true,
+    hooks: {queries: true, lazyQueries: false, mutations: true},
     mergeReadWriteOnly: true,
     tag: true,
     useUnknown: true,
