@@ -4,6 +4,7 @@ import {App} from '@/App';
 
 import {name as appName} from '../app.json';
 import {createPreviewServices} from './fakes/createPreviewServices';
+import {simulateFontScale} from './fakes/fontScale';
 import {mountPanel} from './panel';
 
 const {apiBaseUrl = '', panelVisible} = document.body.dataset;
@@ -13,6 +14,8 @@ const services = createPreviewServices(apiBaseUrl);
 Object.assign(TextInput.State, {
   currentlyFocusedInput: TextInput.State.currentlyFocusedField,
 });
+
+simulateFontScale();
 
 function PreviewApp() {
   return <App services={services} />;

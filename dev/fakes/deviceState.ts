@@ -17,11 +17,12 @@ export interface DeviceState {
   reminders: Reminder[];
   shares: SharedContent[];
   isKeptAwake: boolean;
+  fontScale: number;
 }
 
 export const DEVICE_STATE_KEY = 'device';
 export const PUSH_OPEN_EVENT = 'pushopen';
-const DEVICE_CHANGE_EVENT = 'devicechange';
+export const DEVICE_CHANGE_EVENT = 'devicechange';
 
 export const LEEDS_LOCATION: LocationResult = {
   status: 'located',
@@ -37,6 +38,7 @@ export const INITIAL_DEVICE_STATE: DeviceState = {
   reminders: [],
   shares: [],
   isKeptAwake: false,
+  fontScale: 1,
 };
 
 // Session storage survives a reload and is separate per tab, so each tab is one phone.

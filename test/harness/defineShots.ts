@@ -13,10 +13,10 @@ import {
   expandViewport,
   failRequests,
   listAccessibilityViolations,
-  scaleText,
   stallRequests,
   trackActivity,
 } from './screenshotPage';
+import {fitText, setFontScale} from './textSize';
 import {signInTestUser, type TestUser} from './users';
 
 const STATES = ['loading', 'error', 'offline'] as const;
@@ -122,13 +122,14 @@ async function applyVariant({page, waitUntilIdle}, shot: Shot, variant) {
   await page.setViewportSize(variant.viewport);
   await waitUntilIdle();
   if (variant.fontScale) {
-    await scaleText(page, variant.fontScale);
+    await setFontScale(page, variant.fontScale);
     await waitUntilIdle();
   }
   if (shot.isFullHeight) {
     await expandViewport(page);
     await waitUntilIdle();
   }
+  await fitText(page);
 }
 
 function defineShot(title: string, shot: Shot, language: string) {

@@ -92,40 +92,6 @@ export async function expandViewport(page: Page) {
   });
 }
 
-/**
- * Imitates the system text size, which react-native-web ignores. `allowFontScaling` and
- * `maxFontSizeMultiplier` do not reach the DOM, so they are read from the React tree.
- */
-export function scaleText(page: Page, fontScale: number) {
-  return page.evaluate(scale => {
-    function getScale(element) {
-      const fiberKey = Object.keys(element).find(key =>
-        key.startsWith('__reactFiber'),
-      );
-      for (let fiber = element[fiberKey]; fiber; fiber = fiber.return) {
-        const {allowFontScaling, maxFontSizeMultiplier} =
-          fiber.memoizedProps ?? {};
-        if (allowFontScaling === false || maxFontSizeMultiplier) {
-          return Math.min(scale, maxFontSizeMultiplier ?? 1);
-        }
-      }
-      return scale;
-    }
-
-    const elements = document.querySelectorAll<HTMLElement>(
-      ':is(#root, [role="dialog"]) :is([dir="auto"], span, input, textarea)',
-    );
-    const measurements = [...elements].map(element => {
-      const {fontSize, lineHeight} = getComputedStyle(element);
-      return {element, fontSize, lineHeight, factor: getScale(element)};
-    });
-    for (const {element, fontSize, lineHeight, factor} of measurements) {
-      element.style.fontSize = `calc(${fontSize} * ${factor})`;
-      element.style.lineHeight = `calc(${lineHeight} * ${factor})`;
-    }
-  }, fontScale);
-}
-
 export async function listAccessibilityViolations(page: Page) {
   const {violations} = await new AxeBuilder({page})
     .include('#root, [role="dialog"]')
