@@ -104,7 +104,7 @@ test('the right code is accepted after a wrong one', async ({
   await submitEmail(page, player.email);
   const code = await waitForSignInCode(player.email);
   await fillCode(page, code === '000000' ? '111111' : '000000');
-  await expect(page.getByRole('alert')).toContainText("That code isn't right");
+  await expect(page.getByRole('alert')).toContainText('That code isn’t right');
 
   await fillCode(page, code);
 

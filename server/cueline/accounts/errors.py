@@ -37,7 +37,7 @@ INVALID_CODE = Refusal(
     "invalid_code",
     400,
     LocalizedText(
-        en="That code isn't right. Check it and try again.",
+        en="That code isn’t right. Check it and try again.",
         ru="Код не подходит. Проверьте его и повторите.",
     ),
 )

@@ -27,7 +27,7 @@ INVALID_PHOTO = Refusal(
     "invalid_photo",
     422,
     LocalizedText(
-        en="We couldn't open that photo. Choose a JPEG, PNG or WebP picture.",
+        en="We couldn’t open that photo. Choose a JPEG, PNG or WebP picture.",
         ru="Не удалось открыть фото. Выберите изображение JPEG, PNG или WebP.",
     ),
 )

@@ -14,7 +14,7 @@ from cueline.core.schemas import RequestSchema, ResponseSchema, Text
 from cueline.core.text import build_name_key
 
 INVALID_EMAIL = LocalizedText(
-    en="That doesn't look like an e-mail address.", ru="Это не похоже на адрес электронной почты."
+    en="That doesn’t look like an e-mail address.", ru="Это не похоже на адрес электронной почты."
 )
 NAME_WITHOUT_LETTERS = LocalizedText(
     en="Use at least one letter or digit.", ru="Нужна хотя бы одна буква или цифра."

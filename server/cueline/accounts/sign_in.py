@@ -25,7 +25,7 @@ MAX_FAILED_ATTEMPTS = 5
 CODE_SUBJECT = LocalizedText(en="{code} is your Cueline code", ru="{code} — ваш код Cueline")
 CODE_BODY = LocalizedText(
     en="Your sign-in code is {code}.\n\n"
-    "It works once, for 10 minutes. If you didn't ask for it, you can ignore this message.",
+    "It works once, for 10 minutes. If you didn’t ask for it, you can ignore this message.",
     ru="Ваш код для входа: {code}.\n\n"
     "Он действует один раз в течение 10 минут. Если вы его не запрашивали, просто удалите письмо.",
 )

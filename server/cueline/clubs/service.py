@@ -18,7 +18,7 @@ MAX_PENDING_SUGGESTIONS = 5
 CLUB_NOT_FOUND = Refusal(
     "club_not_found",
     404,
-    LocalizedText(en="That club isn't listed any more.", ru="Этого клуба больше нет в списке."),
+    LocalizedText(en="That club isn’t listed any more.", ru="Этого клуба больше нет в списке."),
 )
 CLUB_EXISTS = Refusal(
     "club_exists",

@@ -28,25 +28,25 @@ class RefusalError(Exception):
 BAD_REQUEST = Refusal(
     "bad_request",
     400,
-    LocalizedText(en="We couldn't read that request.", ru="Не удалось прочитать запрос."),
+    LocalizedText(en="We couldn’t read that request.", ru="Не удалось прочитать запрос."),
 )
 FORBIDDEN = Refusal(
     "forbidden",
     403,
-    LocalizedText(en="You aren't allowed to do that.", ru="У вас нет прав на это действие."),
+    LocalizedText(en="You aren’t allowed to do that.", ru="У вас нет прав на это действие."),
 )
 NOT_FOUND = Refusal(
     "not_found",
     404,
     LocalizedText(
-        en="We couldn't find that. It may have been removed.",
+        en="We couldn’t find that. It may have been removed.",
         ru="Ничего не найдено. Возможно, это уже удалено.",
     ),
 )
 METHOD_NOT_ALLOWED = Refusal(
     "method_not_allowed",
     405,
-    LocalizedText(en="That action isn't available here.", ru="Это действие здесь недоступно."),
+    LocalizedText(en="That action isn’t available here.", ru="Это действие здесь недоступно."),
 )
 PAYLOAD_TOO_LARGE = Refusal(
     "payload_too_large",

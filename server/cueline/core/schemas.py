@@ -18,7 +18,7 @@ LATEST_TIME = datetime(2100, 1, 1, tzinfo=UTC)
 DIRECTION_CONTROL_PATTERN = re.compile(r"[\u202a-\u202e\u2066-\u2069]")
 
 UNSUPPORTED_CHARACTER = LocalizedText(
-    en="The text contains a character that can't be saved.",
+    en="The text contains a character that can’t be saved.",
     ru="В тексте есть символ, который нельзя сохранить.",
 )
 TIME_OUT_OF_RANGE = LocalizedText(

@@ -4,13 +4,13 @@ from cueline.core.localization import LocalizedText
 SELF_INVITE = Refusal(
     "self_invite",
     422,
-    LocalizedText(en="You can't invite yourself.", ru="Нельзя пригласить себя."),
+    LocalizedText(en="You can’t invite yourself.", ru="Нельзя пригласить себя."),
 )
 PLAYER_UNAVAILABLE = Refusal(
     "player_unavailable",
     409,
     LocalizedText(
-        en="This player can't be invited at the moment.",
+        en="This player can’t be invited at the moment.",
         ru="Этого игрока сейчас нельзя пригласить.",
     ),
 )

@@ -5,7 +5,7 @@ NOT_LEAGUE_ORGANIZER = Refusal(
     "not_league_organizer",
     403,
     LocalizedText(
-        en="Only the league's organizer can do that.",
+        en="Only the league’s organizer can do that.",
         ru="Это может сделать только организатор лиги.",
     ),
 )
@@ -33,7 +33,7 @@ SEASON_CLOSED = Refusal(
 SEASON_NOT_RUNNING = Refusal(
     "season_not_running",
     409,
-    LocalizedText(en="This season isn't being played right now.", ru="Этот сезон сейчас не идёт."),
+    LocalizedText(en="This season isn’t being played right now.", ru="Этот сезон сейчас не идёт."),
 )
 SEASON_START_BLOCKED = Refusal(
     "season_start_blocked",
@@ -47,7 +47,7 @@ END_DATE_PASSED = Refusal(
     "end_date_passed",
     422,
     LocalizedText(
-        en="The season's last day has passed. Choose a later one.",
+        en="The season’s last day has passed. Choose a later one.",
         ru="Последний день сезона уже прошёл. Выберите более позднюю дату.",
     ),
 )
@@ -55,7 +55,7 @@ END_DATE_BEFORE_START = Refusal(
     "end_date_before_start",
     422,
     LocalizedText(
-        en="The last day can't be before the first day.",
+        en="The last day can’t be before the first day.",
         ru="Последний день не может быть раньше первого.",
     ),
 )
@@ -63,7 +63,7 @@ START_DATE_LOCKED = Refusal(
     "start_date_locked",
     409,
     LocalizedText(
-        en="The first day can't change once the season has started.",
+        en="The first day can’t change once the season has started.",
         ru="После начала сезона первый день изменить нельзя.",
     ),
 )
@@ -79,14 +79,14 @@ PLAYER_UNAVAILABLE = Refusal(
     "player_unavailable",
     409,
     LocalizedText(
-        en="This player can't be added to the league.", ru="Этого игрока нельзя добавить в лигу."
+        en="This player can’t be added to the league.", ru="Этого игрока нельзя добавить в лигу."
     ),
 )
 ORGANIZER_UNAVAILABLE = Refusal(
     "organizer_unavailable",
     409,
     LocalizedText(
-        en="This player can't organize a league.", ru="Этот игрок не может быть организатором лиги."
+        en="This player can’t organize a league.", ru="Этот игрок не может быть организатором лиги."
     ),
 )
 NOT_ENTRANTS = Refusal(
@@ -122,7 +122,7 @@ APPROVAL_NOT_ALLOWED = Refusal(
     "approval_not_allowed",
     403,
     LocalizedText(
-        en="You can't approve a result that you played or entered yourself.",
+        en="You can’t approve a result that you played or entered yourself.",
         ru="Нельзя утвердить результат, который вы сами сыграли или внесли.",
     ),
 )
@@ -130,7 +130,7 @@ CONFIRMATION_REQUIRED = Refusal(
     "confirmation_required",
     409,
     LocalizedText(
-        en="This player hasn't taken part in the league yet, so only they can confirm this.",
+        en="This player hasn’t taken part in the league yet, so only they can confirm this.",
         ru="Игрок ещё не участвовал в лиге, поэтому подтвердить результат может только он сам.",
     ),
 )

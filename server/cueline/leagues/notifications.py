@@ -36,7 +36,7 @@ SEASON_RESULT_BY_MOVEMENT = {
     ),
 }
 SEASON_AUTO_CLOSED = create_template(
-    en="Season {season} of Division {division} has closed. Start the next one when you're ready.",
+    en="Season {season} of Division {division} has closed. Start the next one when you’re ready.",
     ru="Сезон {season} в дивизионе {division} закрыт. Начните следующий, когда будете готовы.",
 )
 ENTRANT_ASSIGNED = create_template(

@@ -18,7 +18,7 @@ ACTION_UNAVAILABLE = Refusal(
     "action_unavailable",
     422,
     LocalizedText(
-        en="That action doesn't apply to this case.", ru="Это действие не подходит к этому делу."
+        en="That action doesn’t apply to this case.", ru="Это действие не подходит к этому делу."
     ),
 )
 PLAYER_REQUIRED = Refusal(
@@ -45,7 +45,7 @@ ALREADY_SUSPENDED = Refusal(
 NOT_SUSPENDED = Refusal(
     "not_suspended",
     409,
-    LocalizedText(en="This player isn't suspended.", ru="Этот аккаунт не приостановлен."),
+    LocalizedText(en="This player isn’t suspended.", ru="Этот аккаунт не приостановлен."),
 )
 NO_PHOTO = Refusal(
     "no_photo", 409, LocalizedText(en="This player has no photo.", ru="У этого игрока нет фото.")

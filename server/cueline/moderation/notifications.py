@@ -8,7 +8,7 @@ from cueline.moderation.models import ModerationAction
 from cueline.notifications.models import NotificationCategory
 from cueline.notifications.service import NotificationTemplate, notify_user
 
-REASON_BODY = LocalizedText(en="Moderator's note: {reason}", ru="Комментарий модератора: {reason}")
+REASON_BODY = LocalizedText(en="Moderator’s note: {reason}", ru="Комментарий модератора: {reason}")
 
 # The actions that a player is told about and can read on their reputation screen.
 TITLE_BY_ACTION = {

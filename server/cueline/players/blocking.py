@@ -22,7 +22,7 @@ from cueline.players.follows import FOLLOW_TAGS, unfollow_player
 SELF_BLOCK = Refusal(
     "self_block",
     422,
-    LocalizedText(en="You can't block yourself.", ru="Нельзя заблокировать себя."),
+    LocalizedText(en="You can’t block yourself.", ru="Нельзя заблокировать себя."),
 )
 
 

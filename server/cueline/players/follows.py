@@ -28,7 +28,7 @@ FOLLOW_TAGS = ("players", "rankings", "home")
 SELF_FOLLOW = Refusal(
     "self_follow",
     422,
-    LocalizedText(en="You can't follow yourself.", ru="Нельзя подписаться на себя."),
+    LocalizedText(en="You can’t follow yourself.", ru="Нельзя подписаться на себя."),
 )
 FOLLOW_LIMIT_REACHED = Refusal(
     "follow_limit_reached",

@@ -9,7 +9,7 @@ from cueline.core.localization import LocalizedText
 PLAYER_NOT_FOUND = Refusal(
     "player_not_found",
     404,
-    LocalizedText(en="We couldn't find this player.", ru="Не удалось найти этого игрока."),
+    LocalizedText(en="We couldn’t find this player.", ru="Не удалось найти этого игрока."),
 )
 
 

@@ -13,13 +13,13 @@ from cueline.reports.models import Report, ReportTargetType
 OWN_ACCOUNT_REPORTED = Refusal(
     "own_account_reported",
     422,
-    LocalizedText(en="You can't report yourself.", ru="Нельзя пожаловаться на самого себя."),
+    LocalizedText(en="You can’t report yourself.", ru="Нельзя пожаловаться на самого себя."),
 )
 ALREADY_REPORTED = Refusal(
     "already_reported",
     409,
     LocalizedText(
-        en="You've already reported this. A moderator will review it.",
+        en="You’ve already reported this. A moderator will review it.",
         ru="Вы уже отправили жалобу. Её рассмотрит модератор.",
     ),
 )

@@ -5,7 +5,7 @@ OWN_OPPONENT = Refusal(
     "own_opponent",
     422,
     LocalizedText(
-        en="You can't play against yourself. Choose your opponent.",
+        en="You can’t play against yourself. Choose your opponent.",
         ru="Нельзя сыграть с самим собой. Выберите соперника.",
     ),
 )
@@ -13,7 +13,7 @@ OPPONENT_UNAVAILABLE = Refusal(
     "opponent_unavailable",
     422,
     LocalizedText(
-        en="You can't record a match with this player.",
+        en="You can’t record a match with this player.",
         ru="С этим игроком нельзя записать матч.",
     ),
 )
@@ -21,7 +21,7 @@ PLAYER_SUSPENDED = Refusal(
     "player_suspended",
     422,
     LocalizedText(
-        en="This player is suspended, so new matches with them can't be recorded.",
+        en="This player is suspended, so new matches with them can’t be recorded.",
         ru="Аккаунт этого игрока приостановлен, поэтому новые матчи с ним записать нельзя.",
     ),
 )
@@ -29,7 +29,7 @@ EQUAL_FRAMES = Refusal(
     "equal_frames",
     422,
     LocalizedText(
-        en="A match can't end in a draw. One player must have more frames.",
+        en="A match can’t end in a draw. One player must have more frames.",
         ru="Ничьих не бывает: у одного из игроков должно быть больше партий.",
     ),
 )
@@ -37,7 +37,7 @@ PLAYED_IN_FUTURE = Refusal(
     "played_in_future",
     422,
     LocalizedText(
-        en="The match time is in the future. Check the date and your phone's clock.",
+        en="The match time is in the future. Check the date and your phone’s clock.",
         ru="Время матча ещё не наступило. Проверьте дату и часы телефона.",
     ),
 )
@@ -53,7 +53,7 @@ MATCH_ID_CONFLICT = Refusal(
     "match_id_conflict",
     409,
     LocalizedText(
-        en="This match couldn't be saved. Please record it again.",
+        en="This match couldn’t be saved. Please record it again.",
         ru="Не удалось сохранить матч. Запишите его заново.",
     ),
 )

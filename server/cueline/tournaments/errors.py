@@ -17,14 +17,14 @@ TOURNAMENT_STARTED = Refusal(
     "tournament_started",
     409,
     LocalizedText(
-        en="That can't be changed once the tournament has started.",
+        en="That can’t be changed once the tournament has started.",
         ru="После начала турнира это изменить нельзя.",
     ),
 )
 TOURNAMENT_NOT_STARTED = Refusal(
     "tournament_not_started",
     409,
-    LocalizedText(en="The tournament hasn't started yet.", ru="Турнир ещё не начался."),
+    LocalizedText(en="The tournament hasn’t started yet.", ru="Турнир ещё не начался."),
 )
 TOURNAMENT_FINISHED = Refusal(
     "tournament_finished",
@@ -45,7 +45,7 @@ LIMIT_BELOW_ENTRANT_COUNT = Refusal(
     "limit_below_entrant_count",
     409,
     LocalizedText(
-        en="The limit can't be lower than the number already entered ({entrant_count}).",
+        en="The limit can’t be lower than the number already entered ({entrant_count}).",
         ru="Лимит не может быть меньше числа участников ({entrant_count}).",
     ),
 )
@@ -61,7 +61,7 @@ CHECK_IN_CLOSED = Refusal(
     "check_in_closed",
     409,
     LocalizedText(
-        en="Check-in isn't open. Ask the organizer to check you in.",
+        en="Check-in isn’t open. Ask the organizer to check you in.",
         ru="Отметка о прибытии закрыта. Попросите организатора отметить вас.",
     ),
 )
@@ -85,7 +85,7 @@ ENTRANT_UNAVAILABLE = Refusal(
     "entrant_unavailable",
     409,
     LocalizedText(
-        en="This player's account is no longer active.",
+        en="This player’s account is no longer active.",
         ru="Аккаунт этого игрока больше не активен.",
     ),
 )
@@ -115,12 +115,12 @@ MATCHES_REMAINING = Refusal(
 MATCH_NOT_READY = Refusal(
     "match_not_ready",
     409,
-    LocalizedText(en="This match doesn't have two players.", ru="В этом матче нет двух игроков."),
+    LocalizedText(en="This match doesn’t have two players.", ru="В этом матче нет двух игроков."),
 )
 MATCH_NOT_OPEN = Refusal(
     "match_not_open",
     409,
-    LocalizedText(en="This match isn't open for play.", ru="Этот матч сейчас нельзя сыграть."),
+    LocalizedText(en="This match isn’t open for play.", ru="Этот матч сейчас нельзя сыграть."),
 )
 NOT_IN_MATCH = Refusal(
     "not_in_match",

@@ -27,7 +27,7 @@ DETAILS_CHANGED = NotificationTemplate(
 )
 ENTRY_REMOVED = NotificationTemplate(
     NotificationCategory.TOURNAMENTS,
-    LocalizedText(en="You're no longer entered", ru="Вы больше не участвуете"),
+    LocalizedText(en="You’re no longer entered", ru="Вы больше не участвуете"),
     LocalizedText(
         en="The organizer removed you from {tournament}.",
         ru="Организатор исключил вас из турнира «{tournament}».",
@@ -35,7 +35,7 @@ ENTRY_REMOVED = NotificationTemplate(
 )
 ENTRY_WITHDRAWN = NotificationTemplate(
     NotificationCategory.TOURNAMENTS,
-    LocalizedText(en="You've been withdrawn", ru="Вы сняты с турнира"),
+    LocalizedText(en="You’ve been withdrawn", ru="Вы сняты с турнира"),
     LocalizedText(
         en="Your remaining matches in {tournament} are forfeited.",
         ru="В оставшихся матчах турнира «{tournament}» вам засчитаны поражения.",
@@ -64,7 +64,7 @@ FINISHED = NotificationTemplate(
 )
 REASSIGNED = NotificationTemplate(
     NotificationCategory.TOURNAMENTS,
-    LocalizedText(en="You're now the organizer", ru="Теперь вы организатор"),
+    LocalizedText(en="You’re now the organizer", ru="Теперь вы организатор"),
     LocalizedText(
         en="A moderator handed {tournament} over to you.",
         ru="Модератор передал вам турнир «{tournament}».",
@@ -77,12 +77,12 @@ MATCH_SCHEDULED = NotificationTemplate(
 )
 CALLED_AGAINST_PLAYER = NotificationTemplate(
     NotificationCategory.TOURNAMENTS,
-    LocalizedText(en="You're on table {table_number}", ru="Ваш стол — {table_number}"),
+    LocalizedText(en="You’re on table {table_number}", ru="Ваш стол — {table_number}"),
     LocalizedText(en="vs {actor} · {tournament}", ru="Соперник: {actor} · {tournament}"),
 )
 CALLED_AGAINST_GUEST = NotificationTemplate(
     NotificationCategory.TOURNAMENTS,
-    LocalizedText(en="You're on table {table_number}", ru="Ваш стол — {table_number}"),
+    LocalizedText(en="You’re on table {table_number}", ru="Ваш стол — {table_number}"),
     LocalizedText(en="vs {guest} · {tournament}", ru="Соперник: {guest} · {tournament}"),
 )
 WALKOVER_RECORDED = NotificationTemplate(

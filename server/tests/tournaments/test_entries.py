@@ -112,7 +112,7 @@ def test_removed_player_is_notified(client, services, organizer, user):
 
     client.delete(get_entry_path(tournament, user), user=organizer)
 
-    assert list_push_titles(services, user) == ["You're no longer entered"]
+    assert list_push_titles(services, user) == ["You’re no longer entered"]
 
 
 def test_guest_cannot_have_the_name_of_an_entrant(client, organizer, user):

@@ -48,8 +48,8 @@ def test_called_players_are_told_their_table(client, services, single, players):
     assign_table(client, single, 1, 3)
 
     push = services.push_sender.messages[-1]
-    assert (push.title, push.body) == ("You're on table 3", "vs Player 1 · Winter Open")
-    assert list_push_titles(services, players[0])[-1] == "You're on table 3"
+    assert (push.title, push.body) == ("You’re on table 3", "vs Player 1 · Winter Open")
+    assert list_push_titles(services, players[0])[-1] == "You’re on table 3"
 
 
 def test_table_beyond_the_count_is_refused(client, single):

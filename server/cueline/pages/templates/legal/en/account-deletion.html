@@ -21,7 +21,7 @@
 
 <h2>What remains</h2>
 <ul>
-  <li>The scores of your matches, under “Deleted player”, so that your opponents' ratings and histories stay correct.</li>
+  <li>The scores of your matches, under “Deleted player”, so that your opponents’ ratings and histories stay correct.</li>
   <li>Approved clubs that you suggested, and the results of events that you organized. Unless a moderator has handed an event to someone else, its name, description and prizes are erased.</li>
   <li>If the account was suspended, a keyed hash of its e-mail address, as the <a href="/privacy?lang=en">privacy policy</a> explains.</li>
 </ul>

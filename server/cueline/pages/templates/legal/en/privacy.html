@@ -18,12 +18,12 @@
   <li>Signed-in players see your name, photo, city, ratings, reputation, badges and results.</li>
   <li>No other player sees your e-mail address or birth date, and that includes moderators.</li>
   <li>The time and club of a match you arrange outside a tournament are visible only to you and your opponent.</li>
-  <li>An organizer can turn on a public page for an event. Anyone with its link sees entrants' names and scores. Search engines are told not to index it, and you can see in the app when it is on.</li>
+  <li>An organizer can turn on a public page for an event. Anyone with its link sees entrants’ names and scores. Search engines are told not to index it, and you can see in the app when it is on.</li>
   <li>A player you report is never told who reported them.</li>
 </ul>
 
 <h2>Your location</h2>
-<p>If you allow it, your position is sent to the server to sort clubs by distance, and is neither stored nor logged. If you suggest a club and choose to pin it where you are, that point is saved as the club's location.</p>
+<p>If you allow it, your position is sent to the server to sort clubs by distance, and is neither stored nor logged. If you suggest a club and choose to pin it where you are, that point is saved as the club’s location.</p>
 
 <h2>Other companies</h2>
 <p>Our hosting and mail providers handle data on our behalf. When the app fails, it may send an error report to Sentry with your account number and device model, but without your name or e-mail address.</p>
@@ -37,4 +37,4 @@
 </ul>
 
 <h2>What remains after deletion</h2>
-<p>Scores stay in your opponents' histories under “Deleted player”, because their ratings depend on them. If your account was suspended when you deleted it, we also keep a keyed hash of your e-mail address. The address cannot be read from it; it only lets us recognize that address if it signs up again.</p>
+<p>Scores stay in your opponents’ histories under “Deleted player”, because their ratings depend on them. If your account was suspended when you deleted it, we also keep a keyed hash of your e-mail address. The address cannot be read from it; it only lets us recognize that address if it signs up again.</p>
