@@ -1,16 +1,16 @@
 """Keyset pagination: lists are `{items, nextCursor}`, and a page costs the same at any depth."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Callable, Mapping, Sequence
 from dataclasses import dataclass
 from datetime import datetime
-from functools import cache
+from functools import cache, cached_property
 from typing import Any, Generic, TypeVar
 from uuid import UUID
 
 from flask import current_app
 from itsdangerous import BadData, URLSafeSerializer
 from marshmallow import Schema, fields, validate
-from sqlalchemy import Select, literal, tuple_
+from sqlalchemy import ColumnElement, Integer, Select, bindparam, tuple_
 
 from cueline.core.database import db
 from cueline.core.errors import Refusal, RefusalError
@@ -19,6 +19,8 @@ from cueline.core.schemas import RequestSchema, ResponseSchema
 
 DEFAULT_PAGE_SIZE = 30
 MAX_PAGE_SIZE = 200
+# One more than the page size: the extra row shows that another page follows.
+ROW_LIMIT = bindparam("row_limit", type_=Integer)
 
 INVALID_CURSOR = Refusal(
     "invalid_cursor",
@@ -57,6 +59,49 @@ def build_page_schema(item_schema: type[Schema]) -> type[Schema]:
     )
 
 
+@dataclass
+class PageQuery(Generic[Item]):
+    """The statements of a list's pages. A frequent list builds its query once, under `cache`."""
+
+    select_items: Callable[..., Select[Item]]
+    """Adds the given conditions to the list's statement. Usually the `where` method of that."""
+    sort_keys: Sequence[Any]
+    """Non-null and unique together."""
+    descending: bool = False
+
+    def fetch(
+        self, cursor: str | None, limit: int, parameters: Mapping[str, Any] | None = None
+    ) -> Page[Item]:
+        parameters = {**(parameters or {}), ROW_LIMIT.key: limit + 1}
+        if cursor is None:
+            statement = self._first_page_statement
+        else:
+            statement = self._later_page_statement
+            values = decode_cursor(cursor, self.sort_keys)
+            parameters |= {f"cursor_{index}": value for index, value in enumerate(values)}
+        rows = db.session.execute(statement, parameters).all()
+        is_last_page = len(rows) <= limit
+        next_cursor = None if is_last_page else encode_cursor(rows[limit - 1][1:], self.sort_keys)
+        return Page([row[0] for row in rows[:limit]], next_cursor)
+
+    @cached_property
+    def _first_page_statement(self) -> Select[*tuple[Any, ...]]:
+        return self._select_page()
+
+    @cached_property
+    def _later_page_statement(self) -> Select[*tuple[Any, ...]]:
+        keys = tuple_(*self.sort_keys)
+        cursor = tuple_(
+            *(bindparam(f"cursor_{index}", type_=key.type) for index, key in enumerate(keys))
+        )
+        return self._select_page(keys < cursor if self.descending else keys > cursor)
+
+    def _select_page(self, *conditions: ColumnElement[bool]) -> Select[*tuple[Any, ...]]:
+        ordering = [key.desc() if self.descending else key for key in self.sort_keys]
+        statement = self.select_items(*conditions).add_columns(*self.sort_keys)
+        return statement.order_by(*ordering).limit(ROW_LIMIT)
+
+
 def fetch_page(
     statement: Select[Item],
     sort_keys: Sequence[Any],
@@ -67,17 +112,7 @@ def fetch_page(
     parameters: Mapping[str, Any] | None = None,
 ) -> Page[Item]:
     """Fetch a page of `statement` in the order of `sort_keys`: non-null and unique together."""
-    if cursor is not None:
-        key_tuple, cursor_tuple = tuple_(*sort_keys), tuple_(*decode_cursor(cursor, sort_keys))
-        statement = statement.where(
-            key_tuple < cursor_tuple if descending else key_tuple > cursor_tuple
-        )
-    ordering = [key.desc() if descending else key for key in sort_keys]
-    rows = db.session.execute(
-        statement.add_columns(*sort_keys).order_by(*ordering).limit(limit + 1), parameters
-    ).all()
-    next_cursor = encode_cursor(rows[limit - 1][1:], sort_keys) if len(rows) > limit else None
-    return Page([row[0] for row in rows[:limit]], next_cursor)
+    return PageQuery(statement.where, sort_keys, descending).fetch(cursor, limit, parameters)
 
 
 def encode_cursor(values: Sequence[Any], sort_keys: Sequence[Any]) -> str:
@@ -87,13 +122,13 @@ def encode_cursor(values: Sequence[Any], sort_keys: Sequence[Any]) -> str:
 
 
 def decode_cursor(cursor: str, sort_keys: Sequence[Any]) -> list[Any]:
-    """Return one SQL literal per sort key, or refuse a cursor that was made for other keys."""
+    """Return one value per sort key, or refuse a cursor that was made for other keys."""
     try:
         values = create_cursor_serializer(sort_keys).loads(cursor)
     except BadData as error:
         raise RefusalError(INVALID_CURSOR) from error
     return [
-        literal(parse_cursor_value(value, key.type.python_type), key.type)
+        parse_cursor_value(value, key.type.python_type)
         for value, key in zip(values, sort_keys, strict=True)
     ]
 

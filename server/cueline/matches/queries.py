@@ -16,7 +16,6 @@ from sqlalchemy import (
     func,
     or_,
     select,
-    tuple_,
     union_all,
 )
 from sqlalchemy.orm import InstrumentedAttribute, joinedload
@@ -24,7 +23,7 @@ from sqlalchemy.orm import InstrumentedAttribute, joinedload
 from cueline.accounts.blocks import select_hidden_user_ids
 from cueline.accounts.models import User, UserStatus
 from cueline.core.database import IdOrParameter, db
-from cueline.core.pagination import Page, decode_cursor, fetch_page
+from cueline.core.pagination import ROW_LIMIT, Page, PageQuery
 from cueline.matches.models import Match, MatchStatus
 
 HISTORY_SORT_KEYS = (Match.played_at, Match.id)
@@ -99,23 +98,28 @@ def select_loaded_matches(*id_statements: Select[UUID]) -> Select[Match]:
     return select(Match).where(Match.id.in_(match_ids)).options(*MATCH_LOAD_OPTIONS)
 
 
+def build_history_query(*conditions: ColumnElement[bool]) -> PageQuery[Match]:
+    """List the matches of the bound `player_id` that meet `conditions`, newest first."""
+
+    def select_matches(*cursor_conditions: ColumnElement[bool]) -> Select[Match]:
+        return select_loaded_matches(
+            *(
+                select(Match.id)
+                .where(column == bindparam("player_id"), *conditions, *cursor_conditions)
+                .order_by(*NEWEST_FIRST)
+                .limit(ROW_LIMIT)
+                for column in (Match.player_a_id, Match.player_b_id)
+            )
+        )
+
+    return PageQuery(select_matches, HISTORY_SORT_KEYS, descending=True)
+
+
 def fetch_player_matches(
     player_id: UUID, *conditions: ColumnElement[bool], cursor: str | None, limit: int
 ) -> Page[Match]:
     """Fetch a page of the player's matches that meet `conditions`, newest first."""
-    if cursor is not None:
-        cursor_values = decode_cursor(cursor, HISTORY_SORT_KEYS)
-        conditions = (*conditions, tuple_(*HISTORY_SORT_KEYS) < tuple_(*cursor_values))
-    statement = select_loaded_matches(
-        *(
-            select(Match.id)
-            .where(column == player_id, *conditions)
-            .order_by(*NEWEST_FIRST)
-            .limit(limit + 1)
-            for column in (Match.player_a_id, Match.player_b_id)
-        )
-    )
-    return fetch_page(statement, HISTORY_SORT_KEYS, None, limit, descending=True)
+    return build_history_query(*conditions).fetch(cursor, limit, {"player_id": player_id})
 
 
 def list_player_matches(
