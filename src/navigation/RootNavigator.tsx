@@ -1,4 +1,7 @@
-import {NavigationContainer} from '@react-navigation/native';
+import {
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ComponentType} from 'react';
 
@@ -30,17 +33,16 @@ const SCREEN_OPTIONS = {
 
 export function RootNavigator() {
   const isSignedIn = useSessionStatus() === 'signedIn';
-  const linking = useSessionLinking(isSignedIn);
+  const navigation = useNavigationContainerRef<StackParamList>();
+  const linking = useSessionLinking(isSignedIn, navigation);
   const theme = useNavigationTheme();
   return (
     <NavigationContainer
+      ref={navigation}
       linking={linking}
       theme={theme}
       documentTitle={DOCUMENT_TITLE}>
-      <Stack.Navigator
-        // Continues to a link that launched the app while signed out.
-        UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
-        screenOptions={SCREEN_OPTIONS}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {isSignedIn ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />

@@ -1,33 +1,41 @@
-import type {LinkingOptions} from '@react-navigation/native';
-import {useMemo, useRef} from 'react';
-import {Linking} from 'react-native';
+import {
+  getActionFromState,
+  getStateFromPath,
+  type LinkingOptions,
+  type NavigationAction,
+  type NavigationContainerRef,
+} from '@react-navigation/native';
+import {useEffect, useMemo, useRef} from 'react';
 
 import {linking} from './linking';
 import type {StackParamList} from './types';
 
-/** Defers a link that reaches the running app while signed out, until sign-in. */
+function createLinkAction(path: string): NavigationAction | undefined {
+  const state = getStateFromPath(path, linking.config);
+  return state && state.routes.at(-1)?.name !== 'SignIn'
+    ? getActionFromState(state, linking.config)
+    : undefined;
+}
+
+/** Defers a link that launches or reaches the app while signed out, until sign-in. */
 export function useSessionLinking(
   isSignedIn: boolean,
+  navigation: NavigationContainerRef<StackParamList>,
 ): LinkingOptions<StackParamList> {
-  const deferredUrl = useRef<string | null>(null);
-  return useMemo(
-    () => ({
-      ...linking,
-      subscribe(openUrl) {
-        function receiveUrl({url}: {url: string}) {
-          deferredUrl.current = isSignedIn ? null : url;
-          if (isSignedIn) {
-            openUrl(url);
-          }
-        }
+  const deferredAction = useRef<NavigationAction>(undefined);
 
-        if (deferredUrl.current !== null) {
-          receiveUrl({url: deferredUrl.current});
-        }
-        const subscription = Linking.addEventListener('url', receiveUrl);
-        return () => subscription.remove();
-      },
-    }),
-    [isSignedIn],
-  );
+  useEffect(() => {
+    if (isSignedIn && deferredAction.current) {
+      navigation.dispatch(deferredAction.current);
+      deferredAction.current = undefined;
+    }
+  }, [isSignedIn, navigation]);
+
+  return useMemo(() => {
+    function deferLink(path: string): undefined {
+      deferredAction.current = createLinkAction(path);
+    }
+
+    return isSignedIn ? linking : {...linking, getStateFromPath: deferLink};
+  }, [isSignedIn]);
 }

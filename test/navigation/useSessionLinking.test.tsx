@@ -19,7 +19,7 @@ function TestNavigator({isSignedIn}: {isSignedIn: boolean}) {
   return (
     <NavigationContainer
       ref={navigation}
-      linking={useSessionLinking(isSignedIn)}>
+      linking={useSessionLinking(isSignedIn, navigation)}>
       <Stack.Navigator>
         {(isSignedIn ? ['Tabs', 'Stats'] : ['SignIn']).map(name => (
           <Stack.Screen key={name} name={name} component={EmptyScene} />
@@ -46,6 +46,16 @@ async function signInAfterLink() {
 
 test('a link received while signed out opens above the tabs after sign-in', async () => {
   await signInAfterLink();
+
+  expect(listRouteNames()).toEqual(['Tabs', 'Stats']);
+});
+
+test('a link that launched the app while signed out opens after sign-in', async () => {
+  jest.mocked(Linking.getInitialURL).mockResolvedValueOnce('cueline://stats');
+  const {rerender} = render(<TestNavigator isSignedIn={false} />);
+  await waitFor(() => expect(navigation.isReady()).toBe(true));
+
+  rerender(<TestNavigator isSignedIn />);
 
   expect(listRouteNames()).toEqual(['Tabs', 'Stats']);
 });
