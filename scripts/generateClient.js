@@ -1,10 +1,11 @@
 /** Writes the app's endpoints, types and schema constants from server/openapi.json. */
-const {createHash} = require('node:crypto');
 const fs = require('node:fs');
 const path = require('node:path');
 
 const {generateEndpoints} = require('@rtk-query/codegen-openapi');
 const prettier = require('prettier');
+
+const {hashResponseShapes} = require('./lib/responseShapes');
 
 const ROOT_DIRECTORY = path.resolve(__dirname, '..');
 const SCHEMA_FILE = path.join(ROOT_DIRECTORY, 'server/openapi.json');
@@ -41,10 +42,9 @@ function renderLimits(schemas) {
   return `export const schemaLimits = ${JSON.stringify(limits)} as const;`;
 }
 
-function renderSchemaVersion(schemas) {
-  const hash = createHash('sha256').update(JSON.stringify(schemas)).digest();
-  return `/** Hash of the API's schemas. */
-    export const SCHEMA_VERSION = ${hash.readUInt32BE()};`;
+function renderSchemaVersion(document) {
+  return `/** Hash of the required fields of the API's GET responses. */
+    export const SCHEMA_VERSION = ${hashResponseShapes(document)};`;
 }
 
 async function writeModule(fileName, source) {
@@ -54,7 +54,7 @@ async function writeModule(fileName, source) {
 }
 
 async function generateClient() {
-  const {schemas} = JSON.parse(fs.readFileSync(SCHEMA_FILE, 'utf8')).components;
+  const document = JSON.parse(fs.readFileSync(SCHEMA_FILE, 'utf8'));
   const endpoints = await generateEndpoints({
     schemaFile: SCHEMA_FILE,
     apiFile: '../baseApi',
@@ -68,8 +68,8 @@ async function generateClient() {
   });
   fs.mkdirSync(OUTPUT_DIRECTORY, {recursive: true});
   await writeModule('endpoints.ts', endpoints);
-  await writeModule('limits.ts', renderLimits(schemas));
-  await writeModule('version.ts', renderSchemaVersion(schemas));
+  await writeModule('limits.ts', renderLimits(document.components.schemas));
+  await writeModule('version.ts', renderSchemaVersion(document));
 }
 
 generateClient().catch(error => {

@@ -1,5 +1,9 @@
 import '@shopify/flash-list/jestSetup';
 
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+}));
 jest.mock('react-native-localize', () => require('react-native-localize/mock'));
 jest.mock(
   'react-native-safe-area-context',

@@ -10,6 +10,8 @@ import {type AppStore, createAppStore} from '@/data/store/createAppStore';
 import {createFakeServices} from '../fakes/createFakeServices';
 import {createAccount, FakeApiServer} from '../fakes/FakeApiServer';
 
+export const REPORT_ROUTE = 'POST /matches';
+
 /** Longer than the longest backoff. */
 export const RETRY_DELAY_MS = 31_000;
 
@@ -90,10 +92,14 @@ export class TestPhone {
     await advanceTime();
   }
 
-  async setOnline(isOnline: boolean) {
+  async setOnline(isOnline: boolean, {hasSocket = true} = {}) {
     this.server.isReachable = isOnline;
     this.dispatch(networkChanged(isOnline));
     await advanceTime();
+    if (isOnline && hasSocket) {
+      this.dispatch(socketConnected());
+      await advanceTime();
+    }
   }
 
   recordMatch(matchId: string, reportFields = {}) {
@@ -103,6 +109,17 @@ export class TestPhone {
         createQueuedMatch(matchId, reportFields),
       ),
     );
+  }
+
+  async recordOffline(...matchIds: string[]) {
+    await this.setOnline(false);
+    for (const matchId of matchIds) {
+      await this.recordMatch(matchId);
+    }
+  }
+
+  listSentIds() {
+    return this.server.listRequests(REPORT_ROUTE).map(({body}) => body.id);
   }
 
   listQueuedIds() {

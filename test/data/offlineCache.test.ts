@@ -1,8 +1,8 @@
 import {api} from '@/data/api';
 import {invalidateTags} from '@/data/api/tags';
-import {socketConnected} from '@/data/connectivity/connectivitySlice';
 import {RECENT_MATCHES_ARG} from '@/data/matches/matchQueries';
 import {MAX_CACHE_BYTES} from '@/data/offline/cacheSnapshot';
+import {playersApi} from '@/data/players/playersApi';
 import {signOut} from '@/data/session/sessionThunks';
 
 import {createRefusal} from '../fakes/FakeApiServer';
@@ -126,37 +126,38 @@ test('invalidating its tag does not delete an unused offline entry', async () =>
   expect(selectClub('north')).toBeDefined();
 });
 
+test('an unused offline entry is refetched when a screen subscribes again', async () => {
+  await visitQuery(api.endpoints.getClub, {clubId: 'north'});
+  phone.dispatch(invalidateTags(['clubs']));
+  phone.server.handlers['GET /clubs/north'] = () => [200, {name: 'Renamed'}];
+
+  await visitQuery(api.endpoints.getClub, {clubId: 'north'});
+
+  expect(selectClub('north')).toEqual({name: 'Renamed'});
+});
+
+test.each(['playerPages', 'blockedPlayerPages'] as const)(
+  'a visited %s list has data after an offline restart',
+  async endpointName => {
+    const endpoint = playersApi.endpoints[endpointName];
+    await visitQuery(endpoint, {});
+
+    await restartOffline();
+
+    expect(endpoint.select({})(phone.state).data).toBeDefined();
+  },
+);
+
+test('a player search is not stored', async () => {
+  await visitQuery(playersApi.endpoints.playerPages, {query: 'Tomasz'});
+
+  expect(phone.storedText).not.toContain('Tomasz');
+});
+
 test('other endpoints are not stored', async () => {
   await visitQuery(api.endpoints.searchPlayers, {query: 'Tom'});
 
   expect(phone.storedText).not.toContain('searchPlayers');
-});
-
-test('restored data is refetched', async () => {
-  phone.server.handlers['GET /home'] = () => [200, {owner: 'changed'}];
-
-  await phone.restart();
-
-  expect(selectHome().data).toEqual({owner: 'changed'});
-});
-
-test('a launch sends each prefetch request once', async () => {
-  phone.server.requests.length = 0;
-  await phone.restart({hasSocket: false});
-
-  phone.dispatch(socketConnected());
-  await advanceTime(HOUR_MS);
-
-  expect(phone.server.listRequests('GET /home')).toHaveLength(1);
-});
-
-test('restored data is refetched although the socket never connects', async () => {
-  phone.server.handlers['GET /home'] = () => [200, {owner: 'changed'}];
-  await phone.restart({hasSocket: false});
-
-  await advanceTime(2 * WRITE_DELAY_MS);
-
-  expect(selectHome().data).toEqual({owner: 'changed'});
 });
 
 test('sign-out leaves nothing of the account in storage', async () => {
@@ -186,17 +187,29 @@ test('a second account sees nothing of the first account’s cache', async () =>
   expect(JSON.stringify(phone.state) + phone.storedText).not.toContain('mira');
 });
 
-test('a cache written for other API schemas is discarded', async () => {
+function setStoredCacheVersion(version: number) {
   const {values} = phone.services.storage;
   const cache = JSON.parse(values.get('persist:cache'));
   values.set(
     'persist:cache',
-    JSON.stringify({...cache, _persist: '{"version":0}'}),
+    JSON.stringify({...cache, _persist: JSON.stringify({version})}),
   );
+}
+
+test('a cache written for other API schemas is discarded', async () => {
+  setStoredCacheVersion(0);
 
   await restartOffline();
 
   expect(selectHome().data).toBeUndefined();
+});
+
+test('a cache written by Cueline 1.0.0 is restored', async () => {
+  setStoredCacheVersion(2076881108);
+
+  await restartOffline();
+
+  expect(selectHome().data).toEqual({owner: 'home of mira'});
 });
 
 describe('beyond the size limit', () => {

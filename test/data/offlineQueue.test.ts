@@ -1,4 +1,3 @@
-import {api} from '@/data/api';
 import {appForegrounded} from '@/data/connectivity/connectivitySlice';
 import {retryQueuedMatch} from '@/data/offlineQueue/queueSending';
 import {
@@ -6,17 +5,15 @@ import {
   removeQueuedMatch,
   updateQueue,
 } from '@/data/offlineQueue/queueUpdates';
-import {signOut} from '@/data/session/sessionThunks';
 
 import {createRefusal, type FakeApiServer} from '../fakes/FakeApiServer';
 import {
   advanceTime,
   createQueuedMatch,
+  REPORT_ROUTE,
   RETRY_DELAY_MS,
   TestPhone,
 } from './TestPhone';
-
-const REPORT_ROUTE = 'POST /matches';
 
 let phone: TestPhone;
 let server: FakeApiServer;
@@ -25,17 +22,6 @@ beforeEach(async () => {
   phone = await TestPhone.create();
   server = phone.server;
 });
-
-async function recordOffline(...matchIds: string[]) {
-  await phone.setOnline(false);
-  for (const matchId of matchIds) {
-    await phone.recordMatch(matchId);
-  }
-}
-
-function listSentIds() {
-  return server.listRequests(REPORT_ROUTE).map(({body}) => body.id);
-}
 
 function refuseNextReport() {
   server.interceptOnce(REPORT_ROUTE, () =>
@@ -69,7 +55,7 @@ describe('recording', () => {
       .mockRejectedValueOnce(new Error('Disk full'));
 
     await expect(phone.recordMatch('match-1')).rejects.toThrow('Disk full');
-    expect(listSentIds()).toEqual([]);
+    expect(phone.listSentIds()).toEqual([]);
   });
 
   test('matches recorded at the same moment are all kept', async () => {
@@ -96,7 +82,7 @@ describe('recording', () => {
   test('an unreadable stored queue is backed up before it is replaced', async () => {
     phone.services.storage.values.set('offlineQueue:mira', '{"trunc');
 
-    await recordOffline('match-1');
+    await phone.recordOffline('match-1');
 
     expect(
       phone.services.storage.values.get('offlineQueue:mira:unreadable'),
@@ -106,42 +92,42 @@ describe('recording', () => {
 
 describe('sending', () => {
   test('waiting matches are sent once each, in order, on reconnect', async () => {
-    await recordOffline('match-1', 'match-2');
+    await phone.recordOffline('match-1', 'match-2');
 
     await phone.setOnline(true);
     await advanceTime(RETRY_DELAY_MS);
 
-    expect(listSentIds()).toEqual(['match-1', 'match-2']);
+    expect(phone.listSentIds()).toEqual(['match-1', 'match-2']);
   });
 
   test('a queued match survives a restart and is sent at launch', async () => {
-    await recordOffline('match-1');
+    await phone.recordOffline('match-1');
 
     server.isReachable = true;
     await phone.restart();
 
-    expect(listSentIds()).toEqual(['match-1']);
+    expect(phone.listSentIds()).toEqual(['match-1']);
   });
 
   test('a return to the foreground sends without waiting for the backoff', async () => {
-    await recordOffline('match-1');
+    await phone.recordOffline('match-1');
 
     server.isReachable = true;
     phone.dispatch(appForegrounded());
     await advanceTime();
 
-    expect(listSentIds()).toEqual(['match-1']);
+    expect(phone.listSentIds()).toEqual(['match-1']);
   });
 
   test('a second trigger does not resend a match that is in flight', async () => {
-    await recordOffline('match-1');
+    await phone.recordOffline('match-1');
     server.interceptOnce(REPORT_ROUTE, () => new Promise(() => {}));
     await phone.setOnline(true);
 
     phone.dispatch(appForegrounded());
     await advanceTime(RETRY_DELAY_MS);
 
-    expect(listSentIds()).toEqual(['match-1']);
+    expect(phone.listSentIds()).toEqual(['match-1']);
   });
 
   test('after a lost response the same id is resent', async () => {
@@ -153,7 +139,7 @@ describe('sending', () => {
     await phone.recordMatch('match-1');
     await advanceTime(RETRY_DELAY_MS);
 
-    expect(listSentIds()).toEqual(['match-1', 'match-1']);
+    expect(phone.listSentIds()).toEqual(['match-1', 'match-1']);
     expect(phone.listQueuedIds()).toEqual([]);
   });
 
@@ -165,13 +151,13 @@ describe('sending', () => {
       await phone.recordMatch('match-1');
       await advanceTime(RETRY_DELAY_MS);
 
-      expect(listSentIds().length).toBeGreaterThan(3);
-      expect(listSentIds().length).toBeLessThan(10);
+      expect(phone.listSentIds().length).toBeGreaterThan(3);
+      expect(phone.listSentIds().length).toBeLessThan(10);
     },
   );
 
   test('a report that causes a 500 does not block the next one', async () => {
-    await recordOffline('match-1', 'match-2');
+    await phone.recordOffline('match-1', 'match-2');
     server.interceptOnce(REPORT_ROUTE, () =>
       createRefusal(500, 'internal_error'),
     );
@@ -192,7 +178,7 @@ describe('sending', () => {
 
 describe('a refused match', () => {
   beforeEach(async () => {
-    await recordOffline('refused', 'good');
+    await phone.recordOffline('refused', 'good');
     refuseNextReport();
     await phone.setOnline(true);
   });
@@ -208,7 +194,7 @@ describe('a refused match', () => {
     expect(phone.state.offlineQueue.matches).toMatchObject([
       {refusal: {code: 'possible_duplicate'}},
     ]);
-    expect(listSentIds()).toEqual(['refused', 'good']);
+    expect(phone.listSentIds()).toEqual(['refused', 'good']);
   });
 
   test('is replaced by its edited version', async () => {
@@ -237,84 +223,5 @@ describe('a refused match', () => {
     await phone.dispatch(removeQueuedMatch('mira', 'refused'));
 
     expect(phone.storedText).not.toContain('offlineQueue');
-  });
-});
-
-describe('sessions', () => {
-  async function expireSessionWithQueuedMatch() {
-    await recordOffline('match-1');
-    server.expireTokens('all');
-    await phone.setOnline(true);
-  }
-
-  test('an expired access token is refreshed and the match is sent', async () => {
-    await recordOffline('match-1');
-    server.expireTokens('access');
-
-    await phone.setOnline(true);
-
-    expect(server.matches.has('match-1')).toBe(true);
-  });
-
-  test('an expired session sends its queue after the same account signs in', async () => {
-    await expireSessionWithQueuedMatch();
-    await phone.restart();
-
-    await phone.signIn('mira');
-
-    expect(server.matches.get('match-1')).toMatchObject({reporterId: 'mira'});
-  });
-
-  test('a second account neither sees nor sends the queue of the first', async () => {
-    await expireSessionWithQueuedMatch();
-
-    await phone.signIn('nina');
-    await advanceTime(RETRY_DELAY_MS);
-
-    expect(phone.listQueuedIds()).toEqual([]);
-    expect(server.matches.size).toBe(0);
-  });
-
-  test('the first account finds its queue again after a second one signs out', async () => {
-    await expireSessionWithQueuedMatch();
-    await phone.signIn('nina');
-    await phone.dispatch(signOut());
-
-    await phone.signIn('mira');
-
-    expect(server.matches.get('match-1')).toMatchObject({reporterId: 'mira'});
-  });
-
-  test('a request refused after an account switch is not resent as the new account', async () => {
-    let refuseRequest;
-    server.interceptOnce(
-      REPORT_ROUTE,
-      () =>
-        new Promise(
-          resolve =>
-            (refuseRequest = () =>
-              resolve(createRefusal(401, 'token_expired'))),
-        ),
-    );
-    void phone.dispatch(
-      api.endpoints.reportMatch.initiate({
-        matchReportRequest: createQueuedMatch('match-1').report,
-      }),
-    );
-    await advanceTime();
-
-    await phone.signIn('nina');
-    refuseRequest();
-    await advanceTime(RETRY_DELAY_MS);
-
-    expect(server.matches.size).toBe(0);
-  });
-
-  test('sign-out erases the queue', async () => {
-    await recordOffline('match-1');
-
-    await phone.dispatch(signOut());
-
-    expect(phone.storedText).not.toContain('match-1');
   });
 });

@@ -3,6 +3,7 @@ import type {AxiosInstance} from 'axios';
 
 import {sendRequest} from '../api/httpClient';
 import {invalidateAllTags} from '../api/tags';
+import {SOCKET_TIMEOUT_MS} from '../realtime/socketTimeout';
 import type {AppStartListening} from '../store/types';
 import {getBackoffDelayMs} from './backoff';
 import {
@@ -49,9 +50,20 @@ export function addConnectivityListeners(
 
   // Changes made while the socket was not connected are not delivered.
   startListening({
-    matcher: isAnyOf(connectionRestored, appForegrounded, socketConnected),
+    matcher: isAnyOf(appForegrounded, socketConnected),
     effect(_action, {dispatch}) {
       dispatch(invalidateAllTags());
+    },
+  });
+
+  // Some networks allow HTTP but block WebSockets.
+  startListening({
+    actionCreator: connectionRestored,
+    async effect(_action, {cancelActiveListeners, condition, dispatch}) {
+      cancelActiveListeners();
+      if (!(await condition(socketConnected.match, SOCKET_TIMEOUT_MS))) {
+        dispatch(invalidateAllTags());
+      }
     },
   });
 }

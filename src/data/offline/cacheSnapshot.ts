@@ -1,22 +1,12 @@
-import {QueryStatus} from '@reduxjs/toolkit/query';
-
-import {isTransientError} from '../api/errors';
-import {offlineEndpoints} from './offlineEndpoints';
+import {
+  type CacheEntries,
+  type CacheEntry,
+  findOfflineEndpoint,
+  markFulfilled,
+} from './cacheEntries';
 
 /** Android fails to read a stored value above about 2 MB. */
 export const MAX_CACHE_BYTES = 1_500_000;
-
-export interface CacheEntry {
-  status: QueryStatus;
-  endpointName?: string;
-  originalArgs?: unknown;
-  requestId?: string;
-  data?: unknown;
-  error?: unknown;
-  fulfilledTimeStamp?: number;
-}
-
-export type CacheEntries = Record<string, CacheEntry | undefined>;
 
 const byteCountsByEntry = new WeakMap<CacheEntry, number>();
 
@@ -27,20 +17,6 @@ function countStoredBytes(value: unknown): number {
   return text.length + 2 * nonAsciiCount;
 }
 
-/** RTK Query does not restore a pending entry, and restores a rejected one with its error. */
-function markFulfilled(entry: CacheEntry): CacheEntry {
-  const {endpointName, originalArgs, requestId, data, fulfilledTimeStamp} =
-    entry;
-  return {
-    status: QueryStatus.fulfilled,
-    endpointName,
-    originalArgs,
-    requestId,
-    data,
-    fulfilledTimeStamp,
-  };
-}
-
 function getByteCount(cacheKey: string, entry: CacheEntry): number {
   const byteCount =
     byteCountsByEntry.get(entry) ??
@@ -49,19 +25,12 @@ function getByteCount(cacheKey: string, entry: CacheEntry): number {
   return byteCount;
 }
 
-/** After a refusal such as 404, the earlier data must not reappear. */
-function hasUsableData({data, error}: CacheEntry): boolean {
-  return data !== undefined && (!error || isTransientError(error));
-}
-
 /** Lists the entries of offline endpoints that have data: prefetched endpoints first, then newest first. */
 function listEntriesByPriority(queries: CacheEntries) {
   return Object.entries(queries)
     .flatMap(([cacheKey, entry]) => {
-      const endpoint = offlineEndpoints.find(
-        ({name}) => name === entry?.endpointName,
-      );
-      return endpoint && entry && hasUsableData(entry)
+      const endpoint = entry && findOfflineEndpoint(entry);
+      return endpoint
         ? [{cacheKey, entry, isPrefetched: endpoint.prefetches.length > 0}]
         : [];
     })

@@ -2,22 +2,31 @@ import type {AppThunk} from '../store/types';
 
 type SubscribeThunk = AppThunk<{unsubscribe(): void}>;
 
+interface QueryEndpoint<Arg> {
+  name: string;
+  initiate(arg: Arg): SubscribeThunk;
+}
+
 export interface OfflineEndpoint {
   name: string;
   /** One thunk for each argument that is fetched ahead. */
   prefetches: SubscribeThunk[];
+  shouldRetain(arg: unknown): boolean;
 }
 
-export function retainQuery({name}: {name: string}): OfflineEndpoint {
-  return {name, prefetches: []};
+export function retainQuery<Arg>(
+  {name}: QueryEndpoint<Arg>,
+  shouldRetain: (arg: NoInfer<Arg>) => boolean = () => true,
+): OfflineEndpoint {
+  return {name, prefetches: [], shouldRetain};
 }
 
 export function prefetchQuery<Arg>(
-  endpoint: {name: string; initiate(arg: Arg): SubscribeThunk},
+  endpoint: QueryEndpoint<Arg>,
   args: readonly NoInfer<Arg>[],
 ): OfflineEndpoint {
   return {
-    name: endpoint.name,
+    ...retainQuery(endpoint),
     prefetches: args.map(arg => endpoint.initiate(arg)),
   };
 }

@@ -56,5 +56,9 @@ export const offlineEndpoints: OfflineEndpoint[] = [
   retainQuery(api.endpoints.getInvite),
   retainQuery(api.endpoints.getRankingStanding),
   retainQuery(playersApi.endpoints.rankingPages),
+  // Each search text would add an entry.
+  retainQuery(playersApi.endpoints.playerPages, ({query}) => !query),
+  retainQuery(playersApi.endpoints.blockedPlayerPages),
+  retainQuery(api.endpoints.listSuggestedOpponents),
   retainQuery(notificationsApi.endpoints.notificationPages),
 ];

@@ -1,9 +1,8 @@
 import {socketConnected} from '../connectivity/connectivitySlice';
+import {SOCKET_TIMEOUT_MS} from '../realtime/socketTimeout';
 import {selectSignedInAccountId, sessionStarted} from '../session/sessionSlice';
 import type {AppStartListening} from '../store/types';
 import {offlineEndpoints} from './offlineEndpoints';
-
-const SOCKET_TIMEOUT_MS = 1_500;
 
 /** Keeps the prefetched queries subscribed during a session, so that invalidation refetches them. */
 export function addPrefetchListeners(startListening: AppStartListening): void {

@@ -1,21 +1,46 @@
-import type {Middleware} from '@reduxjs/toolkit';
+import type {Reducer} from '@reduxjs/toolkit';
 
 import {api} from '../api';
-import type {RootState} from '../store/types';
-import {offlineEndpoints} from './offlineEndpoints';
+import {
+  type CacheEntries,
+  findOfflineEndpoint,
+  markFulfilled,
+} from './cacheEntries';
+
+function listRemovedOfflineEntries(
+  previous: CacheEntries,
+  current: CacheEntries,
+) {
+  return Object.entries(previous).flatMap(([cacheKey, entry]) =>
+    entry && !current[cacheKey] && findOfflineEndpoint(entry)
+      ? [[cacheKey, markFulfilled(entry)] as const]
+      : [],
+  );
+}
 
 /**
  * RTK Query removes an unsubscribed entry after `keepUnusedDataFor` and when one of its tags is
- * invalidated, which would erase the stored copy too. This keeps the entries of offline endpoints.
- * They are refetched when a screen next subscribes.
+ * invalidated, which would erase the stored copy too. The returned reducer keeps the entries of
+ * offline endpoints until `resetApiState`. They are refetched when a screen next subscribes.
  */
-export const retainOfflineEntries: Middleware<object, RootState> =
-  store => next => action => {
-    if (api.internalActions.removeQueryResult.match(action)) {
-      const entry = store.getState().api.queries[action.payload.queryCacheKey];
-      if (offlineEndpoints.some(({name}) => name === entry?.endpointName)) {
-        return action;
-      }
+export function retainOfflineEntries<State extends {queries: CacheEntries}>(
+  reducer: Reducer<State>,
+): Reducer<State> {
+  return (previousState, action) => {
+    const state = reducer(previousState, action);
+    if (
+      !previousState ||
+      previousState.queries === state.queries ||
+      api.util.resetApiState.match(action)
+    ) {
+      return state;
     }
-    return next(action);
+    const entries = listRemovedOfflineEntries(
+      previousState.queries,
+      state.queries,
+    );
+    return entries.length === 0
+      ? state
+      : {...state, queries: {...state.queries, ...Object.fromEntries(entries)}};
   };
+}

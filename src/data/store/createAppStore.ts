@@ -9,7 +9,6 @@ import {addConnectivityListeners} from '../connectivity/connectivityListeners';
 import {addRunningScoreListeners} from '../liveScore/runningScoreListeners';
 import {addPushListeners} from '../notifications/pushListeners';
 import {addPrefetchListeners} from '../offline/prefetchListeners';
-import {retainOfflineEntries} from '../offline/retainOfflineEntries';
 import {addQueueListeners} from '../offlineQueue/queueListeners';
 import {createQueueStorage} from '../offlineQueue/queueStorage';
 import {applyLanguage} from '../preferences/applyLanguage';
@@ -64,7 +63,7 @@ export function createAppStore(services: Services, httpClient: AxiosInstance) {
         serializableCheck: false,
       })
         .prepend(listeners.middleware)
-        .concat(retainOfflineEntries, api.middleware),
+        .concat(api.middleware),
   });
 
   /** Restores the stored state, the language and the session. */

@@ -14,13 +14,21 @@ import {createCacheSnapshot} from '../offline/cacheSnapshot';
 
 /** Increment when the shape of a slice that `persistSlice` stores changes incompatibly. */
 const SLICE_VERSION = 1;
+/** Cueline 1.0.0 computed `SCHEMA_VERSION` from every schema. This maps that value to the current formula's. */
+const VERSION_ALIASES: Record<number, number> = {2076881108: 345155599};
 const CACHE_WRITE_INTERVAL_MS = 250;
 
 async function discardOtherVersions(
   state: PersistedState,
   currentVersion: number,
 ): Promise<PersistedState> {
-  return state?._persist.version === currentVersion ? state : undefined;
+  if (!state) {
+    return undefined;
+  }
+  const {version} = state._persist;
+  return (VERSION_ALIASES[version] ?? version) === currentVersion
+    ? state
+    : undefined;
 }
 
 function createPersistConfig<State>(
@@ -47,7 +55,7 @@ export function persistSlice<State>(
   );
 }
 
-/** Stores the offline entries of the query cache. An app with other API schemas discards them. */
+/** Stores the offline entries of the query cache. An app with another `SCHEMA_VERSION` discards them. */
 export function persistCache<State>(
   reducer: Reducer<State>,
   storage: KeyValueStorage,

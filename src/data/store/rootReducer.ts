@@ -6,6 +6,7 @@ import {api} from '../api';
 import {connectivitySlice} from '../connectivity/connectivitySlice';
 import {liveScoreSlice} from '../liveScore/liveScoreSlice';
 import {permissionSlice} from '../notifications/permissionSlice';
+import {retainOfflineEntries} from '../offline/retainOfflineEntries';
 import {offlineQueueSlice} from '../offlineQueue/offlineQueueSlice';
 import {preferencesSlice} from '../preferences/preferencesSlice';
 import {sessionSlice} from '../session/sessionSlice';
@@ -13,7 +14,7 @@ import {persistCache, persistSlice} from './persistence';
 
 export function createRootReducer(storage: KeyValueStorage) {
   return combineReducers({
-    api: persistCache(api.reducer, storage),
+    api: persistCache(retainOfflineEntries(api.reducer), storage),
     connectivity: connectivitySlice.reducer,
     liveScore: persistSlice(liveScoreSlice, storage),
     notificationPermission: permissionSlice.reducer,
