@@ -35,6 +35,7 @@ from cueline.results import routes as result_routes
 from cueline.results import tasks as result_tasks
 from cueline.results import tournament_routes as tournament_result_routes
 from cueline.stats import routes as stats_routes
+from cueline.stats import tasks as stats_tasks
 from cueline.tournaments import bracket_routes, entry_routes
 from cueline.tournaments import routes as tournament_routes
 from cueline.tournaments import tasks as tournament_tasks
@@ -90,5 +91,6 @@ INTERVAL_BY_PERIODIC_TASK: dict[Any, timedelta] = {
     result_tasks.auto_confirm_matches: timedelta(minutes=1),
     result_tasks.expire_scheduled_matches: timedelta(hours=1),
     result_tasks.remind_unopened_results: timedelta(minutes=10),
+    stats_tasks.renew_history_snapshots: timedelta(minutes=1),
     tournament_tasks.call_scheduled_matches: timedelta(minutes=1),
 }

@@ -1,11 +1,12 @@
 from collections.abc import Collection, Iterable
 from dataclasses import dataclass
 from datetime import date, timedelta
+from functools import cache
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from flask import current_app
-from sqlalchemy import select
+from sqlalchemy import Select, select
 
 from cueline.accounts.cities import CityChoice, resolve_city
 from cueline.accounts.errors import EMAIL_SUSPENDED, UNDERAGE
@@ -48,9 +49,14 @@ def get_visible_user(user_id: UUID) -> User:
     return user
 
 
+@cache
+def select_users() -> Select[User]:
+    return select(User).where(build_id_condition(User.id, "user_ids"))
+
+
 def load_users(user_ids: Collection[UUID]) -> dict[UUID, User]:
-    statement = select(User).where(build_id_condition(User.id, "user_ids"))
-    return {user.id: user for user in db.session.scalars(statement, {"user_ids": list(user_ids)})}
+    users = db.session.scalars(select_users(), {"user_ids": list(user_ids)})
+    return {user.id: user for user in users}
 
 
 def set_display_name(user: User, display_name: str) -> None:
@@ -73,13 +79,13 @@ def create_user(email: str, profile: Profile, language: Language = Language.EN) 
     return user
 
 
+@cache
+def select_locked_users() -> Select[User]:
+    statement = select_users().order_by(User.id).with_for_update(key_share=True)
+    return statement.execution_options(populate_existing=True)
+
+
 def lock_users(user_ids: Iterable[UUID]) -> dict[UUID, User]:
     """Lock and reload, in id order, the users that exist among `user_ids`."""
-    users = db.session.scalars(
-        select(User)
-        .where(User.id.in_(user_ids))
-        .order_by(User.id)
-        .with_for_update(key_share=True)
-        .execution_options(populate_existing=True)
-    )
+    users = db.session.scalars(select_locked_users(), {"user_ids": list(user_ids)})
     return {user.id: user for user in users}

@@ -4,9 +4,7 @@ from dataclasses import dataclass
 from enum import Enum, StrEnum, auto
 
 from cueline.core.localization import LocalizedText
-
-GIANT_KILLER_RATING_GAP = 150
-WHITEWASH_MIN_FRAMES = 5
+from cueline.rules.notable_wins import GIANT_KILLER_RATING_GAP, WHITEWASH_MIN_FRAMES
 
 
 class AchievementCode(StrEnum):

@@ -3,7 +3,8 @@
 from bisect import bisect_right
 from uuid import UUID
 
-from cueline.achievements.definitions import ACHIEVEMENTS, GIANT_KILLER_RATING_GAP, Metric
+from cueline.achievements.definitions import ACHIEVEMENTS, Metric
+from cueline.rules.notable_wins import is_giant_kill
 from cueline.rules.replay import RatedMatch, ReplayResult
 
 PEAK_RATING_TARGETS = sorted(
@@ -31,8 +32,8 @@ def find_crossing_user_ids(result: ReplayResult) -> set[UUID]:
 def find_reached_thresholds(match: RatedMatch) -> tuple[tuple[int, bool], tuple[int, bool]]:
     """Return each player's count of reached rating targets and whether they won by the gap."""
     rating_a, rating_b = match.state_a.rating, match.state_b.rating
-    is_giant_kill_of_a = match.is_won_by_a and rating_b - rating_a >= GIANT_KILLER_RATING_GAP
-    is_giant_kill_of_b = not match.is_won_by_a and rating_a - rating_b >= GIANT_KILLER_RATING_GAP
+    is_giant_kill_of_a = match.is_won_by_a and is_giant_kill(rating_a, rating_b)
+    is_giant_kill_of_b = not match.is_won_by_a and is_giant_kill(rating_b, rating_a)
     return (
         (bisect_right(PEAK_RATING_TARGETS, rating_a + match.delta_a), is_giant_kill_of_a),
         (bisect_right(PEAK_RATING_TARGETS, rating_b + match.delta_b), is_giant_kill_of_b),

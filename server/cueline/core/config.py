@@ -3,6 +3,7 @@
 from datetime import timedelta
 from typing import Any
 
+import orjson
 from sqlalchemy import make_url
 
 Config = dict[str, Any]
@@ -38,6 +39,7 @@ def build_config(
             "pool_timeout": 10,
             "pool_pre_ping": True,
             "hide_parameters": True,
+            "json_deserializer": orjson.loads,
             "connect_args": {"connect_timeout": 3, "options": POSTGRESQL_OPTIONS},
         },
         "REDIS_URL": redis_url,

@@ -1,8 +1,18 @@
 from datetime import datetime, timedelta
 from enum import StrEnum
+from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Index, Sequence, SmallInteger, text
+from sqlalchemy import (
+    JSON,
+    BigInteger,
+    CheckConstraint,
+    ForeignKey,
+    Index,
+    Sequence,
+    SmallInteger,
+    text,
+)
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from cueline.accounts.models import User
@@ -49,12 +59,8 @@ class Match(Base):
         Index("ix_matches_history_a", "player_a_id", "played_at", "id", "game_type", "status"),
         Index("ix_matches_history_b", "player_b_id", "played_at", "id", "game_type", "status"),
         Index("ix_matches_pair", "player_a_id", "player_b_id", "played_at"),
-        create_partial_index(
-            "rated_a", "rated", "player_a_id", "game_type", "confirmation_sequence"
-        ),
-        create_partial_index(
-            "rated_b", "rated", "player_b_id", "game_type", "confirmation_sequence"
-        ),
+        Index("ix_matches_sequence_a", "player_a_id", "game_type", "confirmation_sequence"),
+        Index("ix_matches_sequence_b", "player_b_id", "game_type", "confirmation_sequence"),
         create_partial_index("scheduled", "status = 'scheduled'", "played_at"),
         create_partial_index("pending", "status = 'pending_confirmation'", "confirmer_id"),
         create_partial_index("disputed", "status = 'disputed'", "disputed_at"),
@@ -196,6 +202,17 @@ class Match(Base):
 
     def get_opponent(self, player_id: UUID) -> User:
         return self.player_b if player_id == self.player_a_id else self.player_a
+
+
+class HistorySnapshot(Base):
+    """A player's `History` as of some confirmation; see `matches.history`."""
+
+    __tablename__ = "history_snapshots"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
+    match_count: Mapped[int]
+    history: Mapped[dict[str, Any]] = mapped_column(JSON)
+    """JSON, because PostgreSQL returns that as stored but converts JSONB value by value."""
 
 
 def add_delta(rating: int | None, delta: int | None) -> int | None:

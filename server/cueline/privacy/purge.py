@@ -18,6 +18,7 @@ from cueline.core.services import get_services
 from cueline.core.transaction import Transaction
 from cueline.invites.models import Invite
 from cueline.leagues.models import SeasonEntry
+from cueline.matches.models import HistorySnapshot
 from cueline.notifications.models import MutedCategory, Notification
 from cueline.players.models import Follow
 from cueline.privacy.event_texts import erase_event_texts
@@ -30,6 +31,7 @@ from cueline.tournaments.models import TournamentEntry
 USER_COLUMNS_BY_DELETED_MODEL: dict[type[Base], list[InstrumentedAttribute[Any]]] = {
     Block: [Block.blocker_id, Block.blocked_id],
     Follow: [Follow.follower_id, Follow.followee_id],
+    HistorySnapshot: [HistorySnapshot.user_id],
     Invite: [Invite.from_id, Invite.to_id],
     MutedCategory: [MutedCategory.user_id],
     Notification: [Notification.user_id, Notification.actor_id],

@@ -9,9 +9,9 @@ from cueline.ratings.verification import find_differences
 @click.command("verify-ratings")
 @with_appcontext
 def verify_ratings() -> None:
-    """Recalculate all ratings and reputation, and list stored values that differ.
+    """Recalculate ratings, reputation and history snapshots, and list stored values that differ.
 
-    It reads one snapshot and takes no lock, so it is safe on a live database.
+    It reads in one transaction and takes no lock, so it is safe on a live database.
     """
     difference_count = 0
     with open_transaction():

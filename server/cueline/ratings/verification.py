@@ -1,4 +1,4 @@
-"""Comparison of stored ratings and reputation with a calculation from scratch."""
+"""Comparison of stored ratings, reputation and snapshots with a calculation from scratch."""
 
 from collections import Counter, defaultdict
 from collections.abc import Iterable, Iterator
@@ -9,6 +9,7 @@ from sqlalchemy import func, select, union_all
 from cueline.accounts.models import User, UserStatus
 from cueline.core.database import db
 from cueline.matches.models import Match, MatchStatus
+from cueline.matches.snapshots import find_snapshot_differences
 from cueline.ratings.history import build_rating_values, iterate_all_matches
 from cueline.ratings.models import Rating, ReputationEntry, ReputationReason
 from cueline.ratings.reputation import PENALTY_REASONS, POINTS_BY_REASON
@@ -22,6 +23,7 @@ def find_differences() -> Iterator[str]:
     for game_type in GameType:
         yield from find_rating_differences(game_type)
     yield from find_reputation_differences()
+    yield from find_snapshot_differences()
 
 
 def find_rating_differences(game_type: GameType) -> Iterator[str]:

@@ -1,9 +1,9 @@
 """Statistics of one player in one game type. Unrated matches count for all but the ratings."""
 
-from collections import Counter
 from dataclasses import dataclass
 from functools import cache
-from itertools import compress
+from heapq import nlargest
+from operator import itemgetter
 from uuid import UUID
 
 from sqlalchemy import Select, bindparam, select
@@ -11,12 +11,13 @@ from sqlalchemy import Select, bindparam, select
 from cueline.accounts.models import User
 from cueline.accounts.users import load_users
 from cueline.core.database import db
+from cueline.matches.history import load_history
 from cueline.matches.models import Match
 from cueline.matches.queries import MATCH_LOAD_OPTIONS
-from cueline.rules.elo import INITIAL_RATING, PROVISIONAL_MATCH_COUNT
+from cueline.rules.elo import PROVISIONAL_MATCH_COUNT
 from cueline.rules.game_types import GameType
+from cueline.rules.history import GameSummary
 from cueline.rules.streaks import calculate_best_win_streak, calculate_current_streak
-from cueline.stats.history import History, load_history
 from cueline.stats.months import MonthResult, build_month_results
 from cueline.stats.trend import Trend, build_trends
 
@@ -52,40 +53,35 @@ class Stats:
 
 
 def calculate_stats(user: User, game_type: GameType) -> Stats:
-    history = load_history(user.id, game_type)
-    outcomes = list(history.outcomes)
+    history = load_history(user.id)
+    summary, results = history.summary_by_game_type[game_type], history.list_results(game_type)
+    outcomes = results.outcomes
     win_count = sum(outcomes)
-    rated_match_count = len(outcomes) - history.ratings_after.count(None)
-    trends = build_trends(history)
-    ratings = [point.rating for point in trends["all"].points] or [INITIAL_RATING]
+    rated_match_count = len(summary.rating_times)
     return Stats(
         game_type=game_type,
-        rating=ratings[-1],
-        peak_rating=max(ratings),
+        rating=summary.ratings[-1],
+        peak_rating=max(summary.ratings),
         rated_matches=rated_match_count,
         matches_until_settled=max(0, PROVISIONAL_MATCH_COUNT - rated_match_count),
-        trends=trends,
+        trends=build_trends(summary),
         wins=win_count,
         losses=len(outcomes) - win_count,
         win_rate=win_count / len(outcomes) if outcomes else None,
-        frame_difference=sum(history.frame_differences),
+        frame_difference=summary.frame_difference,
         current_streak=calculate_current_streak(outcomes),
         best_streak=calculate_best_win_streak(outcomes),
         form=outcomes[-FORM_MATCH_COUNT:],
-        best_win=find_best_win(history),
-        months=build_month_results(history, user.city.time_zone),
-        rivals=list_rivals(history),
+        best_win=find_best_win(summary),
+        months=build_month_results(results, user.city.time_zone),
+        rivals=list_rivals(summary),
     )
 
 
-def find_best_win(history: History) -> Match | None:
-    """Return the latest rated win over the opponent who had the highest rating at the time."""
-    wins = compress(zip(history.opponent_ratings, history.sequences, strict=True), history.outcomes)
-    rated_wins = [(rating, sequence) for rating, sequence in wins if rating is not None]
-    if not rated_wins:
+def find_best_win(summary: GameSummary) -> Match | None:
+    if summary.best_win_sequence is None:
         return None
-    _, sequence = max(rated_wins)
-    return db.session.scalar(select_match_by_sequence(), {"sequence": sequence})
+    return db.session.scalar(select_match_by_sequence(), {"sequence": summary.best_win_sequence})
 
 
 @cache
@@ -94,13 +90,11 @@ def select_match_by_sequence() -> Select[Match]:
     return statement.options(*MATCH_LOAD_OPTIONS)
 
 
-def list_rivals(history: History) -> list[Rival]:
+def list_rivals(summary: GameSummary) -> list[Rival]:
     """Return the most frequent opponents; of equally frequent ones, the most recent first."""
-    match_counts = Counter(reversed(history.opponent_ids))
-    win_counts = Counter(compress(history.opponent_ids, history.outcomes))
-    rival_counts = dict(match_counts.most_common(RIVAL_COUNT))
-    rivals = load_users(list(map(UUID, rival_counts)))
+    top_records = nlargest(RIVAL_COUNT, summary.record_by_opponent_id.items(), key=itemgetter(1))
+    users = load_users([UUID(rival_id) for rival_id, _ in top_records])
     return [
-        Rival(rivals[UUID(rival_id)], win_counts[rival_id], match_count - win_counts[rival_id])
-        for rival_id, match_count in rival_counts.items()
+        Rival(users[UUID(rival_id)], win_count, match_count - win_count)
+        for rival_id, (match_count, _, win_count) in top_records
     ]

@@ -4,7 +4,6 @@ from bisect import bisect_left
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from functools import cache
-from itertools import accumulate
 from uuid import UUID
 
 from sqlalchemy import Select, bindparam, func, select
@@ -14,9 +13,8 @@ from cueline.core.database import db
 from cueline.matches.models import Match
 from cueline.matches.queries import select_player_matches
 from cueline.rules.downsampling import select_sample_indexes
-from cueline.rules.elo import INITIAL_RATING
 from cueline.rules.game_types import GameType
-from cueline.stats.history import History
+from cueline.rules.history import GameSummary, convert_to_microseconds, convert_to_time
 
 MAX_POINT_COUNT = 60
 RECENT_MATCH_COUNT = 20
@@ -40,31 +38,24 @@ class Trend:
         return self.points[-1].rating - self.points[0].rating if self.points else 0
 
 
-def build_trends(history: History) -> dict[str, Trend]:
+def build_trends(summary: GameSummary) -> dict[str, Trend]:
     """Return the downsampled trend of each range. A range without rated matches has no points."""
-    ratings, played_times = [INITIAL_RATING], []
-    matches = zip(history.sequences, history.played_times, history.ratings_after, strict=True)
-    for _, played_at, rating_after in sorted(matches):
-        if rating_after is not None:
-            ratings.append(rating_after)
-            played_times.append(played_at)
-    # Ratings follow the order of confirmation, so a late report takes its predecessor's time.
-    times = list(accumulate(played_times, max))
-
+    times, ratings = summary.rating_times, summary.ratings
     trends = {}
     for range_name, duration in DURATION_BY_RANGE.items():
-        start_index = bisect_left(times, get_current_time() - duration) if duration else 0
+        start_time = convert_to_microseconds(get_current_time() - duration) if duration else 0
+        start_index = bisect_left(times, start_time)
         trends[range_name] = build_trend(times[start_index:], ratings[start_index:])
     return trends
 
 
-def build_trend(match_times: list[datetime], ratings: list[int]) -> Trend:
+def build_trend(match_times: list[int], ratings: list[int]) -> Trend:
     """`ratings` holds the rating before the first match, then the one after each match."""
     if not match_times:
         return Trend([])
     times = [match_times[0], *match_times]
     indexes = select_sample_indexes(ratings, MAX_POINT_COUNT)
-    return Trend([TrendPoint(times[index], ratings[index]) for index in indexes])
+    return Trend([TrendPoint(convert_to_time(times[index]), ratings[index]) for index in indexes])
 
 
 @cache

@@ -7,6 +7,7 @@ from uuid import uuid4
 
 import time_machine
 from sqlalchemy import select
+from sqlalchemy.orm import InstrumentedAttribute
 
 from cueline.accounts.models import AuthSession
 from cueline.accounts.sessions import create_session
@@ -19,7 +20,7 @@ from cueline.invites.models import InviteStatus
 from cueline.invites.tasks import expire_overdue_invites
 from cueline.league_management.tasks import close_due_seasons
 from cueline.leagues.models import SeasonStatus
-from cueline.matches.models import AUTO_CONFIRMATION_DELAY, MatchStatus
+from cueline.matches.models import AUTO_CONFIRMATION_DELAY, HistorySnapshot, MatchStatus
 from cueline.notifications.models import Notification
 from cueline.notifications.tasks import NOTIFICATION_RETENTION, delete_old_notifications
 from cueline.privacy.deletion import request_deletion
@@ -27,11 +28,16 @@ from cueline.privacy.tasks import purge_deleted_accounts
 from cueline.results import tasks as result_tasks
 from cueline.results.reminders import REMINDER_DELAY
 from cueline.rules.leagues import AUTO_CLOSE_DELAY
+from cueline.stats.tasks import renew_history_snapshots
 from cueline.tournaments.tasks import call_scheduled_matches
 from tests.factories import create_user, create_users
 from tests.invites.factories import create_invite
 from tests.leagues.factories import create_running_league, get_season
-from tests.results.factories import create_pending_match, create_scheduled_match
+from tests.results.factories import (
+    create_confirmed_match,
+    create_pending_match,
+    create_scheduled_match,
+)
 from tests.tournaments.factories import configure_tables, create_live_tournament, get_match_row
 
 OUTAGE_DURATION = timedelta(days=1)
@@ -44,6 +50,8 @@ class Job:
     due_after: timedelta
     is_processed: Callable | None = None
     """None for a task that deletes its rows with one statement."""
+    written_key: InstrumentedAttribute | None = None
+    """The column that holds the row's id, if the task writes to another table than the row's."""
 
     def create_overdue_row(self):
         with time_machine.travel(get_current_time() - self.due_after - OUTAGE_DURATION):
@@ -92,6 +100,10 @@ def create_scheduled_bracket_row():
     return row
 
 
+def create_user_with_match():
+    return create_confirmed_match(*create_users(2)).player_a
+
+
 JOBS = [
     Job(delete_expired_credentials, create_auth_session, timedelta(days=90)),
     Job(delete_old_notifications, create_notification, NOTIFICATION_RETENTION),
@@ -131,5 +143,12 @@ JOBS = [
         create_scheduled_bracket_row,
         timedelta(hours=2),
         lambda row: row.table_number is not None,
+    ),
+    Job(
+        renew_history_snapshots,
+        create_user_with_match,
+        timedelta(),
+        lambda user: db.session.get(HistorySnapshot, user.id) is not None,
+        written_key=HistorySnapshot.user_id,
     ),
 ]

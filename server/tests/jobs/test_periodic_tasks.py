@@ -13,6 +13,11 @@ from tests.jobs.overdue_rows import JOBS
 pytestmark = pytest.mark.usefixtures("services")
 
 
+@pytest.fixture(autouse=True)
+def snapshot_after_each_match(monkeypatch):
+    monkeypatch.setattr("cueline.matches.snapshots.SNAPSHOT_INTERVAL", 1)
+
+
 def parametrize_jobs(jobs):
     return pytest.mark.parametrize("job", jobs, ids=[job.task.__name__ for job in jobs])
 
@@ -22,11 +27,11 @@ def count_sent_messages(services):
 
 
 @contextmanager
-def reject_updates(row):
-    """Make PostgreSQL refuse every update of `row`."""
-    alter_table = f"ALTER TABLE {row.__tablename__}"
+def reject_writes(key, row_id):
+    """Make PostgreSQL refuse every write of a row whose column `key` is `row_id`."""
+    alter_table = f"ALTER TABLE {key.table.name}"
     db.session.execute(
-        text(f"{alter_table} ADD CONSTRAINT fault CHECK (id <> '{row.id}') NOT VALID")
+        text(f"{alter_table} ADD CONSTRAINT fault CHECK ({key.name} <> '{row_id}') NOT VALID")
     )
     db.session.commit()
     try:
@@ -79,7 +84,7 @@ def test_two_simultaneous_runs_have_the_effect_of_one(job, services, monkeypatch
 def test_run_continues_past_a_failing_row(job):
     rows = [job.create_overdue_row() for _ in range(3)]
 
-    with reject_updates(rows[1]):
+    with reject_writes(job.written_key or type(rows[1]).id, rows[1].id):
         job.task()
 
     assert list(map(job.has_processed, rows)) == [True, False, True]

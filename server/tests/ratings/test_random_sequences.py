@@ -7,6 +7,7 @@ import pytest
 from cueline.core.clock import get_current_time
 from cueline.core.transaction import open_transaction
 from cueline.matches.models import MatchStatus
+from cueline.matches.snapshots import find_snapshot_differences
 from cueline.moderation.audit import ActionContext
 from cueline.moderation.decisions import Decision, decide_case
 from cueline.moderation.models import CaseKind, ModerationAction
@@ -20,6 +21,7 @@ from tests.ratings.reference import assert_stored_values_equal_reference
 from tests.results.factories import (
     DISPUTE_REASON,
     create_pending_match,
+    create_snapshots,
     restore_match,
     void_matches,
 )
@@ -94,6 +96,7 @@ class Simulation:
         for match in self.upheld_matches:
             penalty_by_user_id[match.reporter_id] += 5
         assert_stored_values_equal_reference(penalty_by_user_id)
+        assert list(find_snapshot_differences()) == []
 
 
 @pytest.mark.parametrize("seed", [1, 2])
@@ -105,6 +108,7 @@ def test_stored_values_always_equal_a_calculation_from_scratch(services, time_ma
         time_machine.move_to(get_current_time() + timedelta(hours=30))
         simulation.report_match()
         simulation.confirm_match()
+        create_snapshots(*simulation.players)
         simulation.apply_random_operation()
         simulation.assert_consistent()
         rated_count = get_rating(simulation.players[0]).rated_matches

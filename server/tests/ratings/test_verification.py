@@ -5,12 +5,13 @@ from cueline.accounts.models import User
 from cueline.core.database import db
 from cueline.matches.models import Match
 from cueline.ratings.models import Rating, ReputationEntry
-from tests.results.factories import create_confirmed_matches
+from tests.results.factories import create_confirmed_matches, create_snapshots
 
 
 @pytest.fixture
 def run_verification(app, user, opponent):
     create_confirmed_matches(user, opponent, 2)
+    create_snapshots(user)
 
     def run_command():
         db.session.commit()
@@ -32,6 +33,7 @@ def test_consistent_data_passes(run_verification):
         pytest.param(update(Match).values(rating_delta_a=1), "match ", id="delta"),
         pytest.param(update(User).values(reputation=7), "reputation ", id="reputation"),
         pytest.param(delete(ReputationEntry), "reputation ", id="ledger"),
+        pytest.param(update(Match).values(frames_b=0), "history ", id="snapshot"),
     ],
 )
 def test_difference_is_reported(run_verification, corruption, expected_prefix):

@@ -8,6 +8,7 @@ from cueline.results import responses, voiding
 from cueline.results.locks import lock_match, lock_matches
 from cueline.results.reporting import ResultReport, report_match
 from cueline.rules.game_types import GameType
+from cueline.stats.tasks import renew_history_snapshot
 
 DISPUTE_REASON = "I won this match, not my opponent."
 
@@ -60,6 +61,13 @@ def void_matches(*matches):
 def restore_match(match):
     with open_transaction() as transaction:
         voiding.restore_match(transaction, lock_match(match.id, is_replay=True))
+
+
+def create_snapshots(*players):
+    """Store a history snapshot of each player, however few their matches."""
+    for player in players:
+        with open_transaction() as transaction:
+            renew_history_snapshot(transaction, player.id)
 
 
 def build_report_body(opponent, **overrides):
