@@ -45,6 +45,7 @@ class LeagueResult:
     frames_a: int
     frames_b: int
     played_at: datetime | None = None
+    is_separate_match: bool = False
 
 
 def enter_league_result(
@@ -63,7 +64,8 @@ def enter_league_result(
     entry = build_entry(season, result)
     check_entry(entry, lock_users(entry.player_ids))
     entry, scheduled_match = apply_league_rules(entry, None)
-    check_no_duplicate(organizer, entry, Match.status.in_(UNRESOLVED_STATUSES))
+    if not result.is_separate_match:
+        check_no_duplicate(organizer, entry, Match.status.in_(UNRESOLVED_STATUSES))
     check_not_blocked(entry)
     check_pending_limit(organizer, entry)
     match = store_entry(entry, organizer, scheduled_match)

@@ -59,6 +59,7 @@ class LeagueResultSchema(RequestSchema):
     frames_a = BoundedInteger(0, MAX_FRAMES, required=True)
     frames_b = BoundedInteger(0, MAX_FRAMES, required=True)
     played_at = Timestamp()
+    is_separate_match = fields.Boolean()
 
 
 class UnresolvedLeagueResultSchema(ResponseSchema):

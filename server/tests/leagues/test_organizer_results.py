@@ -99,6 +99,14 @@ def test_organizer_entry_of_a_pending_result_is_a_possible_duplicate(client, sea
     )
 
 
+def test_organizer_entry_of_a_separate_match_is_stored(client, season, players):
+    create_pending_match(*players[:2], league_season_id=season.id)
+
+    match = enter_result(client, season, *players[:2], isSeparateMatch=True).json
+
+    assert (match["status"], match["leagueSeasonId"]) == ("pending_confirmation", str(season.id))
+
+
 def test_organizer_entry_may_follow_a_settled_result(client, season, players):
     match = create_pending_match(*players[:2], league_season_id=season.id)
     approve_result(client, season, match.id)

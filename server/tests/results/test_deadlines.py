@@ -49,6 +49,17 @@ def test_result_is_confirmed_automatically_after_72_hours(run_jobs_after, user, 
     assert get_pool_ratings(user, opponent) == [1220, 1180]
 
 
+def test_deletion_by_the_loser_does_not_take_away_a_reported_win(
+    client, run_jobs_after, user, opponent
+):
+    create_pending_match(user, opponent)
+    client.post("/me/deletion", user=opponent)
+
+    run_jobs_after(hours=72)
+
+    assert get_pool_ratings(user) == [1220]
+
+
 def test_72_hours_run_from_receipt(run_jobs_after, user, opponent):
     match = create_pending_match(user, opponent, played_at=get_current_time() - timedelta(days=5))
 

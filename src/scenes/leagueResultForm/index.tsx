@@ -1,5 +1,6 @@
 import {Banner} from '@/components/Banner';
 import {Button} from '@/components/Button';
+import {ConfirmSheet} from '@/components/ConfirmSheet';
 import {DateTimeField} from '@/components/DateTimeField';
 import {DiscardGuard} from '@/components/DiscardGuard';
 import {FieldError} from '@/components/Field/FieldError';
@@ -25,7 +26,7 @@ import {
 
 function ResultEditor({league}: {league: League}) {
   const viewModel = useLeagueResultFormViewModel(league);
-  const {sides, pickedSide, isSubmitting} = viewModel;
+  const {sides, pickedSide, isSubmitting, duplicateRefusal} = viewModel;
 
   function renderPanel(name: SideName, otherName: SideName) {
     const {row, frames} = sides[name];
@@ -86,6 +87,15 @@ function ResultEditor({league}: {league: League}) {
           onClose={() => viewModel.setPickedSide(null)}
         />
       )}
+      <ConfirmSheet
+        isVisible={duplicateRefusal !== undefined}
+        title={translateMessage('recordMatch.duplicate.title')}
+        message={duplicateRefusal?.message}
+        confirmLabel={translateMessage('recordMatch.duplicate.separate')}
+        isLoading={isSubmitting}
+        onConfirm={viewModel.saveSeparateMatch}
+        onClose={viewModel.dismissDuplicate}
+      />
       <DiscardGuard isActive={viewModel.isDirty && !isSubmitting} />
     </Screen>
   );

@@ -8,6 +8,7 @@ import {
   type Match,
   type TableRow,
 } from '@/data/api';
+import type {ApiError} from '@/data/api/errors';
 import {useSubmit} from '@/data/useSubmit';
 import {translateMessage} from '@/i18n';
 import type {StackNavigation} from '@/navigation/types';
@@ -39,10 +40,12 @@ export function useLeagueResultFormViewModel({season, rows}: League) {
   const [playedAt, setPlayedAt] = useState(() => new Date());
   const [pickedSide, setPickedSide] = useState<SideName | null>(null);
   const [isErrorShown, setIsErrorShown] = useState(false);
+  const [duplicateRefusal, setDuplicateRefusal] = useState<ApiError>();
   const {a, b} = sides;
   const error = findError(a, b);
 
   function handleSaved(match: Match) {
+    setDuplicateRefusal(undefined);
     if (match.friendlyReason) {
       // Match Detail explains why the result earns no points.
       navigation.replace('MatchDetail', {matchId: match.id});
@@ -52,15 +55,22 @@ export function useLeagueResultFormViewModel({season, rows}: League) {
     }
   }
 
+  function handleRefusal(refusal: ApiError): boolean {
+    const isDuplicate = refusal.code === 'possible_duplicate';
+    setDuplicateRefusal(isDuplicate ? refusal : undefined);
+    return isDuplicate;
+  }
+
   const {submit, isSubmitting} = useSubmit(useEnterLeagueResultMutation(), {
     onSuccess: handleSaved,
+    onError: handleRefusal,
   });
 
   function updateSide(name: SideName, change: Partial<Side>) {
     setSides(current => ({...current, [name]: {...current[name], ...change}}));
   }
 
-  function submitResult() {
+  function submitResult(isSeparateMatch: boolean) {
     setIsErrorShown(true);
     if (a.row && b.row && error === undefined) {
       submit({
@@ -72,6 +82,7 @@ export function useLeagueResultFormViewModel({season, rows}: League) {
           framesA: a.frames,
           framesB: b.frames,
           playedAt: playedAt.toISOString(),
+          isSeparateMatch,
         },
       });
     }
@@ -89,6 +100,9 @@ export function useLeagueResultFormViewModel({season, rows}: League) {
     error: isErrorShown ? error : undefined,
     isDirty: a !== EMPTY_SIDE || b !== EMPTY_SIDE,
     isSubmitting,
-    submitResult,
+    submitResult: () => submitResult(false),
+    duplicateRefusal,
+    saveSeparateMatch: () => submitResult(true),
+    dismissDuplicate: () => setDuplicateRefusal(undefined),
   };
 }
