@@ -30,10 +30,10 @@ class FakeSocket {
   }
 
   disconnect() {
-    this.receive('disconnect');
+    this.receiveEvent('disconnect');
   }
 
-  receive(event: 'connect' | 'connect_error' | 'disconnect') {
+  receiveEvent(event: 'connect' | 'connect_error' | 'disconnect') {
     this.connected = event === 'connect';
     this.events.emit(event);
   }
@@ -57,20 +57,20 @@ async function listHandshakeTokens() {
 }
 
 test('a refused handshake is retried with a refreshed token', async () => {
-  socket.receive('connect_error');
+  socket.receiveEvent('connect_error');
 
   expect(await listHandshakeTokens()).toEqual(['access-1', 'access-2']);
 });
 
 test('a transport failure is retried with the same token', async () => {
   socket.active = true;
-  socket.receive('connect_error');
+  socket.receiveEvent('connect_error');
 
   expect(await listHandshakeTokens()).toEqual(['access-1', 'access-1']);
 });
 
 test('a disconnection by the server is followed by a reconnect', async () => {
-  socket.receive('disconnect');
+  socket.receiveEvent('disconnect');
 
   expect(await listHandshakeTokens()).toHaveLength(2);
 });
@@ -84,9 +84,9 @@ test('a disconnection by the app is final', async () => {
 test('a room is joined again after a reconnect', () => {
   client.joinRoom('tournament:1', jest.fn());
 
-  socket.receive('connect');
-  socket.receive('disconnect');
-  socket.receive('connect');
+  socket.receiveEvent('connect');
+  socket.receiveEvent('disconnect');
+  socket.receiveEvent('connect');
 
   expect(socket.emit.mock.calls.map(([event]) => event)).toEqual([
     'join',
@@ -95,7 +95,7 @@ test('a room is joined again after a reconnect', () => {
 });
 
 test('a room is left only by its last user', () => {
-  socket.receive('connect');
+  socket.receiveEvent('connect');
   const leaveRoom = client.joinRoom('tournament:1', jest.fn());
   client.joinRoom('tournament:1', jest.fn());
 

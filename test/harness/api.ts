@@ -47,7 +47,7 @@ export function createApiClient(accessToken?: string) {
 
 export const anonymousApi = createApiClient();
 
-export async function listMail(email: string) {
+async function listMail(email: string) {
   const {items} = await anonymousApi.get<{
     items: {
       recipient: string;

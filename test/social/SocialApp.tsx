@@ -56,7 +56,7 @@ export class SocialApp {
       invites: true,
       tournaments: true,
     });
-    app.refuse('GET /matches/stakes');
+    app.refuseRoute('GET /matches/stakes');
     return app;
   }
 
@@ -76,7 +76,7 @@ export class SocialApp {
     this.serve(route, {items, nextCursor: null});
   }
 
-  refuse(route: string) {
+  refuseRoute(route: string) {
     this.phone.server.handlers[route] = () => createRefusal(409, 'conflict');
   }
 
@@ -85,7 +85,7 @@ export class SocialApp {
   }
 
   /** Runs `action`, then the requests, debounces and animations that follow it. */
-  async perform(action: () => unknown) {
+  async runAction(action: () => unknown) {
     await act(async () => {
       action();
     });
@@ -94,15 +94,17 @@ export class SocialApp {
   }
 
   refetchQueries() {
-    return this.perform(() => this.phone.dispatch(invalidateAllTags()));
+    return this.runAction(() => this.phone.dispatch(invalidateAllTags()));
   }
 
   receiveEvent(event: string, payload: object) {
-    return this.perform(() => this.socketHandlers.get(event)(payload));
+    return this.runAction(() => this.socketHandlers.get(event)(payload));
   }
 
-  press(name: string | RegExp, role = 'button') {
-    return this.perform(() => fireEvent.press(screen.getByRole(role, {name})));
+  pressControl(name: string | RegExp, role = 'button') {
+    return this.runAction(() =>
+      fireEvent.press(screen.getByRole(role, {name})),
+    );
   }
 
   async open(path: string, {isReadOnly = false} = {}) {
@@ -148,6 +150,6 @@ export class SocialApp {
         </Provider>
       </ServicesProvider>,
     );
-    await this.perform(() => {});
+    await this.runAction(() => {});
   }
 }

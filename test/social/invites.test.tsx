@@ -51,7 +51,7 @@ function listActions() {
 
 async function pickTime(time: Date) {
   app.services.dateTimePicker.pickDateTime.mockResolvedValue(time);
-  await app.press(/Date and time/);
+  await app.pressControl(/Date and time/);
 }
 
 describe('detail', () => {
@@ -90,7 +90,7 @@ describe('detail', () => {
   test('declining asks first', async () => {
     await app.open('/invites/invite-1');
 
-    await app.press('Decline');
+    await app.pressControl('Decline');
 
     expect(screen.getByText('Decline this invite?')).toBeOnTheScreen();
     expect(app.listRequests('POST /invites/invite-1/decline')).toEqual([]);
@@ -107,7 +107,7 @@ describe('detail', () => {
       'GET /invites/invite-1',
       createInvite(createAcceptedFields('pending_confirmation')),
     );
-    await app.perform(() => app.phone.dispatch(invalidateTags(['matches'])));
+    await app.runAction(() => app.phone.dispatch(invalidateTags(['matches'])));
 
     expect(listActions()).toEqual(['View match']);
   });
@@ -124,9 +124,9 @@ describe('form', () => {
     jest.setSystemTime(new Date(2027, 0, 10, 12));
     await app.open(FRIENDLY_FORM_PATH);
 
-    await app.press('Tomorrow', 'radio');
-    await app.press('20:00', 'radio');
-    await app.press('Send invite');
+    await app.pressControl('Tomorrow', 'radio');
+    await app.pressControl('20:00', 'radio');
+    await app.pressControl('Send invite');
 
     expect(app.listRequests('POST /invites')[0].body).toEqual({
       toId: 'tom',
@@ -139,7 +139,7 @@ describe('form', () => {
     await app.open(FRIENDLY_FORM_PATH);
     await pickTime(new Date('2099-01-01'));
 
-    await app.press('Send invite');
+    await app.pressControl('Send invite');
 
     expect(app.route.name).toBe('InviteDetail');
   });
@@ -148,17 +148,17 @@ describe('form', () => {
     await app.open(FRIENDLY_FORM_PATH);
     await pickTime(new Date('2020-01-01'));
 
-    await app.press('Send invite');
+    await app.pressControl('Send invite');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/That time has passed/);
   });
 
   test('a refusal keeps the input', async () => {
-    app.refuse('POST /invites');
+    app.refuseRoute('POST /invites');
     await app.open(FRIENDLY_FORM_PATH);
     await pickTime(new Date(2099, 0, 1, 21, 45));
 
-    await app.press('Send invite');
+    await app.pressControl('Send invite');
 
     expect(screen.getByText('1 Jan 2099, 21:45')).toBeOnTheScreen();
   });
@@ -173,9 +173,9 @@ describe('form', () => {
 
   test('a counter-offer must differ from the invite', async () => {
     await app.open('/invites/invite-1');
-    await app.press('Counter');
+    await app.pressControl('Counter');
 
-    await app.press('Send counter-offer');
+    await app.pressControl('Send counter-offer');
 
     expect(screen.getByRole('alert')).toHaveTextContent(
       /Change the time or the club/,
@@ -183,7 +183,7 @@ describe('form', () => {
   });
 
   test('a challenge uses the season and needs no visible profile', async () => {
-    app.refuse('GET /players/tom');
+    app.refuseRoute('GET /players/tom');
     app.serveList('GET /leagues/mine', [
       {
         seasonId: 'season-1',
@@ -194,7 +194,7 @@ describe('form', () => {
     ]);
     await app.open('/invites/new?opponentId=tom&leagueSeasonId=season-1');
 
-    await app.press('Send challenge');
+    await app.pressControl('Send challenge');
 
     expect(app.listRequests('POST /invites')[0].body).toMatchObject({
       leagueSeasonId: 'season-1',

@@ -26,11 +26,11 @@ function setPermission(status: string) {
   app.services.notifications.getPermissionStatus.mockResolvedValue(
     status as never,
   );
-  return app.perform(() => app.phone.dispatch(appForegrounded()));
+  return app.runAction(() => app.phone.dispatch(appForegrounded()));
 }
 
 function acceptInvite() {
-  return app.perform(() =>
+  return app.runAction(() =>
     app.phone.dispatch(
       api.endpoints.acceptInvite.initiate({inviteId: 'invite-1'}),
     ),
@@ -58,7 +58,7 @@ describe('registration', () => {
     await app.phone.restart();
 
     app.phone.server.isReachable = true;
-    await app.perform(() => app.phone.dispatch(appForegrounded()));
+    await app.runAction(() => app.phone.dispatch(appForegrounded()));
 
     expect(listSentTokens()).toHaveLength(2);
   });
@@ -66,7 +66,7 @@ describe('registration', () => {
   test('sign-out unregisters', async () => {
     app.services.push.unregister.mockClear();
 
-    await app.perform(() => app.phone.dispatch(signOut()));
+    await app.runAction(() => app.phone.dispatch(signOut()));
 
     expect(app.services.push.unregister).toHaveBeenCalledTimes(1);
   });
@@ -101,7 +101,7 @@ describe('permission', () => {
     await setPermission('denied');
     await app.open('/inbox');
 
-    await app.press('Open phone settings');
+    await app.pressControl('Open phone settings');
 
     expect(app.services.systemSettings.openAppSettings).toHaveBeenCalled();
   });
@@ -131,7 +131,7 @@ describe('pushes', () => {
   test('a tap opens the linked screen', async () => {
     await app.open('/inbox');
 
-    await app.perform(() => app.services.push.open(PUSH));
+    await app.runAction(() => app.services.push.open(PUSH));
 
     expect(app.route).toMatchObject({
       name: 'InviteDetail',
@@ -153,7 +153,7 @@ describe('pushes', () => {
   test('a tap marks its notification as read', async () => {
     await app.open('/');
 
-    await app.perform(() => app.services.push.open(PUSH));
+    await app.runAction(() => app.services.push.open(PUSH));
 
     expect(app.listRequests('POST /notifications/read')).toMatchObject([
       {body: {ids: [PUSH.id]}},
@@ -163,7 +163,7 @@ describe('pushes', () => {
   test('an unknown link keeps the current screen', async () => {
     await app.open('/inbox');
 
-    await app.perform(() =>
+    await app.runAction(() =>
       app.services.push.open({...PUSH, link: 'cueline://unknown/1'}),
     );
 
@@ -175,7 +175,7 @@ describe('pushes', () => {
     await app.receiveEvent('invite:new', createInvite());
     app.phone.server.isReachable = false;
 
-    await app.perform(() => app.services.push.open(PUSH));
+    await app.runAction(() => app.services.push.open(PUSH));
 
     expect(screen.getByText('Tom invites you to play')).toBeOnTheScreen();
   });
@@ -274,7 +274,7 @@ describe('inbox', () => {
   test('a row opens its link', async () => {
     await app.open('/inbox');
 
-    await app.press(/Tom Reyes invites/);
+    await app.pressControl(/Tom Reyes invites/);
 
     expect(app.route.name).toBe('InviteDetail');
   });

@@ -31,10 +31,10 @@ describe('search', () => {
   test('the text and the similar-rating filter are combined', async () => {
     await app.open('/players');
 
-    await app.perform(() =>
+    await app.runAction(() =>
       fireEvent.changeText(screen.getByRole('searchbox'), ' tom '),
     );
-    await app.press('Similar rating ±100', 'checkbox');
+    await app.pressControl('Similar rating ±100', 'checkbox');
 
     expect(getLatestParameters('GET /players')).toEqual({
       query: 'tom',
@@ -63,7 +63,7 @@ describe('following', () => {
       new Promise(() => {});
     await app.open('/players');
 
-    await app.press('Follow Tom Reyes');
+    await app.pressControl('Follow Tom Reyes');
 
     expect(
       screen.getByRole('button', {name: 'Unfollow Tom Reyes'}),
@@ -71,10 +71,10 @@ describe('following', () => {
   });
 
   test('a refusal reverts the button', async () => {
-    app.refuse('PUT /players/tom/follow');
+    app.refuseRoute('PUT /players/tom/follow');
     await app.open('/players');
 
-    await app.press('Follow Tom Reyes');
+    await app.pressControl('Follow Tom Reyes');
 
     expect(
       screen.getByRole('button', {name: 'Follow Tom Reyes'}),
@@ -86,7 +86,7 @@ describe('following', () => {
     app.serveList('GET /players', [
       createPlayerCard('Tom Reyes', {isFollowed: true}),
     ]);
-    await app.press('Follow Tom Reyes');
+    await app.pressControl('Follow Tom Reyes');
 
     app.serveList('GET /players', [createPlayerCard('Tom Reyes')]);
     await app.refetchQueries();
@@ -129,7 +129,7 @@ describe('rankings', () => {
   test('the region chip changes the scope', async () => {
     await app.open('/rankings');
 
-    await app.press('West Yorkshire', 'radio');
+    await app.pressControl('West Yorkshire', 'radio');
 
     expect(getLatestParameters('GET /rankings').scope).toBe('region');
   });
@@ -138,14 +138,14 @@ describe('rankings', () => {
 describe('profile', () => {
   async function chooseMenuAction(name: string) {
     await app.open('/players/tom');
-    await app.press('More');
-    await app.press(name);
+    await app.pressControl('More');
+    await app.pressControl(name);
   }
 
   async function sendReport(reason: string) {
     await chooseMenuAction('Report');
     fireEvent.changeText(screen.getByLabelText('What happened?'), reason);
-    await app.press('Send report');
+    await app.pressControl('Send report');
   }
 
   test('sharing passes a deep link to the system sheet', async () => {
@@ -167,7 +167,7 @@ describe('profile', () => {
   });
 
   test('a refused report keeps its text', async () => {
-    app.refuse('POST /reports');
+    app.refuseRoute('POST /reports');
 
     await sendReport('He enters false results.');
 

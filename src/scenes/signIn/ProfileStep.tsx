@@ -3,18 +3,13 @@ import {useController} from 'react-hook-form';
 
 import {Button} from '@/components/Button';
 import {Checkbox} from '@/components/Checkbox';
-import {CityField} from '@/components/CityField';
 import {Column} from '@/components/Column';
 import {DateTimeField} from '@/components/DateTimeField';
+import {ProfileFields} from '@/components/ProfileFields';
 import {Row} from '@/components/Row';
 import {Screen} from '@/components/Screen';
 import {Text} from '@/components/Text';
-import {TextField} from '@/components/TextField';
-import {
-  DISPLAY_NAME_LIMITS,
-  validateDisplayName,
-} from '@/data/account/displayName';
-import {useCitySuggestions, validateCityChoice} from '@/data/cities/cityChoice';
+import {useProfileFields} from '@/data/account/useProfileFields';
 import {useLegalPages} from '@/data/useLegalPages';
 import {translateMessage} from '@/i18n';
 
@@ -32,16 +27,7 @@ export function ProfileStep({
 }: SignInViewModel) {
   const styles = useStyles();
   const {openTerms, openPrivacyPolicy} = useLegalPages();
-  const name = useController({
-    control,
-    name: 'displayName',
-    rules: {validate: validateDisplayName},
-  });
-  const city = useController({
-    control,
-    name: 'city',
-    rules: {validate: validateCityChoice},
-  });
+  const profileFields = useProfileFields(control);
   const birthDate = useController({
     control,
     name: 'birthDate',
@@ -52,7 +38,6 @@ export function ProfileStep({
     name: 'hasAcceptedTerms',
     rules: {required: translateMessage('signIn.profile.termsRequired')},
   });
-  const citySuggestions = useCitySuggestions(city.field.value);
 
   return (
     <Screen
@@ -75,23 +60,7 @@ export function ProfileStep({
         </Text>
       </Column>
       <Column gap="lg">
-        <TextField
-          icon="account-outline"
-          label={translateMessage('signIn.profile.name')}
-          hint={translateMessage('signIn.profile.nameHint')}
-          error={name.fieldState.error?.message}
-          value={name.field.value}
-          maxLength={DISPLAY_NAME_LIMITS.maxLength}
-          autoComplete="name"
-          autoCapitalize="words"
-          onChangeText={name.field.onChange}
-        />
-        <CityField
-          value={city.field.value}
-          suggestions={citySuggestions}
-          error={city.fieldState.error?.message}
-          onChange={city.field.onChange}
-        />
+        <ProfileFields {...profileFields} />
         <DateTimeField
           mode="date"
           label={translateMessage('signIn.profile.birthDate')}

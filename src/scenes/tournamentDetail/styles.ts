@@ -1,19 +1,5 @@
-import {createStyles, getCardSurface, radii, spacing} from '@/theme';
+import {createStyles, spacing} from '@/theme';
 
-export const useStyles = createStyles(({colors}) => ({
+export const useStyles = createStyles(() => ({
   nextMatch: {gap: spacing.xs, paddingVertical: spacing.md},
-  podium: {flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm},
-  podiumColumn: {flex: 1, gap: spacing.xs},
-  podiumEntry: {alignItems: 'center', gap: 2},
-  podiumName: {alignSelf: 'stretch'},
-  avatarRing: {padding: 3, borderWidth: 2, borderRadius: radii.pill},
-  step: {
-    ...getCardSurface(colors),
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingTop: spacing.xs,
-    borderRadius: radii.button,
-    overflow: 'hidden',
-  },
-  stepEdge: {position: 'absolute', top: 0, left: 0, right: 0, height: 4},
 }));

@@ -1,0 +1,3 @@
+export {PodiumColumns, type PodiumPosition} from './PodiumColumns';
+export {PodiumPlayer} from './PodiumPlayer';
+export {PodiumStep} from './PodiumStep';
