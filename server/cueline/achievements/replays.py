@@ -1,40 +1,45 @@
 """Which players' achievements a rating replay may have changed."""
 
-from bisect import bisect_right
+from collections import Counter
+from collections.abc import Sequence
 from uuid import UUID
 
 from cueline.achievements.definitions import ACHIEVEMENTS, Metric
 from cueline.rules.notable_wins import is_giant_kill
 from cueline.rules.replay import RatedMatch, ReplayResult
 
-PEAK_RATING_TARGETS = sorted(
-    achievement.target for achievement in ACHIEVEMENTS if achievement.metric is Metric.PEAK_RATING
-)
-
 
 def find_crossing_user_ids(result: ReplayResult) -> set[UUID]:
-    """Return the users for whom a corrected match crossed the threshold of an achievement.
+    """Return the users whose corrected matches reach other targets than the stored ones did.
 
     A replay shifts hundreds of players by a point or two, and measuring them all would cost more
     than the replay itself.
     """
-    user_ids = set()
-    for stored, changed in zip(result.stored_matches, result.changed_matches, strict=True):
-        stored_a, stored_b = find_reached_thresholds(stored)
-        changed_a, changed_b = find_reached_thresholds(changed)
-        if stored_a != changed_a:
-            user_ids.add(stored.player_a_id)
-        if stored_b != changed_b:
-            user_ids.add(stored.player_b_id)
-    return user_ids
+    stored_targets = find_reached_targets(result.stored_matches)
+    corrected_targets = find_reached_targets(result.changed_matches)
+    return {user_id for user_id, _, _ in stored_targets ^ corrected_targets}
 
 
-def find_reached_thresholds(match: RatedMatch) -> tuple[tuple[int, bool], tuple[int, bool]]:
-    """Return each player's count of reached rating targets and whether they won by the gap."""
-    rating_a, rating_b = match.state_a.rating, match.state_b.rating
-    is_giant_kill_of_a = match.is_won_by_a and is_giant_kill(rating_a, rating_b)
-    is_giant_kill_of_b = not match.is_won_by_a and is_giant_kill(rating_b, rating_a)
-    return (
-        (bisect_right(PEAK_RATING_TARGETS, rating_a + match.delta_a), is_giant_kill_of_a),
-        (bisect_right(PEAK_RATING_TARGETS, rating_b + match.delta_b), is_giant_kill_of_b),
-    )
+def find_reached_targets(matches: Sequence[RatedMatch]) -> set[tuple[UUID, Metric, int]]:
+    """Return the rating-based targets that each player reaches in `matches` alone."""
+    peak_ratings: dict[UUID, int] = {}
+    giant_kill_counts: Counter[UUID] = Counter()
+    for _, id_a, id_b, is_won_by_a, (rating_a, _), (rating_b, _), delta_a, delta_b in matches:
+        peak_ratings[id_a] = max(peak_ratings.get(id_a, 0), rating_a + delta_a)
+        peak_ratings[id_b] = max(peak_ratings.get(id_b, 0), rating_b + delta_b)
+        if is_won_by_a and is_giant_kill(rating_a, rating_b):
+            giant_kill_counts[id_a] += 1
+        elif not is_won_by_a and is_giant_kill(rating_b, rating_a):
+            giant_kill_counts[id_b] += 1
+    values_by_metric = {
+        Metric.PEAK_RATING: peak_ratings,
+        Metric.GIANT_KILL_COUNT: giant_kill_counts,
+    }
+    return {
+        (user_id, metric, achievement.target)
+        for metric, value_by_user_id in values_by_metric.items()
+        for achievement in ACHIEVEMENTS
+        if achievement.metric is metric
+        for user_id, value in value_by_user_id.items()
+        if value >= achievement.target
+    }

@@ -26,3 +26,10 @@ def test_player_whose_rating_falls_below_a_target_is_measured():
 
 def test_winner_whose_rating_gap_reaches_the_target_is_measured():
     assert find_user_ids(build_match(1100, 1249), build_match(1100, 1250)) == {WINNER_ID}
+
+
+def test_player_who_still_reaches_the_target_in_another_match_needs_no_measurement():
+    stored_matches = [build_match(1490, 1200), build_match(1500, 1200)]
+    changed_matches = [build_match(1489, 1200), build_match(1499, 1200)]
+
+    assert find_crossing_user_ids(ReplayResult(changed_matches, stored_matches)) == set()
