@@ -44,11 +44,13 @@ def iterate_played_matches(user_id: UUID, after_sequence: int = 0) -> Iterator[P
 
 @cache
 def select_snapshot() -> Select[dict[str, Any]]:
-    return select(HistorySnapshot.history).where(HistorySnapshot.user_id == bindparam("user_id"))
+    return select(HistorySnapshot.history).where(
+        HistorySnapshot.user_id == bindparam("user_id"), HistorySnapshot.match_count > 0
+    )
 
 
 def load_snapshot(user_id: UUID) -> History:
-    """Return the stored history, which is empty for a player without a snapshot."""
+    """Return the stored history, which is empty for a player without a valid snapshot."""
     values = db.session.scalar(select_snapshot(), {"user_id": user_id})
     if values is None:
         return History()

@@ -211,6 +211,7 @@ class HistorySnapshot(Base):
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
     match_count: Mapped[int]
+    """0 marks an invalid snapshot, because deleting hundreds would slow a replay down."""
     history: Mapped[dict[str, Any]] = mapped_column(JSON)
     """JSON, because PostgreSQL returns that as stored but converts JSONB value by value."""
 

@@ -4,7 +4,7 @@ from collections.abc import Collection, Iterator
 from dataclasses import asdict
 from uuid import UUID
 
-from sqlalchemy import Select, delete, func, insert, select
+from sqlalchemy import Select, delete, func, insert, select, update
 
 from cueline.accounts.models import User, UserStatus
 from cueline.core.database import build_id_condition, db
@@ -31,7 +31,7 @@ def select_due_user_ids() -> Select[UUID]:
 
 
 def store_snapshot(user_id: UUID, history: History) -> None:
-    delete_snapshots([user_id])
+    db.session.execute(delete(HistorySnapshot).filter_by(user_id=user_id))
     db.session.execute(
         insert(HistorySnapshot).values(
             user_id=user_id, match_count=len(history.outcomes), history=asdict(history)
@@ -39,10 +39,12 @@ def store_snapshot(user_id: UUID, history: History) -> None:
     )
 
 
-def delete_snapshots(user_ids: Collection[UUID]) -> None:
+def invalidate_snapshots(user_ids: Collection[UUID]) -> None:
     """Call for each player of a confirmed match that changed, was voided or was restored."""
     db.session.execute(
-        delete(HistorySnapshot).where(build_id_condition(HistorySnapshot.user_id, "user_ids")),
+        update(HistorySnapshot)
+        .where(build_id_condition(HistorySnapshot.user_id, "user_ids"))
+        .values(match_count=0),
         {"user_ids": list(user_ids)},
         execution_options={"synchronize_session": False},
     )

@@ -7,7 +7,7 @@ from cueline.core.realtime import publish_change
 from cueline.core.transaction import Transaction
 from cueline.matches.changes import RESULT_TAGS
 from cueline.matches.models import ConfirmationMethod, Match, MatchStatus
-from cueline.matches.snapshots import delete_snapshots
+from cueline.matches.snapshots import invalidate_snapshots
 from cueline.ratings.history import store_corrected_matches
 from cueline.ratings.replay import plan_insertion
 from cueline.results import notifications
@@ -47,7 +47,7 @@ def change_frames(transaction: Transaction, match: Match, frames_a: int, frames_
     if (frames_a, frames_b) == (match.frames_a, match.frames_b):
         return
     match.frames_a, match.frames_b = frames_a, frames_b
-    delete_snapshots(match.player_ids)
+    invalidate_snapshots(match.player_ids)
     notifications.notify_players(transaction, match, notifications.SCORE_CORRECTED, match.players)
     sync_bracket(transaction, match)
     update_achievements(transaction, match.players)

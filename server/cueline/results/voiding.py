@@ -13,7 +13,7 @@ from cueline.core.transaction import Transaction
 from cueline.leagues.points import recheck_points_limit, update_season_points
 from cueline.matches.changes import RESULT_TAGS
 from cueline.matches.models import ConfirmationMethod, Match, MatchStatus
-from cueline.matches.snapshots import delete_snapshots
+from cueline.matches.snapshots import invalidate_snapshots
 from cueline.notifications.service import notify_each_user
 from cueline.ratings.models import ReputationReason
 from cueline.ratings.replay import ReplayPlan, apply_plan, plan_insertion, plan_removal
@@ -88,7 +88,7 @@ def finish_replay(
         notify_rating_changes(transaction, plan)
     player_ids = {player_id for match in matches for player_id in match.player_ids}
     affected_ids = player_ids.union(*(plan.affected_user_ids for plan in plans))
-    delete_snapshots(affected_ids)
+    invalidate_snapshots(affected_ids)
     measured_ids = player_ids.union(*(find_crossing_user_ids(plan.result) for plan in plans))
     for match in matches:
         sync_bracket(transaction, match)
