@@ -6,7 +6,7 @@ from datetime import datetime
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import Select, bindparam, exists, select
+from sqlalchemy import Select, bindparam, select
 
 from cueline.accounts.models import User
 from cueline.core.clock import get_current_time
@@ -140,15 +140,31 @@ def remove_rated_match(match: Match) -> None:
     change_rated_counts(match, -1)
 
 
+@cache
+def select_other_rated_match() -> Select[UUID]:
+    return (
+        select(Match.id)
+        .where(
+            build_pair_condition(bindparam("player_a_id"), bindparam("player_b_id")),
+            Match.game_type == bindparam("game_type"),
+            Match.rated,
+            Match.id != bindparam("match_id"),
+        )
+        .limit(1)
+    )
+
+
 def change_rated_counts(match: Match, change: int) -> list[Rating]:
     """Add `change` to both players' counts, and return their ratings."""
-    is_other_rated_match = exists().where(
-        build_pair_condition(*match.player_ids),
-        Match.game_type == match.game_type,
-        Match.rated,
-        Match.id != match.id,
+    parameters = {
+        "player_a_id": match.player_a_id,
+        "player_b_id": match.player_b_id,
+        "game_type": match.game_type,
+        "match_id": match.id,
+    }
+    opponent_count_change = (
+        0 if db.session.scalar(select_other_rated_match(), parameters) else change
     )
-    opponent_count_change = 0 if db.session.scalar(select(is_other_rated_match)) else change
     ratings = load_ratings(match.game_type, match.player_ids)
     for player in match.players:
         if player.id not in ratings and not player.is_deleted:

@@ -1,9 +1,10 @@
 """Refusals of a new result, whether a player or an organizer enters it."""
 
 from datetime import timedelta
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, Select, Uuid, bindparam, func, select
 
 from cueline.accounts.blocks import is_pair_blocked
 from cueline.accounts.models import User
@@ -63,15 +64,24 @@ def check_no_duplicate(
         raise RefusalError(errors.POSSIBLE_DUPLICATE, {"matchId": duplicate_id})
 
 
+@cache
+def select_pending_count() -> Select[int]:
+    player_ids = bindparam("player_a_id", type_=Uuid), bindparam("player_b_id", type_=Uuid)
+    return select(func.count()).where(
+        Match.status == MatchStatus.PENDING_CONFIRMATION,
+        # Implied by the pair, and served by the index of pending matches.
+        Match.confirmer_id.in_(player_ids),
+        build_pair_condition(*player_ids),
+        Match.reporter_id == bindparam("reporter_id"),
+    )
+
+
 def check_pending_limit(reporter: User, entry: ResultEntry) -> None:
-    pending_count = db.session.execute(
-        select(func.count()).where(
-            Match.status == MatchStatus.PENDING_CONFIRMATION,
-            # Implied by the pair, and served by the index of pending matches.
-            Match.confirmer_id.in_(entry.player_ids),
-            build_pair_condition(*entry.player_ids),
-            Match.reporter_id == reporter.id,
-        )
-    ).scalar_one()
+    parameters = {
+        "player_a_id": entry.player_a_id,
+        "player_b_id": entry.player_b_id,
+        "reporter_id": reporter.id,
+    }
+    pending_count = db.session.execute(select_pending_count(), parameters).scalar_one()
     if pending_count >= MAX_PENDING_PER_PAIR:
         raise RefusalError(errors.TOO_MANY_PENDING, limit=MAX_PENDING_PER_PAIR)

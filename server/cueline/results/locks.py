@@ -6,12 +6,13 @@ caller checks their status afterwards.
 """
 
 from collections.abc import Collection
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import Select, func, select
 
 from cueline.accounts.users import lock_users
-from cueline.core.database import db, lock_row
+from cueline.core.database import build_id_condition, db, lock_row
 from cueline.core.database_timeouts import extend_database_timeouts
 from cueline.core.errors import NOT_FOUND, RefusalError
 from cueline.leagues.models import Season
@@ -19,6 +20,8 @@ from cueline.matches.models import Match
 from cueline.tournaments.access import lock_parent_tournament
 
 RESULTS_LOCK_KEY = 1
+SHARED_LOCK_STATEMENT = select(func.pg_advisory_xact_lock_shared(RESULTS_LOCK_KEY))
+EXCLUSIVE_LOCK_STATEMENT = select(func.pg_advisory_xact_lock(RESULTS_LOCK_KEY))
 
 
 def lock_results(*, is_replay: bool = False) -> None:
@@ -27,8 +30,7 @@ def lock_results(*, is_replay: bool = False) -> None:
     A replay rewrites matches of players whose rows it has not locked. Two holders of the shared
     lock that both ask for the exclusive one deadlock, so decide `is_replay` at the first call.
     """
-    lock = func.pg_advisory_xact_lock if is_replay else func.pg_advisory_xact_lock_shared
-    db.session.execute(select(lock(RESULTS_LOCK_KEY)))
+    db.session.execute(EXCLUSIVE_LOCK_STATEMENT if is_replay else SHARED_LOCK_STATEMENT)
     if is_replay:
         extend_database_timeouts()
 
@@ -41,11 +43,23 @@ def lock_event(league_season_id: UUID | None, tournament_match_id: UUID | None) 
         lock_parent_tournament(tournament_match_id)
 
 
+@cache
+def select_matches() -> Select[Match]:
+    return select(Match).where(build_id_condition(Match.id, "match_ids")).order_by(Match.id)
+
+
+@cache
+def select_locked_matches() -> Select[Match]:
+    return (
+        select_matches().with_for_update(key_share=True).execution_options(populate_existing=True)
+    )
+
+
 def lock_matches(match_ids: Collection[UUID], *, is_replay: bool = False) -> list[Match]:
     """Take every lock that a write to the matches needs, or refuse with 404."""
     lock_results(is_replay=is_replay)
-    statement = select(Match).where(Match.id.in_(match_ids)).order_by(Match.id)
-    matches = db.session.scalars(statement).all()
+    parameters = {"match_ids": list(match_ids)}
+    matches = db.session.scalars(select_matches(), parameters).all()
     if len(matches) != len(set(match_ids)):
         raise RefusalError(NOT_FOUND)
     # Changes to a league take no advisory lock, and lock its seasons in the order of their ids.
@@ -57,8 +71,7 @@ def lock_matches(match_ids: Collection[UUID], *, is_replay: bool = False) -> lis
         if match.tournament_match_id is not None:
             lock_parent_tournament(match.tournament_match_id)
     users = lock_users({player_id for match in matches for player_id in match.player_ids})
-    locking_statement = statement.with_for_update(key_share=True)
-    matches = db.session.scalars(locking_statement.execution_options(populate_existing=True)).all()
+    matches = db.session.scalars(select_locked_matches(), parameters).all()
     for match in matches:
         match.player_a, match.player_b = users[match.player_a_id], users[match.player_b_id]
     return list(matches)

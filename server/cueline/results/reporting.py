@@ -2,9 +2,10 @@
 
 from dataclasses import dataclass, replace
 from datetime import datetime
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import and_, not_, select, true
+from sqlalchemy import Select, and_, bindparam, not_, select, true
 
 from cueline.accounts.models import User
 from cueline.accounts.users import lock_users
@@ -77,8 +78,13 @@ def report_match(transaction: Transaction, reporter: User, report: ResultReport)
     return match
 
 
+@cache
+def select_match_by_request_id() -> Select[Match]:
+    return select(Match).where(Match.client_request_id == bindparam("request_id"))
+
+
 def find_stored_match(reporter: User, client_request_id: UUID) -> Match | None:
-    match = db.session.scalar(select(Match).where(Match.client_request_id == client_request_id))
+    match = db.session.scalar(select_match_by_request_id(), {"request_id": client_request_id})
     if match is not None and match.reporter_id != reporter.id:
         raise RefusalError(errors.MATCH_ID_CONFLICT)
     return match
