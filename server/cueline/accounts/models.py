@@ -129,8 +129,12 @@ class User(Base):
 
     @property
     def photo_url(self) -> str | None:
-        """The path of the photo on this server."""
-        return None if self.is_deleted or self.photo_key is None else f"/photos/{self.photo_key}"
+        return None if self.is_deleted else build_photo_url(self.photo_key)
+
+
+def build_photo_url(photo_key: str | None) -> str | None:
+    """Return the path of the photo on this server."""
+    return None if photo_key is None else f"/photos/{photo_key}"
 
 
 class SignInCode(Base):

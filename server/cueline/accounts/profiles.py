@@ -13,6 +13,7 @@ from cueline.accounts.users import set_display_name
 from cueline.core.database import db, lock_row
 from cueline.core.errors import NOT_FOUND, RefusalError
 from cueline.core.realtime import publish_change
+from cueline.core.results_lock import lock_results
 from cueline.core.services import get_services
 from cueline.core.transaction import Transaction
 
@@ -24,10 +25,12 @@ def update_profile(
     transaction: Transaction, user: User, display_name: str | None, city: UUID | CityChoice | None
 ) -> None:
     """Change the fields that are not None."""
+    if city is not None:
+        # A trigger moves the user's ratings too, which a replay locks in any order.
+        lock_results()
+        user.city = resolve_city(city)
     if display_name is not None:
         set_display_name(user, display_name)
-    if city is not None:
-        user.city = resolve_city(city)
     publish_change(transaction, [user.id], *PROFILE_TAGS, *CITY_TAGS)
 
 

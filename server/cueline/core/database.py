@@ -63,7 +63,7 @@ IdOrParameter = UUID | BindParameter[UUID]
 
 
 def build_id_condition(
-    column: SQLColumnExpression[UUID], parameter_name: str
+    column: SQLColumnExpression[UUID | None], parameter_name: str
 ) -> ColumnElement[bool]:
     """Test `column` against a bound list of ids. Unlike IN, the SQL is equal for every length."""
     return column == any_(bindparam(parameter_name, type_=ARRAY(Uuid)))

@@ -8,6 +8,7 @@ from cueline.accounts.models import User
 from cueline.accounts.users import lock_users
 from cueline.core.database import get_row, lock_row
 from cueline.core.errors import NOT_FOUND, RefusalError
+from cueline.core.results_lock import lock_results
 from cueline.core.transaction import Transaction
 from cueline.league_management.console import (
     is_organizer_involved,
@@ -32,7 +33,7 @@ from cueline.results.entry_checks import (
     check_pending_limit,
 )
 from cueline.results.league_results import apply_league_rules
-from cueline.results.locks import lock_match, lock_results
+from cueline.results.locks import lock_match
 from cueline.results.organizer import approve_result
 from cueline.results.reporting import find_stored_match
 

@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Select, select
 from sqlalchemy.orm import contains_eager
 
-from cueline.core.database import db
+from cueline.core.database import IdOrParameter, db
 from cueline.core.errors import NOT_FOUND, RefusalError
 from cueline.leagues.models import League, LeagueGroup, Season, SeasonEntry, SeasonStatus
 
@@ -70,7 +70,7 @@ def find_active_entry(group: LeagueGroup, user_id: UUID) -> SeasonEntry | None:
     return entry if entry is not None and entry.left_at is None else None
 
 
-def select_entered_season_ids(user_id: UUID) -> Select[UUID]:
+def select_entered_season_ids(user_id: IdOrParameter) -> Select[UUID]:
     """Select the unclosed seasons in which the user has an active entry."""
     return select_current_entries(
         SeasonEntry.user_id == user_id, SeasonEntry.left_at.is_(None)
@@ -81,7 +81,7 @@ def select_entered_group_ids(user_id: UUID) -> Select[UUID]:
     return select_entered_season_ids(user_id).with_only_columns(League.group_id)
 
 
-def select_fellow_entrant_ids(user_id: UUID) -> Select[UUID]:
+def select_fellow_entrant_ids(user_id: IdOrParameter) -> Select[UUID]:
     """Select the other players of the unclosed seasons that the user has entered."""
     return select(SeasonEntry.user_id).where(
         SeasonEntry.season_id.in_(select_entered_season_ids(user_id).correlate(None)),

@@ -25,6 +25,7 @@ from cueline.accounts.models import User, UserStatus
 from cueline.core.database import IdOrParameter, db
 from cueline.core.pagination import ROW_LIMIT, Page, PageQuery
 from cueline.matches.models import Match, MatchStatus
+from cueline.rules.game_types import GameType
 
 HISTORY_SORT_KEYS = (Match.played_at, Match.id)
 NEWEST_FIRST = [key.desc() for key in HISTORY_SORT_KEYS]
@@ -122,13 +123,6 @@ def fetch_player_matches(
     return build_history_query(*conditions).fetch(cursor, limit, {"player_id": player_id})
 
 
-def list_player_matches(
-    player_id: UUID, *conditions: ColumnElement[bool], limit: int
-) -> Sequence[Match]:
-    """Return the player's newest `limit` matches that meet `conditions`."""
-    return fetch_player_matches(player_id, *conditions, cursor=None, limit=limit).items
-
-
 @cache
 def select_head_to_head() -> Select[int, int]:
     player_id = bindparam("player_id", type_=Uuid)
@@ -147,6 +141,19 @@ def get_head_to_head(
     return HeadToHead(
         *db.session.execute(select_head_to_head().where(*conditions), parameters).one()
     )
+
+
+@cache
+def select_head_to_head_by_game_type() -> Select[*tuple[Any, ...]]:
+    return select_head_to_head().add_columns(Match.game_type).group_by(Match.game_type)
+
+
+def get_head_to_head_by_game_type(player_id: UUID, opponent_id: UUID) -> dict[GameType, HeadToHead]:
+    parameters = {"player_id": player_id, "opponent_id": opponent_id}
+    rows = db.session.execute(select_head_to_head_by_game_type(), parameters)
+    return dict.fromkeys(GameType, HeadToHead(0, 0)) | {
+        game_type: HeadToHead(wins, losses) for wins, losses, game_type in rows
+    }
 
 
 @cache

@@ -1,16 +1,17 @@
 """The audit log, and the check that precedes every entry."""
 
-from collections.abc import Collection, Sequence
+from collections.abc import Collection
 from dataclasses import dataclass
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, exists, select
+from sqlalchemy import ColumnElement, exists, select
 from sqlalchemy.orm import joinedload, selectinload
 
 from cueline.accounts.models import User
 from cueline.core.database import db
 from cueline.core.errors import RefusalError
-from cueline.core.pagination import Page, fetch_page
+from cueline.core.pagination import Page, PageQuery
 from cueline.core.transaction import Transaction
 from cueline.matches.queries import MATCH_LOAD_OPTIONS
 from cueline.moderation.errors import OWN_CASE
@@ -68,8 +69,9 @@ def check_not_involved(
         raise RefusalError(OWN_CASE)
 
 
-def select_audit_entries(*conditions: ColumnElement[bool]) -> Select[AuditEntry]:
-    return (
+def build_audit_query(*conditions: ColumnElement[bool]) -> PageQuery[AuditEntry]:
+    """List the entries that meet `conditions`, newest first."""
+    statement = (
         select(AuditEntry)
         .where(*conditions)
         .options(
@@ -79,16 +81,15 @@ def select_audit_entries(*conditions: ColumnElement[bool]) -> Select[AuditEntry]
             selectinload(AuditEntry.match).options(*MATCH_LOAD_OPTIONS),
         )
     )
+    return PageQuery(statement.where, [AuditEntry.sequence], descending=True)
+
+
+@cache
+def build_log_query(action: ModerationAction | None) -> PageQuery[AuditEntry]:
+    return build_audit_query(*([AuditEntry.action == action] if action else []))
 
 
 def fetch_audit_entries(
     action: ModerationAction | None, cursor: str | None, limit: int
 ) -> Page[AuditEntry]:
-    statement = select_audit_entries(*([AuditEntry.action == action] if action else []))
-    return fetch_page(statement, [AuditEntry.sequence], cursor, limit, descending=True)
-
-
-def list_audit_entries(*conditions: ColumnElement[bool], limit: int) -> Sequence[AuditEntry]:
-    """Return the newest `limit` entries that meet `conditions`."""
-    statement = select_audit_entries(*conditions).order_by(AuditEntry.sequence.desc()).limit(limit)
-    return db.session.scalars(statement).all()
+    return build_log_query(action).fetch(cursor, limit)

@@ -4,15 +4,16 @@ from collections import defaultdict
 from collections.abc import Callable, Iterator, Sequence
 from dataclasses import dataclass, field
 from datetime import datetime
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Select, select
 from sqlalchemy.orm import joinedload
 
 from cueline.accounts.models import User
 from cueline.accounts.users import load_users
 from cueline.clubs.models import Club
-from cueline.core.database import db
+from cueline.core.database import build_id_condition, db
 from cueline.core.errors import NOT_FOUND, RefusalError
 from cueline.leagues.models import LeagueGroup
 from cueline.matches.models import Match, MatchStatus
@@ -73,9 +74,15 @@ def load_cases(moderator: User, keys: Sequence[tuple[CaseKind, UUID]]) -> list[C
     return cases
 
 
+@cache
+def select_matches() -> Select[Match]:
+    return select(Match).where(build_id_condition(Match.id, "ids")).options(*MATCH_LOAD_OPTIONS)
+
+
 def load_matches(match_ids: Sequence[UUID]) -> dict[UUID, Match]:
-    statement = select(Match).where(Match.id.in_(match_ids)).options(*MATCH_LOAD_OPTIONS)
-    return {match.id: match for match in db.session.scalars(statement)}
+    if not match_ids:
+        return {}
+    return {match.id: match for match in db.session.scalars(select_matches(), {"ids": match_ids})}
 
 
 def list_match_party_ids(match: Match) -> list[UUID]:
@@ -99,7 +106,9 @@ def load_report_cases(kind: CaseKind, report_ids: Sequence[UUID]) -> Iterator[Ca
     )
     reports = db.session.scalars(select(Report).where(Report.id.in_(report_ids), is_of_kind)).all()
     target_ids = [report.target_id for report in reports]
-    matches = load_matches(target_ids)
+    matches = load_matches(
+        [report.target_id for report in reports if report.target_type is ReportTargetType.MATCH]
+    )
     open_reports = load_open_player_reports(target_ids) if kind is CaseKind.REPORT else {}
     for report in reports:
         is_open = report.status is ReportStatus.OPEN

@@ -13,11 +13,11 @@ from cueline.core.database import Base, db, get_row
 from cueline.core.errors import NOT_FOUND, RefusalError
 from cueline.core.pagination import Page, fetch_page
 from cueline.core.realtime import publish_change
+from cueline.core.results_lock import lock_results
 from cueline.core.text import build_name_key
 from cueline.moderation import errors
 from cueline.moderation.audit import ActionContext, record_action
 from cueline.moderation.models import ModerationAction
-from cueline.results.locks import lock_results
 
 
 @dataclass(frozen=True)

@@ -11,6 +11,7 @@ from cueline.clubs.service import approve_club, reject_club
 from cueline.core.clock import get_current_time
 from cueline.core.database import db, get_row
 from cueline.core.errors import RefusalError
+from cueline.core.results_lock import lock_results
 from cueline.league_management.service import cancel_league, reassign_league
 from cueline.leagues.models import LeagueGroup
 from cueline.matches.models import ConfirmationMethod, Match
@@ -26,7 +27,6 @@ from cueline.ratings.models import ReputationReason
 from cueline.ratings.reputation import add_reputation
 from cueline.reports.models import ReportStatus
 from cueline.results.confirmation import apply_confirmation
-from cueline.results.locks import lock_results
 from cueline.results.voiding import VOIDABLE_STATUSES
 from cueline.tournaments.access import lock_tournament
 from cueline.tournaments.models import Tournament

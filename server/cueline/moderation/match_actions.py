@@ -11,13 +11,14 @@ from cueline.accounts.users import load_users
 from cueline.core.database import db
 from cueline.core.errors import NOT_FOUND, RefusalError
 from cueline.core.realtime import publish_change
+from cueline.core.results_lock import lock_results
 from cueline.matches.changes import RESULT_TAGS
 from cueline.matches.models import Match
 from cueline.moderation.audit import ActionContext, check_not_involved, record_action
 from cueline.moderation.models import ModerationAction
 from cueline.ratings.replay import plan_removal
 from cueline.results import voiding
-from cueline.results.locks import lock_matches, lock_results
+from cueline.results.locks import lock_matches
 from cueline.rules.game_types import GameType
 
 

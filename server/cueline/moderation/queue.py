@@ -20,7 +20,7 @@ from sqlalchemy.orm import Bundle, QueryableAttribute, aliased
 from cueline.accounts.models import User, UserStatus
 from cueline.clubs.models import Club
 from cueline.core.database import db
-from cueline.core.pagination import fetch_page
+from cueline.core.pagination import PageQuery
 from cueline.leagues.models import LeagueGroup
 from cueline.matches.models import Match, MatchStatus
 from cueline.moderation.cases import Case, load_cases
@@ -115,17 +115,27 @@ def select_open_cases() -> Subquery:
     ).subquery()
 
 
-def fetch_queue(
-    moderator: User, kind: CaseKind | None, cursor: str | None, limit: int
-) -> QueuePage:
-    """Fetch a page of open cases, oldest first, and the number of open cases of every kind."""
+@cache
+def build_queue_query(kind: CaseKind | None) -> PageQuery[Any]:
     keys = select_open_cases().c
     statement = select(Bundle[Any]("case_key", keys.kind, keys.id))
     if kind is not None:
         statement = statement.where(keys.kind == kind.value)
-    page = fetch_page(statement, [keys.opened_at, keys.id], cursor, limit)
-    counts = db.session.execute(select(keys.kind, func.count()).group_by(keys.kind))
-    count_by_kind = {row[0]: row[1] for row in counts}
+    return PageQuery(statement.where, [keys.opened_at, keys.id])
+
+
+@cache
+def select_case_counts() -> Select[str, int]:
+    kind = select_open_cases().c.kind
+    return select(kind, func.count()).group_by(kind)
+
+
+def fetch_queue(
+    moderator: User, kind: CaseKind | None, cursor: str | None, limit: int
+) -> QueuePage:
+    """Fetch a page of open cases, oldest first, and the number of open cases of every kind."""
+    page = build_queue_query(kind).fetch(cursor, limit)
+    count_by_kind = dict(db.session.execute(select_case_counts()).all())
     return QueuePage(
         load_cases(moderator, [(CaseKind(key.kind), key.id) for key in page.items]),
         page.next_cursor,

@@ -2,21 +2,22 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import Select, bindparam, func, select
 
 from cueline.accounts.models import User
 from cueline.core.database import db, get_row
+from cueline.core.pagination import PageQuery
 from cueline.matches.models import Match
 from cueline.matches.queries import (
     HeadToHead,
+    build_history_query,
     build_pair_condition,
-    fetch_player_matches,
     get_head_to_head,
-    list_player_matches,
 )
-from cueline.moderation.audit import list_audit_entries
+from cueline.moderation.audit import build_audit_query
 from cueline.moderation.cases import Case
 from cueline.moderation.decisions import list_case_actions
 from cueline.moderation.models import AuditEntry, CaseKind, ModerationAction
@@ -32,6 +33,7 @@ KINDS_WITHOUT_MATCHES = (CaseKind.CLUB, CaseKind.LEAGUE, CaseKind.TOURNAMENT)
 
 # Arrangements to play are private, also from moderators.
 HAS_RESULT = Match.reported_at.is_not(None)
+IS_ABOUT_PLAYER = AuditEntry.player_id == bindparam("player_id")
 
 
 @dataclass(frozen=True)
@@ -70,16 +72,43 @@ class Reputation:
     notices: Sequence[AuditEntry]
 
 
+@cache
+def select_action_counts() -> Select[ModerationAction, int]:
+    return (
+        select(AuditEntry.action, func.count()).where(IS_ABOUT_PLAYER).group_by(AuditEntry.action)
+    )
+
+
+@cache
+def build_action_query() -> PageQuery[AuditEntry]:
+    return build_audit_query(IS_ABOUT_PLAYER)
+
+
+@cache
+def build_notice_query() -> PageQuery[AuditEntry]:
+    return build_audit_query(IS_ABOUT_PLAYER, AuditEntry.action.in_(TITLE_BY_ACTION))
+
+
+@cache
+def build_result_query() -> PageQuery[Match]:
+    return build_history_query(HAS_RESULT)
+
+
+@cache
+def build_pair_result_query() -> PageQuery[Match]:
+    is_of_pair = build_pair_condition(bindparam("player_id"), bindparam("opponent_id"))
+    return build_history_query(HAS_RESULT, is_of_pair)
+
+
 def load_player_record(moderator: User, player: User) -> PlayerRecord:
-    is_about_player = AuditEntry.player_id == player.id
-    counts = select(AuditEntry.action, func.count()).where(is_about_player)
-    count_by_action = {row[0]: row[1] for row in db.session.execute(counts.group_by("action"))}
+    parameters = {"player_id": player.id}
+    count_by_action = dict(db.session.execute(select_action_counts(), parameters).all())
     return PlayerRecord(
         player=player,
         warning_count=count_by_action.get(ModerationAction.WARN, 0),
         upheld_dispute_count=count_by_action.get(ModerationAction.UPHOLD_DISPUTE, 0),
         dismissed_dispute_count=count_by_action.get(ModerationAction.DISMISS_DISPUTE, 0),
-        history=list_audit_entries(is_about_player, limit=HISTORY_ENTRY_COUNT),
+        history=build_action_query().fetch(None, HISTORY_ENTRY_COUNT, parameters).items,
         penalties=list_penalties(player.id),
         actions=[] if player.id == moderator.id else list_player_actions(player),
     )
@@ -89,7 +118,7 @@ def load_player_review(
     moderator: User, player_id: UUID, cursor: str | None, limit: int
 ) -> PlayerReview:
     record = load_player_record(moderator, get_row(User, player_id))
-    page = fetch_player_matches(player_id, HAS_RESULT, cursor=cursor, limit=limit)
+    page = build_result_query().fetch(cursor, limit, {"player_id": player_id})
     return PlayerReview(record, page.items, page.next_cursor)
 
 
@@ -99,11 +128,11 @@ def load_case_detail(moderator: User, case: Case) -> CaseDetail:
     head_to_head = None
     if case.kind not in KINDS_WITHOUT_MATCHES:
         player_id, *other_ids = case.party_ids
-        conditions: list[ColumnElement[bool]] = [HAS_RESULT]
+        query, parameters = build_result_query(), {"player_id": player_id}
         if other_ids:
-            conditions.append(build_pair_condition(player_id, other_ids[0]))
+            query, parameters["opponent_id"] = build_pair_result_query(), other_ids[0]
             head_to_head = get_head_to_head(player_id, other_ids[0])
-        matches = list_player_matches(player_id, *conditions, limit=CASE_MATCH_COUNT)
+        matches = query.fetch(None, CASE_MATCH_COUNT, parameters).items
     records = [load_player_record(moderator, party) for party in case.parties]
     return CaseDetail(case, list_case_actions(case), records, matches, head_to_head)
 
@@ -114,9 +143,5 @@ def load_reputation(user: User) -> Reputation:
         suspension_reason=user.suspension_reason,
         totals=list_reputation_totals(user.id),
         penalties=list_penalties(user.id),
-        notices=list_audit_entries(
-            AuditEntry.player_id == user.id,
-            AuditEntry.action.in_(TITLE_BY_ACTION),
-            limit=NOTICE_COUNT,
-        ),
+        notices=build_notice_query().fetch(None, NOTICE_COUNT, {"player_id": user.id}).items,
     )

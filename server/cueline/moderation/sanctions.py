@@ -11,6 +11,7 @@ from cueline.core.database import db, get_row, lock_row
 from cueline.core.errors import NOT_FOUND, RefusalError
 from cueline.core.localization import LocalizedText
 from cueline.core.realtime import publish_change
+from cueline.core.results_lock import lock_results
 from cueline.invites.service import cancel_user_invites
 from cueline.leagues.departures import remove_user_from_leagues
 from cueline.matches.changes import MATCH_TAGS
@@ -23,7 +24,6 @@ from cueline.moderation.models import ModerationAction
 from cueline.moderation.notifications import notify_player
 from cueline.ratings.models import ReputationEntry
 from cueline.ratings.reputation import PENALTY_REASONS, reverse_reputation
-from cueline.results.locks import lock_results
 from cueline.tournaments.departures import forfeit_user_tournaments
 
 PLAYER_ACTIONS = (

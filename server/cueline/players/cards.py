@@ -3,85 +3,98 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from functools import cache
+from typing import Any, ClassVar, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Select, bindparam, exists, select
-from sqlalchemy.orm import load_only
-from sqlalchemy.sql.selectable import LateralFromClause
+from sqlalchemy import JSON, Select, Uuid, bindparam, exists, func, select
+from sqlalchemy.dialects.postgresql import array
+from sqlalchemy.orm import Bundle
 
 from cueline.accounts.blocks import select_hidden_user_ids
-from cueline.accounts.models import City, User, UserStatus
+from cueline.accounts.models import City, User, UserStatus, build_photo_url
 from cueline.core.database import build_id_condition, db
 from cueline.players.models import Follow
 from cueline.ratings.models import Rating
-from cueline.ratings.service import CurrentRating, list_ratings_by_user
+from cueline.rules.elo import INITIAL_RATING
 from cueline.rules.game_types import GameType
 
+VIEWER_ID = bindparam("viewer_id", type_=Uuid)
+GAME_TYPES = tuple(GameType)
 
-@dataclass(frozen=True)
+
+class CardRating(NamedTuple):
+    game_type: GameType
+    value: int = INITIAL_RATING
+    rated_matches: int = 0
+
+
+@dataclass
 class PlayerCard:
+    """A player whose account is not deleted."""
+
     id: UUID
     public_name: str
     photo_url: str | None
-    is_deleted: bool
     city_name: str
     reputation: int
-    ratings: list[CurrentRating]
+    ratings: list[CardRating]
     is_followed: bool
-
-
-def select_other_player_ids(viewer: User) -> Select[UUID]:
-    """Select the ids of the active players other than `viewer` whom no block hides."""
-    return select(User.id).where(
-        User.status == UserStatus.ACTIVE,
-        User.id != viewer.id,
-        User.id.not_in(select_hidden_user_ids(viewer.id)),
-    )
+    is_deleted: ClassVar[bool] = False
 
 
 @cache
-def select_player_rating(game_type: GameType) -> LateralFromClause:
-    """Select the rating of each `User` row of the enclosing statement.
+def build_card_columns() -> Bundle[Any]:
+    """Return the values of a card as the bound `viewer_id` sees it.
 
-    The limit removes no row. It makes PostgreSQL look ratings up by key instead of scanning all.
+    Unlike joins, PostgreSQL evaluates these subqueries only for the rows within the limit.
     """
-    return (
-        select(Rating.value, Rating.rated_matches)
-        .where(Rating.user_id == User.id, Rating.game_type == game_type)
-        .limit(1)
-        .lateral()
+    city_name = select(City.name).where(City.id == User.city_id)
+    ratings = select(
+        func.json_object_agg(
+            Rating.game_type, array([Rating.value, Rating.rated_matches]), type_=JSON
+        )
+    ).where(Rating.user_id == User.id)
+    is_followed = exists().where(Follow.follower_id == VIEWER_ID, Follow.followee_id == User.id)
+    return Bundle(
+        "card",
+        User.id,
+        User.display_name,
+        User.photo_key,
+        User.reputation,
+        city_name.correlate(User).label("city_name"),
+        ratings.correlate(User).label("ratings"),
+        is_followed.correlate(User).label("is_followed"),
+    )
+
+
+def build_player_card(row: Sequence[Any]) -> PlayerCard:
+    """Convert the values of `build_card_columns`."""
+    player_id, name, photo_key, reputation, city_name, values_by_game_type, is_followed = row
+    values_by_game_type = values_by_game_type or {}
+    ratings = [
+        CardRating(game_type, *values_by_game_type.get(game_type, ())) for game_type in GAME_TYPES
+    ]
+    photo_url = build_photo_url(photo_key)
+    return PlayerCard(player_id, name, photo_url, city_name, reputation, ratings, is_followed)
+
+
+def select_other_player_cards() -> Select[Any]:
+    """Select the active players other than the bound `viewer_id` whom no block hides."""
+    return select(build_card_columns()).where(
+        User.status == UserStatus.ACTIVE,
+        User.id != VIEWER_ID,
+        User.id.not_in(select_hidden_user_ids(VIEWER_ID)),
     )
 
 
 @cache
-def select_card_rows() -> Select[User, str, bool]:
-    is_followed = exists().where(
-        Follow.follower_id == bindparam("viewer_id"), Follow.followee_id == User.id
-    )
-    return (
-        select(User, City.name, is_followed)
-        .join(User.city)
-        .where(build_id_condition(User.id, "player_ids"))
-        .options(load_only(User.display_name, User.photo_key, User.status, User.reputation))
-    )
+def select_cards_by_ids() -> Select[Any]:
+    return select(build_card_columns()).where(build_id_condition(User.id, "player_ids"))
 
 
 def fetch_player_cards(viewer: User, player_ids: Sequence[UUID]) -> list[PlayerCard]:
-    """Return the cards of `player_ids` in that order. Lists sort ids only, which is faster."""
-    ratings_by_user = list_ratings_by_user(player_ids)
+    """Return the cards of `player_ids` in that order."""
     parameters = {"viewer_id": viewer.id, "player_ids": list(player_ids)}
-    rows = db.session.execute(select_card_rows(), parameters)
-    card_by_id = {
-        player.id: PlayerCard(
-            id=player.id,
-            public_name=player.public_name,
-            photo_url=player.photo_url,
-            is_deleted=player.is_deleted,
-            city_name=city_name,
-            reputation=player.reputation,
-            ratings=ratings_by_user[player.id],
-            is_followed=is_followed,
-        )
-        for player, city_name, is_followed in rows
-    }
+    cards = map(build_player_card, db.session.scalars(select_cards_by_ids(), parameters))
+    card_by_id = {card.id: card for card in cards}
     return [card_by_id[player_id] for player_id in player_ids]

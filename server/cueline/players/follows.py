@@ -103,13 +103,21 @@ def unfollow_player(transaction: Transaction, follower_id: UUID, player_id: UUID
     publish_change(transaction, [follower_id], *FOLLOW_TAGS)
 
 
-def count_followers(player_id: UUID) -> int:
-    return db.session.execute(
+@cache
+def select_follower_count() -> Select[int]:
+    return (
         select(func.count())
         .select_from(Follow)
         .join(User, User.id == Follow.follower_id)
-        .where(Follow.followee_id == player_id, User.status != UserStatus.DELETION_REQUESTED)
-    ).scalar_one()
+        .where(
+            Follow.followee_id == bindparam("player_id"),
+            User.status != UserStatus.DELETION_REQUESTED,
+        )
+    )
+
+
+def count_followers(player_id: UUID) -> int:
+    return db.session.execute(select_follower_count(), {"player_id": player_id}).scalar_one()
 
 
 @cache

@@ -3,19 +3,21 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
+from functools import cache
 from uuid import UUID
 
 from cueline.accounts.blocks import select_hidden_user_ids
 from cueline.accounts.models import User
 from cueline.achievements.models import UserAchievement
 from cueline.achievements.service import list_earned_achievements
+from cueline.core.pagination import PageQuery
 from cueline.matches.models import Match, MatchStatus
-from cueline.matches.queries import HeadToHead, get_head_to_head, list_player_matches
-from cueline.players.cards import PlayerCard, fetch_player_cards
+from cueline.matches.queries import HeadToHead, build_history_query, get_head_to_head_by_game_type
+from cueline.players.cards import VIEWER_ID, PlayerCard, fetch_player_cards
 from cueline.players.follows import count_followers
 from cueline.players.rankings import get_city_positions
 from cueline.players.visibility import get_visible_player
-from cueline.ratings.service import CurrentRating, list_ratings
+from cueline.ratings.service import list_ratings
 from cueline.rules.elo import calculate_expected_score
 from cueline.rules.game_types import GameType
 from cueline.stats.trend import fetch_recent_trend
@@ -43,7 +45,7 @@ class GameProfile:
     """None on the viewer's own profile."""
 
 
-@dataclass(frozen=True)
+@dataclass
 class PlayerProfile(PlayerCard):
     created_at: datetime
     is_active: bool
@@ -57,6 +59,7 @@ def get_player_profile(viewer: User, player_id: UUID) -> PlayerProfile:
     player = get_visible_player(viewer, player_id)
     (card,) = fetch_player_cards(viewer, [player.id])
     position_by_game_type = get_city_positions(player)
+    matchup_by_game_type = {} if player.id == viewer.id else load_matchups(viewer, card)
     games = [
         GameProfile(
             game_type=rating.game_type,
@@ -64,9 +67,9 @@ def get_player_profile(viewer: User, player_id: UUID) -> PlayerProfile:
             rated_matches=rating.rated_matches,
             city_position=position_by_game_type.get(rating.game_type),
             trend=fetch_recent_trend(player.id, rating.game_type) if rating.rated_matches else [],
-            matchup=None if player.id == viewer.id else build_matchup(viewer_rating, rating),
+            matchup=matchup_by_game_type.get(rating.game_type),
         )
-        for rating, viewer_rating in zip(card.ratings, list_ratings(viewer.id), strict=True)
+        for rating in card.ratings
     ]
     return PlayerProfile(
         **vars(card),
@@ -79,23 +82,29 @@ def get_player_profile(viewer: User, player_id: UUID) -> PlayerProfile:
     )
 
 
-def list_recent_matches(viewer: User, player: User) -> Sequence[Match]:
-    """Return the player's newest confirmed matches against opponents whom no block hides."""
-    hidden_ids = select_hidden_user_ids(viewer.id)
-    return list_player_matches(
-        player.id,
+@cache
+def build_recent_match_query() -> PageQuery[Match]:
+    hidden_ids = select_hidden_user_ids(VIEWER_ID)
+    return build_history_query(
         Match.status == MatchStatus.CONFIRMED,
         Match.player_a_id.not_in(hidden_ids),
         Match.player_b_id.not_in(hidden_ids),
-        limit=RECENT_MATCH_COUNT,
     )
 
 
-def build_matchup(viewer_rating: CurrentRating, player_rating: CurrentRating) -> Matchup:
-    return Matchup(
-        viewer_rating=viewer_rating.value,
-        win_probability=calculate_expected_score(viewer_rating.value, player_rating.value),
-        head_to_head=get_head_to_head(
-            viewer_rating.user_id, player_rating.user_id, Match.game_type == player_rating.game_type
-        ),
-    )
+def list_recent_matches(viewer: User, player: User) -> Sequence[Match]:
+    """Return the player's newest confirmed matches against opponents whom no block hides."""
+    parameters = {"viewer_id": viewer.id, "player_id": player.id}
+    return build_recent_match_query().fetch(None, RECENT_MATCH_COUNT, parameters).items
+
+
+def load_matchups(viewer: User, player: PlayerCard) -> dict[GameType, Matchup]:
+    head_to_head_by_game_type = get_head_to_head_by_game_type(viewer.id, player.id)
+    return {
+        rating.game_type: Matchup(
+            viewer_rating=viewer_rating.value,
+            win_probability=calculate_expected_score(viewer_rating.value, rating.value),
+            head_to_head=head_to_head_by_game_type[rating.game_type],
+        )
+        for rating, viewer_rating in zip(player.ratings, list_ratings(viewer.id), strict=True)
+    }

@@ -6,7 +6,16 @@ from cueline.accounts.schemas import PlayerSummarySchema
 from cueline.core.blueprint import Blueprint
 from cueline.core.pagination import Page, PageQuerySchema, build_page_schema
 from cueline.core.transaction import open_transaction
-from cueline.players import blocking, follows, opponents, profile, rankings, schemas, search
+from cueline.players import (
+    blocking,
+    follows,
+    opponents,
+    profile,
+    rankings,
+    schemas,
+    search,
+    suggestions,
+)
 from cueline.players.cards import PlayerCard
 from cueline.rules.game_types import GameType
 
@@ -40,7 +49,7 @@ def search_players(
 @player_blueprint.response(200, PlayerCardPageSchema)
 def list_suggested_opponents(game_type: GameType) -> Page[PlayerCard]:
     """List the players nearby whose rating is closest to the caller's."""
-    return Page(search.list_suggested_opponents(get_current_user(), game_type))
+    return Page(suggestions.list_suggested_opponents(get_current_user(), game_type))
 
 
 @player_blueprint.get("/opponents")

@@ -8,6 +8,7 @@ from cueline.accounts.users import PURGE_DELAY
 from cueline.core.clock import get_current_time
 from cueline.core.database import db, lock_row
 from cueline.core.realtime import publish_change, publish_moderation_change
+from cueline.core.results_lock import lock_results
 from cueline.core.transaction import Transaction
 from cueline.invites.service import cancel_user_invites
 from cueline.leagues.departures import remove_user_from_leagues
@@ -15,7 +16,6 @@ from cueline.matches.queries import select_player_matches
 from cueline.matches.scheduling import cancel_scheduled_matches
 from cueline.players.models import Follow
 from cueline.public_pages.service import revoke_organizer_pages
-from cueline.results.locks import lock_results
 from cueline.tournaments.departures import forfeit_user_tournaments
 
 

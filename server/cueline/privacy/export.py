@@ -59,7 +59,14 @@ def build_record_statements(user: User) -> dict[str, Select[Any]]:
     """
     return {
         "sessions": select(AuthSession.expires_at).filter_by(user_id=user.id),
-        "ratings": select_columns(Rating, Rating.user_id == user.id),
+        "ratings": select(
+            Rating.user_id,
+            Rating.game_type,
+            Rating.value,
+            Rating.rated_matches,
+            Rating.rated_opponent_count,
+            Rating.updated_at,
+        ).filter_by(user_id=user.id),
         "reputationEntries": select(
             ReputationEntry.reason, ReputationEntry.points, ReputationEntry.created_at
         ).filter_by(user_id=user.id),

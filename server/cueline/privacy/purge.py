@@ -14,6 +14,7 @@ from cueline.clubs.models import Club
 from cueline.core.clock import get_current_time
 from cueline.core.database import Base, db, lock_row
 from cueline.core.localization import Language
+from cueline.core.results_lock import lock_results
 from cueline.core.services import get_services
 from cueline.core.transaction import Transaction
 from cueline.invites.models import Invite
@@ -24,7 +25,6 @@ from cueline.players.models import Follow
 from cueline.privacy.event_texts import erase_event_texts
 from cueline.privacy.reasons import erase_reasons
 from cueline.ratings.models import Rating, ReputationEntry
-from cueline.results.locks import lock_results
 from cueline.tournaments.models import TournamentEntry
 
 # A row is deleted if any of the columns refers to the user.

@@ -16,6 +16,13 @@ class Rating(Base):
     __tablename__ = "ratings"
     __table_args__ = (
         CheckConstraint("rated_opponent_count BETWEEN 0 AND rated_matches", name="valid_counts"),
+        Index(
+            "ix_ratings_by_city",
+            "active_city_id",
+            "game_type",
+            "value",
+            postgresql_include=["user_id", "rated_matches", "rated_opponent_count"],
+        ),
     )
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
@@ -24,6 +31,8 @@ class Rating(Base):
     rated_matches: Mapped[int]
     rated_opponent_count: Mapped[int]
     """The number of distinct opponents in the rated matches."""
+    active_city_id: Mapped[UUID | None] = mapped_column(deferred=True)
+    """The user's city while their account is active. Only the triggers of the database write it."""
     updated_at: Mapped[datetime] = mapped_column(
         default=get_current_time, onupdate=get_current_time
     )

@@ -3,9 +3,10 @@
 from collections import Counter
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, func, select, update
+from sqlalchemy import ColumnElement, Select, bindparam, delete, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from cueline.accounts.models import User
@@ -88,10 +89,18 @@ def list_reputation_totals(user_id: UUID) -> list[ReputationTotal]:
     ]
 
 
-def list_penalties(user_id: UUID) -> Sequence[ReputationEntry]:
-    return db.session.scalars(
+@cache
+def select_penalties() -> Select[ReputationEntry]:
+    return (
         select(ReputationEntry)
-        .where(ReputationEntry.user_id == user_id, ReputationEntry.reason.in_(PENALTY_REASONS))
+        .where(
+            ReputationEntry.user_id == bindparam("user_id"),
+            ReputationEntry.reason.in_(PENALTY_REASONS),
+        )
         .order_by(ReputationEntry.created_at.desc(), ReputationEntry.id.desc())
         .limit(LISTED_PENALTY_COUNT)
-    ).all()
+    )
+
+
+def list_penalties(user_id: UUID) -> Sequence[ReputationEntry]:
+    return db.session.scalars(select_penalties(), {"user_id": user_id}).all()

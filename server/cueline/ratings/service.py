@@ -5,16 +5,16 @@ from functools import cache
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import Select, bindparam, select
 
-from cueline.core.database import build_id_condition, db
+from cueline.core.database import db
 from cueline.ratings.models import Rating
 from cueline.rules.elo import INITIAL_RATING
 from cueline.rules.game_types import GameType
 
 
 class CurrentRating(NamedTuple):
-    """The values of a `Rating` without the cost of an ORM object, since lists load hundreds."""
+    """The values of a `Rating`. The defaults are those of a player without a rated match."""
 
     user_id: UUID
     game_type: GameType
@@ -32,26 +32,17 @@ def build_initial_rating(user_id: UUID, game_type: GameType) -> Rating:
 def select_ratings() -> Select[*tuple[Any, ...]]:
     columns = Rating.__table__.c
     statement = select(*(columns[name] for name in CurrentRating._fields))
-    return statement.where(build_id_condition(Rating.user_id, "user_ids"))
-
-
-def list_ratings_by_user(user_ids: Collection[UUID]) -> dict[UUID, list[CurrentRating]]:
-    """Return each user's ratings, one for every game type."""
-    rows = db.session.execute(select_ratings(), {"user_ids": list(user_ids)})
-    rating_by_key = {
-        (rating.user_id, rating.game_type): rating for rating in map(CurrentRating._make, rows)
-    }
-    return {
-        user_id: [
-            rating_by_key.get((user_id, game_type)) or CurrentRating(user_id, game_type)
-            for game_type in GameType
-        ]
-        for user_id in user_ids
-    }
+    return statement.where(columns.user_id == bindparam("user_id"))
 
 
 def list_ratings(user_id: UUID) -> list[CurrentRating]:
-    return list_ratings_by_user([user_id])[user_id]
+    """Return the user's ratings, one for every game type."""
+    rows = db.session.execute(select_ratings(), {"user_id": user_id})
+    rating_by_game_type = {row.game_type: CurrentRating(*row) for row in rows}
+    return [
+        rating_by_game_type.get(game_type) or CurrentRating(user_id, game_type)
+        for game_type in GameType
+    ]
 
 
 def get_rating_values(user_ids: Collection[UUID], game_type: GameType) -> dict[UUID, int]:

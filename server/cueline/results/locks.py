@@ -9,30 +9,15 @@ from collections.abc import Collection
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import Select, select
 
 from cueline.accounts.users import lock_users
 from cueline.core.database import build_id_condition, db, lock_row
-from cueline.core.database_timeouts import extend_database_timeouts
 from cueline.core.errors import NOT_FOUND, RefusalError
+from cueline.core.results_lock import lock_results
 from cueline.leagues.models import Season
 from cueline.matches.models import Match
 from cueline.tournaments.access import lock_parent_tournament
-
-RESULTS_LOCK_KEY = 1
-SHARED_LOCK_STATEMENT = select(func.pg_advisory_xact_lock_shared(RESULTS_LOCK_KEY))
-EXCLUSIVE_LOCK_STATEMENT = select(func.pg_advisory_xact_lock(RESULTS_LOCK_KEY))
-
-
-def lock_results(*, is_replay: bool = False) -> None:
-    """Take the advisory lock: shared to add a result, exclusive if a replay may follow.
-
-    A replay rewrites matches of players whose rows it has not locked. Two holders of the shared
-    lock that both ask for the exclusive one deadlock, so decide `is_replay` at the first call.
-    """
-    db.session.execute(EXCLUSIVE_LOCK_STATEMENT if is_replay else SHARED_LOCK_STATEMENT)
-    if is_replay:
-        extend_database_timeouts()
 
 
 def lock_event(league_season_id: UUID | None, tournament_match_id: UUID | None) -> None:

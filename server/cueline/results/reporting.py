@@ -12,6 +12,7 @@ from cueline.accounts.users import lock_users
 from cueline.clubs.service import get_approved_club
 from cueline.core.database import db, get_row, lock_row
 from cueline.core.errors import NOT_FOUND, RefusalError
+from cueline.core.results_lock import lock_results
 from cueline.core.transaction import Transaction
 from cueline.matches.models import UNRESOLVED_STATUSES, ConfirmationMethod, Match, MatchStatus
 from cueline.results import errors
@@ -28,7 +29,7 @@ from cueline.results.entry_checks import (
     check_pending_limit,
 )
 from cueline.results.league_results import apply_league_rules
-from cueline.results.locks import lock_event, lock_results
+from cueline.results.locks import lock_event
 from cueline.rules.game_types import GameType
 from cueline.tournaments.bracket_models import TournamentMatch
 from cueline.tournaments.match_sync import check_report, has_players, sync_bracket

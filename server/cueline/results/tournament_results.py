@@ -6,6 +6,7 @@ from uuid import UUID
 from cueline.accounts.models import User
 from cueline.core.clock import get_current_time
 from cueline.core.errors import RefusalError
+from cueline.core.results_lock import lock_results
 from cueline.core.transaction import Transaction
 from cueline.matches.models import Match, MatchStatus
 from cueline.matches.scheduling import cancel_match
@@ -13,7 +14,7 @@ from cueline.reports.detection import open_system_report
 from cueline.reports.models import ReportTargetType, ReportTrigger
 from cueline.results.entries import ResultEntry
 from cueline.results.entry_checks import check_frames
-from cueline.results.locks import lock_match, lock_results
+from cueline.results.locks import lock_match
 from cueline.results.organizer import (
     approve_result,
     change_frames,

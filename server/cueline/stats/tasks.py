@@ -5,10 +5,10 @@ from celery import shared_task
 from cueline.accounts.models import User
 from cueline.core.database import lock_row
 from cueline.core.jobs import process_rows
+from cueline.core.results_lock import lock_results
 from cueline.core.transaction import Transaction
 from cueline.matches.history import load_history
 from cueline.matches.snapshots import select_due_user_ids, store_snapshot
-from cueline.results.locks import lock_results
 
 
 @shared_task

@@ -9,7 +9,7 @@ from sqlalchemy.orm import contains_eager, joinedload, selectinload, with_expres
 
 from cueline.accounts.cities import select_region_city_ids
 from cueline.accounts.models import User
-from cueline.core.database import db
+from cueline.core.database import IdOrParameter, db
 from cueline.core.pagination import Page, fetch_page
 from cueline.rules.game_types import GameType
 from cueline.tournaments.bracket_models import OPEN_STATES, TournamentMatch
@@ -88,7 +88,7 @@ def fetch_local_tournaments(
     area_condition = {
         TournamentScope.LOCAL: is_in_city,
         TournamentScope.REGIONAL: is_regional,
-        None: or_(is_in_city, is_regional, _build_entered_condition(viewer)),
+        None: or_(is_in_city, is_regional, _build_entered_condition(viewer.id)),
     }[scope]
     statement = _select_listed(viewer).where(
         area_condition,
@@ -166,15 +166,15 @@ def list_playable_matches(user: User, limit: int | None = None) -> list[Playable
     ]
 
 
-def select_fellow_entrant_ids(user: User) -> Select[UUID | None]:
-    """Select the users who share an unfinished tournament with `user`."""
+def select_fellow_entrant_ids(user_id: IdOrParameter) -> Select[UUID | None]:
+    """Select the users who share an unfinished tournament with `user_id`."""
     return (
         select(TournamentEntry.user_id)
         .join(TournamentEntry.tournament)
         .where(
             Tournament.status.in_(ACTIVE_STATUSES),
-            _build_entered_condition(user),
-            TournamentEntry.user_id != user.id,
+            _build_entered_condition(user_id),
+            TournamentEntry.user_id != user_id,
         )
     )
 
@@ -186,14 +186,14 @@ def _find_next_match(entry: TournamentEntry) -> TournamentMatch | None:
     return db.session.scalar(statement.order_by(None).order_by(*NEXT_MATCH_ORDER).limit(1))
 
 
-def _build_entered_condition(user: User) -> ColumnElement[bool]:
-    own_entries = select(TournamentEntry.tournament_id).where(TournamentEntry.user_id == user.id)
+def _build_entered_condition(user_id: IdOrParameter) -> ColumnElement[bool]:
+    own_entries = select(TournamentEntry.tournament_id).where(TournamentEntry.user_id == user_id)
     return Tournament.id.in_(own_entries.correlate(None))
 
 
 def _select_listed(viewer: User) -> Select[Tournament]:
     return select(Tournament).options(
-        with_expression(Tournament.is_entered, _build_entered_condition(viewer)),
+        with_expression(Tournament.is_entered, _build_entered_condition(viewer.id)),
         joinedload(Tournament.city),
         joinedload(Tournament.club),
         joinedload(Tournament.organizer),

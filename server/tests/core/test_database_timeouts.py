@@ -5,7 +5,7 @@ from sqlalchemy.exc import OperationalError
 
 from cueline.core.database import db
 from cueline.core.database_timeouts import enable_database_timeouts
-from cueline.results.locks import lock_results
+from cueline.core.results_lock import lock_results
 from dev.settings import build_development_config
 
 

@@ -4,7 +4,7 @@ import pytest
 from socketio.exceptions import ConnectionError as SocketConnectionError
 
 from cueline.core.database import db
-from cueline.results.locks import lock_results
+from cueline.core.results_lock import lock_results
 from tests.faults.clients import TIMEOUT_SECONDS, send_request, send_with_retries
 from tests.faults.results import (
     COMMIT_MESSAGE,
