@@ -23,7 +23,10 @@ class BoundedConnection(psycopg.Connection[Any]):
         timeout_seconds = self.statement_timeout_seconds + RESPONSE_MARGIN_SECONDS
         try:
             return super().wait(*args, **{**kwargs, "timeout": timeout_seconds})
-        except psycopg.errors._WaitTimeout as error:
+        except psycopg.OperationalError as error:
+            # Every failure but the timeout ends the statement or the connection.
+            if self.info.transaction_status != psycopg.pq.TransactionStatus.ACTIVE:
+                raise
             self.close()
             raise psycopg.OperationalError(
                 f"PostgreSQL sent no response within timeout_seconds={timeout_seconds}"
