@@ -19,8 +19,9 @@ from cueline.accounts.sessions import decode_claims, load_session
 from cueline.core.config import MAX_BODY_BYTES, REDIS_TIMEOUT_SECONDS
 from cueline.core.database import DATABASE_FAILURES, db
 from cueline.core.errors import SERVICE_UNAVAILABLE, RefusalError
-from cueline.core.message_queue import PUBLISH_SUSPENSION_SECONDS, RedisMessageQueue
+from cueline.core.message_queue import RedisMessageQueue
 from cueline.core.realtime import MODERATOR_ROOM, get_user_room
+from cueline.core.redis_publishing import RETRY_DELAY_SECONDS
 
 logger = logging.getLogger(__name__)
 
@@ -96,7 +97,7 @@ class PlayerNamespace(Namespace):
     def disconnect_stale_sockets(self) -> None:
         """Make the clients that may have missed events reconnect, on which they refetch."""
         # Publishers resume up to this long after Redis does, and a refetch must come later.
-        time.sleep(PUBLISH_SUSPENSION_SECONDS + REDIS_TIMEOUT_SECONDS)
+        time.sleep(RETRY_DELAY_SECONDS + REDIS_TIMEOUT_SECONDS)
         for socket_id in list(self._connection_by_socket_id):
             self.disconnect(socket_id)
 

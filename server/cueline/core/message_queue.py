@@ -12,10 +12,10 @@ from redis.client import PubSub
 from socketio import PubSubManager
 
 from cueline.core.config import REDIS_TIMEOUT_SECONDS
+from cueline.core.redis_publishing import RetryingPublisher
 
 logger = logging.getLogger(__name__)
 
-PUBLISH_SUSPENSION_SECONDS = 2
 RESUBSCRIBE_DELAY_SECONDS = 1
 
 
@@ -48,18 +48,10 @@ class RedisMessageQueue(PubSubManager):
         self._redis = create_redis_client(redis_url)
         self._on_resubscribe = on_resubscribe
         self._ping_interval_seconds = ping_interval_seconds
-        self._suspended_until = 0.0
+        self._publisher = RetryingPublisher(self._redis, channel)
 
     def _publish(self, data: dict[str, Any]) -> None:
-        """Drop events for a while after a timeout, so that a request with many waits only once."""
-        if time.monotonic() < self._suspended_until:
-            return
-        try:
-            self._redis.publish(self.channel, orjson.dumps(data, option=orjson.OPT_NON_STR_KEYS))
-        except RedisError as error:
-            logger.warning("Event was not published: %s", error)
-            if isinstance(error, RedisTimeoutError):
-                self._suspended_until = time.monotonic() + PUBLISH_SUSPENSION_SECONDS
+        self._publisher.publish(orjson.dumps(data, option=orjson.OPT_NON_STR_KEYS))
 
     def _listen(self) -> Iterator[dict[str, Any]]:
         has_missed_events = False

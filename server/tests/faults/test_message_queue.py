@@ -2,9 +2,12 @@ from threading import Event, Thread
 from uuid import uuid4
 
 import pytest
+from redis import Redis
 
-from cueline.core.message_queue import RedisMessageQueue
+from cueline.core.message_queue import RedisMessageQueue, create_redis_client
 from cueline.core.realtime import RedisEventPublisher
+from cueline.core.redis_publishing import RetryingPublisher
+from dev.settings import REDIS_URL
 from tests.faults.clients import TIMEOUT_SECONDS
 from tests.waiting import wait_until
 
@@ -55,10 +58,7 @@ def test_silent_subscription_is_replaced(listener, redis_proxy, resubscribed, ca
     assert resubscribed.wait(TIMEOUT_SECONDS)
 
 
-def test_many_events_wait_for_a_stalled_redis_once(
-    environment, channel, redis_proxy, caplog, monkeypatch
-):
-    monkeypatch.setattr("cueline.core.message_queue.PUBLISH_SUSPENSION_SECONDS", TIMEOUT_SECONDS)
+def test_many_events_wait_for_a_stalled_redis_once(environment, channel, redis_proxy, caplog):
     publisher = RedisEventPublisher(environment["REDIS_URL"], channel)
     redis_proxy.stall()
 
@@ -66,3 +66,20 @@ def test_many_events_wait_for_a_stalled_redis_once(
         publisher.publish("data:changed", {}, ["room"])
 
     assert caplog.text.count("Event was not published") == 1
+
+
+def test_messages_of_a_disconnected_publisher_arrive_in_order(environment, channel, redis_proxy):
+    publisher = RetryingPublisher(create_redis_client(environment["REDIS_URL"]), channel)
+    expected_messages = [b"first", b"second", b"third"]
+    with Redis.from_url(REDIS_URL) as redis, redis.pubsub() as subscription:
+        subscription.subscribe(channel)
+        subscription.get_message(timeout=TIMEOUT_SECONDS)
+        redis_proxy.cut()
+
+        for message in expected_messages:
+            publisher.publish(message)
+        redis_proxy.restore()
+
+        received = [subscription.get_message(timeout=TIMEOUT_SECONDS) for _ in expected_messages]
+
+    assert [message["data"] for message in received] == expected_messages
