@@ -49,7 +49,34 @@ class CityAlias(Base):
     city_id: Mapped[UUID] = mapped_column(ForeignKey("cities.id"), index=True)
 
 
-class User(Base):
+class PublicIdentity:
+    """What other players see of an account. A `User` and a `PlayerSummary` share it."""
+
+    display_name: str
+    photo_key: str | None
+    status: UserStatus
+
+    @property
+    def is_deleted(self) -> bool:
+        return self.status is UserStatus.DELETION_REQUESTED
+
+    @property
+    def public_name(self) -> str:
+        """The name that other players see, in the language of the request."""
+        # Parsing `Accept-Language` for every row would slow long lists down.
+        return (
+            self.get_public_name(get_request_language()) if self.is_deleted else self.display_name
+        )
+
+    def get_public_name(self, language: Language) -> str:
+        return DELETED_PLAYER_NAME.render(language) if self.is_deleted else self.display_name
+
+    @property
+    def photo_url(self) -> str | None:
+        return None if self.is_deleted else build_photo_url(self.photo_key)
+
+
+class User(PublicIdentity, Base):
     """An account. A purge empties the personal columns and keeps the row as an anonymous id."""
 
     __tablename__ = "users"
@@ -98,10 +125,6 @@ class User(Base):
     def is_active(self) -> bool:
         return self.status is UserStatus.ACTIVE
 
-    @property
-    def is_deleted(self) -> bool:
-        return self.status is UserStatus.DELETION_REQUESTED
-
     @hybrid_property
     def is_under_suspension(self) -> bool:
         """Whether a suspension stands. Unlike `status`, this outlasts a deletion and its purge."""
@@ -115,21 +138,6 @@ class User(Base):
     @property
     def is_moderator(self) -> bool:
         return self.role is Role.MODERATOR
-
-    @property
-    def public_name(self) -> str:
-        """The name that other players see, in the language of the request."""
-        # Parsing `Accept-Language` for every row would slow long lists down.
-        return (
-            self.get_public_name(get_request_language()) if self.is_deleted else self.display_name
-        )
-
-    def get_public_name(self, language: Language) -> str:
-        return DELETED_PLAYER_NAME.render(language) if self.is_deleted else self.display_name
-
-    @property
-    def photo_url(self) -> str | None:
-        return None if self.is_deleted else build_photo_url(self.photo_key)
 
 
 def build_photo_url(photo_key: str | None) -> str | None:

@@ -2,11 +2,12 @@
 
 from collections.abc import Collection
 from dataclasses import dataclass
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Select, select
 
-from cueline.core.database import db
+from cueline.core.database import build_id_condition, db
 from cueline.leagues.models import LeagueGroup, SeasonEntry
 from cueline.leagues.queries import list_unclosed_seasons
 from cueline.leagues.seasons import list_blocking_divisions
@@ -45,15 +46,7 @@ def build_console(group: LeagueGroup) -> Console:
     seasons = list_unclosed_seasons([group.id])
     season_ids = [season.id for season in seasons]
     nonparticipant_keys = load_nonparticipant_keys(season_ids)
-    matches = db.session.scalars(
-        select(Match)
-        .where(
-            Match.league_season_id.in_(season_ids),
-            Match.status.in_(UNRESOLVED_STATUSES),
-        )
-        .options(*MATCH_LOAD_OPTIONS)
-        .order_by(Match.played_at)
-    ).all()
+    matches = db.session.scalars(_select_unresolved_matches(), {"season_ids": season_ids}).all()
     console_seasons = [
         ConsoleSeason(
             table,
@@ -79,10 +72,8 @@ def is_approvable(group: LeagueGroup, match: Match, nonparticipant_keys: set[Ent
 
 def load_nonparticipant_keys(season_ids: Collection[UUID]) -> set[EntryKey]:
     """Return the (season id, user id) pairs of the entries whose player has not taken part."""
-    statement = select(SeasonEntry.season_id, SeasonEntry.user_id).where(
-        SeasonEntry.season_id.in_(season_ids), ~SeasonEntry.has_participated
-    )
-    return {(season_id, user_id) for season_id, user_id in db.session.execute(statement)}
+    rows = db.session.execute(_select_nonparticipant_keys(), {"season_ids": list(season_ids)})
+    return {(season_id, user_id) for season_id, user_id in rows}
 
 
 def requires_confirmer(match: Match, nonparticipant_keys: set[EntryKey]) -> bool:
@@ -92,3 +83,21 @@ def requires_confirmer(match: Match, nonparticipant_keys: set[EntryKey]) -> bool
     """
     is_nonparticipant = (match.league_season_id, match.confirmer_id) in nonparticipant_keys
     return is_nonparticipant and match.scheduled_at is None
+
+
+@cache
+def _select_unresolved_matches() -> Select[Match]:
+    is_in_seasons = build_id_condition(Match.league_season_id, "season_ids")
+    return (
+        select(Match)
+        .where(is_in_seasons, Match.status.in_(UNRESOLVED_STATUSES))
+        .options(*MATCH_LOAD_OPTIONS)
+        .order_by(Match.played_at)
+    )
+
+
+@cache
+def _select_nonparticipant_keys() -> Select[UUID, UUID]:
+    return select(SeasonEntry.season_id, SeasonEntry.user_id).where(
+        build_id_condition(SeasonEntry.season_id, "season_ids"), ~SeasonEntry.has_participated
+    )

@@ -15,9 +15,9 @@ from cueline.league_management import results, schemas, service
 from cueline.league_management.console import Console, build_console
 from cueline.leagues import groups, listing, seasons
 from cueline.leagues.changes import CONSOLE_TAG
-from cueline.leagues.details import LeagueDetail, build_league_detail
+from cueline.leagues.details import LeagueDetail, build_league_detail, load_league
 from cueline.leagues.locks import check_organizer, lock_organized_group, lock_organized_season
-from cueline.leagues.models import League, Season
+from cueline.leagues.models import Season
 from cueline.leagues.schemas import LeagueSchema, LeagueSummarySchema, SeasonSchema
 from cueline.leagues.seasons import SeasonSettings
 from cueline.matches.models import Match
@@ -60,7 +60,7 @@ def create_league(
 @blueprint.response(200, schemas.LeagueConsoleSchema)
 def get_league_console(league_id: UUID) -> Console:
     """Return every unclosed season with its table, projected movement and unresolved results."""
-    group = get_row(League, league_id).group
+    group = load_league(league_id).group
     check_organizer(group, get_current_user())
     return build_console(group)
 

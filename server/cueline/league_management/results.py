@@ -64,7 +64,7 @@ def enter_league_result(
         raise RefusalError(errors.NOT_ENTRANTS)
     entry = build_entry(season, result)
     check_entry(entry, lock_users(entry.player_ids))
-    entry, scheduled_match = apply_league_rules(entry, None)
+    entry, scheduled_match = apply_league_rules(entry, season, None)
     if not result.is_separate_match:
         check_no_duplicate(organizer, entry, Match.status.in_(UNRESOLVED_STATUSES))
     check_not_blocked(entry)

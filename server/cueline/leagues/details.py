@@ -1,15 +1,16 @@
 """What a player sees of one division: its table, matches and past seasons."""
 
 from dataclasses import dataclass
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import and_, or_, select
+from sqlalchemy import Select, and_, bindparam, exists, or_, select
 from sqlalchemy.orm import joinedload
 
 from cueline.accounts.models import User
 from cueline.core.database import db
 from cueline.core.errors import NOT_FOUND, RefusalError
-from cueline.core.pagination import Page, fetch_page
+from cueline.core.pagination import Page, PageQuery, fetch_page
 from cueline.leagues.entries import get_join_season
 from cueline.leagues.models import League, LeagueGroup, Season, SeasonEntry, SeasonStatus
 from cueline.leagues.queries import (
@@ -44,9 +45,7 @@ class PastSeason:
 
 def load_league(league_id: UUID) -> League:
     """Return the division with everything that describes its group, or refuse with 404."""
-    group = joinedload(League.group, innerjoin=True)
-    options = [group.joinedload(LeagueGroup.city), group.joinedload(LeagueGroup.organizer)]
-    league = db.session.get(League, league_id, options=options)
+    league = db.session.scalar(_select_league(), {"league_id": league_id})
     if league is None:
         raise RefusalError(NOT_FOUND)
     return league
@@ -76,26 +75,20 @@ def build_league_detail(
 
 def list_viewable_divisions(league: League, season: Season) -> list[League]:
     """Return the group's active divisions, and the removed ones that played `season.number`."""
-    has_season = League.id.in_(select(Season.league_id).where(Season.number == season.number))
-    is_active = League.division <= league.group.division_count
-    statement = select(League).where(League.group_id == league.group_id, or_(is_active, has_season))
-    return list(db.session.scalars(statement.order_by(League.division)))
+    parameters = {
+        "group_id": league.group_id,
+        "division_count": league.group.division_count,
+        "number": season.number,
+    }
+    return list(db.session.scalars(_select_viewable_divisions(), parameters))
 
 
 def fetch_season_matches(
     season: Season, viewer: User, cursor: str | None, limit: int
 ) -> Page[Match]:
     """Fetch the season's confirmed results and the viewer's undecided matches, newest first."""
-    is_undecided = Match.status.in_([MatchStatus.SCHEDULED, *UNRESOLVED_STATUSES])
-    is_visible = or_(
-        Match.status == MatchStatus.CONFIRMED, and_(is_undecided, build_player_condition(viewer.id))
-    )
-    statement = (
-        select(Match)
-        .where(Match.league_season_id == season.id, is_visible)
-        .options(*MATCH_LOAD_OPTIONS)
-    )
-    return fetch_page(statement, HISTORY_SORT_KEYS, cursor, limit, descending=True)
+    parameters = {"season_id": season.id, "viewer_id": viewer.id}
+    return _build_season_match_query().fetch(cursor, limit, parameters)
 
 
 def fetch_past_seasons(
@@ -123,3 +116,37 @@ def fetch_past_seasons(
         for season in page.items
     ]
     return Page(past_seasons, page.next_cursor)
+
+
+@cache
+def _select_league() -> Select[League]:
+    group = joinedload(League.group, innerjoin=True)
+    return (
+        select(League)
+        .where(League.id == bindparam("league_id"))
+        .options(group.joinedload(LeagueGroup.city), group.joinedload(LeagueGroup.organizer))
+    )
+
+
+@cache
+def _select_viewable_divisions() -> Select[League]:
+    has_season = exists().where(Season.league_id == League.id, Season.number == bindparam("number"))
+    is_active = League.division <= bindparam("division_count")
+    return (
+        select(League)
+        .where(League.group_id == bindparam("group_id"), or_(is_active, has_season))
+        .order_by(League.division)
+    )
+
+
+@cache
+def _build_season_match_query() -> PageQuery[Match]:
+    is_undecided = Match.status.in_([MatchStatus.SCHEDULED, *UNRESOLVED_STATUSES])
+    is_own = build_player_condition(bindparam("viewer_id"))
+    is_visible = or_(Match.status == MatchStatus.CONFIRMED, and_(is_undecided, is_own))
+    statement = (
+        select(Match)
+        .where(Match.league_season_id == bindparam("season_id"), is_visible)
+        .options(*MATCH_LOAD_OPTIONS)
+    )
+    return PageQuery(statement.where, HISTORY_SORT_KEYS, descending=True)

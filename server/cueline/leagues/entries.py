@@ -1,7 +1,10 @@
 """Joining, leaving and the organizer's changes to entries. The caller holds the group lock."""
 
+from collections.abc import Mapping, Sequence
 from datetime import datetime
 from uuid import UUID
+
+from sqlalchemy import select
 
 from cueline.accounts.blocks import is_pair_blocked
 from cueline.accounts.models import User
@@ -19,22 +22,36 @@ from cueline.matches.models import Match
 from cueline.matches.scheduling import cancel_scheduled_matches
 
 
+def activate_entries(
+    season: Season, joined_at_by_user_id: Mapping[UUID, datetime]
+) -> list[SeasonEntry]:
+    """Create the users' entries in `season`, or restore earlier ones with their points."""
+    statement = select(SeasonEntry).where(
+        SeasonEntry.season_id == season.id, SeasonEntry.user_id.in_(joined_at_by_user_id)
+    )
+    earlier_entry_by_user = {entry.user_id: entry for entry in db.session.scalars(statement)}
+    entries = [
+        earlier_entry_by_user.get(user_id)
+        or SeasonEntry(season=season, user_id=user_id, joined_at=joined_at)
+        for user_id, joined_at in joined_at_by_user_id.items()
+    ]
+    for entry in entries:
+        entry.left_at = None
+        entry.is_removed = False
+    db.session.add_all(entries)
+    return entries
+
+
 def activate_entry(season: Season, user_id: UUID, joined_at: datetime) -> SeasonEntry:
-    """Create the user's entry in `season`, or restore an earlier one with its points."""
-    entry = db.session.get(SeasonEntry, (season.id, user_id))
-    if entry is None:
-        entry = SeasonEntry(season=season, user_id=user_id, joined_at=joined_at)
-        db.session.add(entry)
-    entry.left_at = None
-    entry.is_removed = False
-    return entry
+    return activate_entries(season, {user_id: joined_at})[0]
 
 
-def continue_entry(entry: SeasonEntry, season: Season) -> SeasonEntry:
-    """Enter the player of `entry` in another season of the group."""
-    new_entry = activate_entry(season, entry.user_id, entry.joined_at)
-    new_entry.has_participated = entry.has_participated
-    return new_entry
+def continue_entries(entries: Sequence[SeasonEntry], season: Season) -> list[SeasonEntry]:
+    """Enter the players of `entries` in another season of the group."""
+    new_entries = activate_entries(season, {entry.user_id: entry.joined_at for entry in entries})
+    for entry, new_entry in zip(entries, new_entries, strict=True):
+        new_entry.has_participated = entry.has_participated
+    return new_entries
 
 
 def deactivate_entry(transaction: Transaction, entry: SeasonEntry) -> None:
@@ -87,7 +104,7 @@ def move_entry(transaction: Transaction, entry: SeasonEntry, league: League) -> 
     """Move to the same season of `league`, or to its current one if that season has closed."""
     number = max(entry.season.number, get_current_season(league).number)
     deactivate_entry(transaction, entry)
-    return continue_entry(entry, get_or_create_season(league, number))
+    return continue_entries([entry], get_or_create_season(league, number))[0]
 
 
 def remove_entrant(transaction: Transaction, group: LeagueGroup, user: User) -> None:

@@ -85,7 +85,7 @@ def remove_bottom_division(transaction: Transaction, group: LeagueGroup) -> None
     if any(season.is_running for season in seasons):
         raise RefusalError(DIVISION_RUNNING, division=league.division)
     for table in build_tables(seasons):
-        for user in table.users:
+        for user in table.load_users():
             assign_entrant(transaction, group, user, league.division - 1)
     season_ids = [season.id for season in seasons]
     db.session.execute(delete(SeasonEntry).where(SeasonEntry.season_id.in_(season_ids)))
@@ -112,5 +112,7 @@ def cancel_group(transaction: Transaction, group: LeagueGroup) -> None:
     tables = build_tables(list_unclosed_seasons([group.id]))
     for table in tables:
         close_final_season(transaction, table)
-        notify_about_season(transaction, table.users, GROUP_CANCELLED, table.season)
-    publish_group_change(transaction, group, [user.id for table in tables for user in table.users])
+        notify_about_season(transaction, table.load_users(), GROUP_CANCELLED, table.season)
+    publish_group_change(
+        transaction, group, [user_id for table in tables for user_id in table.user_ids]
+    )

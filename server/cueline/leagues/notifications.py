@@ -1,11 +1,11 @@
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 
 from cueline.accounts.models import User
 from cueline.core.localization import LocalizedText
 from cueline.core.transaction import Transaction
 from cueline.leagues.models import Season
 from cueline.notifications.models import NotificationCategory
-from cueline.notifications.service import NotificationTemplate, notify_users
+from cueline.notifications.service import NotificationTemplate, notify_each_user
 from cueline.rules.leagues import Movement
 
 
@@ -61,17 +61,26 @@ def notify_about_season(
     recipients: Sequence[User],
     template: NotificationTemplate,
     season: Season,
-    **values: object,
 ) -> None:
     """Notify `recipients` with a link to the table of `season`."""
-    notify_users(
+    notify_each_about_season(transaction, {user: {} for user in recipients}, template, season)
+
+
+def notify_each_about_season(
+    transaction: Transaction,
+    values_by_recipient: Mapping[User, Mapping[str, object]],
+    template: NotificationTemplate,
+    season: Season,
+) -> None:
+    """Like `notify_about_season`, with placeholder values of each recipient's own."""
+    season_values = {
+        "league": season.group.name,
+        "division": season.league.division,
+        "season": season.number,
+    }
+    notify_each_user(
         transaction,
-        recipients,
+        {user: {**season_values, **values} for user, values in values_by_recipient.items()},
         template,
         f"leagues/{season.league_id}?seasonNumber={season.number}",
-        None,
-        league=season.group.name,
-        division=season.league.division,
-        season=season.number,
-        **values,
     )

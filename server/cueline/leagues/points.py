@@ -1,11 +1,12 @@
 """Which results count for a season, and the points that follow from them."""
 
 from datetime import datetime
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import Select, bindparam, func, select
 
-from cueline.core.database import db, get_row
+from cueline.core.database import build_id_condition, db, get_row
 from cueline.core.transaction import Transaction
 from cueline.leagues.changes import publish_group_change, publish_table_change
 from cueline.leagues.models import League, LeagueGroup, Season, SeasonEntry
@@ -17,6 +18,7 @@ from cueline.rules.eligibility import PAIR_WINDOW, exceeds_pair_limit
 from cueline.rules.leagues import POINTS_PER_WIN, FriendlyReason, is_within_season
 
 COUNTED_STATUSES = (*UNRESOLVED_STATUSES, MatchStatus.CONFIRMED)
+IS_PLAYER_ENTRY = build_id_condition(SeasonEntry.user_id, "user_ids")
 
 
 def find_friendly_reason(
@@ -41,14 +43,13 @@ def find_friendly_reason(
 
 def exceeds_points_limit(player_ids: tuple[UUID, UUID], played_at: datetime) -> bool:
     """Apply the pair limit to the pair's league results, of which unresolved ones count too."""
-    other_played_times = db.session.scalars(
-        select(Match.played_at).where(
-            build_pair_condition(*player_ids),
-            Match.played_at.between(played_at - PAIR_WINDOW, played_at + PAIR_WINDOW),
-            Match.league_season_id.is_not(None),
-            Match.status.in_(COUNTED_STATUSES),
-        )
-    )
+    parameters = {
+        "player_id": player_ids[0],
+        "opponent_id": player_ids[1],
+        "earliest_time": played_at - PAIR_WINDOW,
+        "latest_time": played_at + PAIR_WINDOW,
+    }
+    other_played_times = db.session.scalars(_select_counted_played_times(), parameters)
     return exceeds_pair_limit(played_at, other_played_times)
 
 
@@ -74,23 +75,14 @@ def update_season_points(transaction: Transaction, match: Match) -> None:
 
 
 def recount_entries(season: Season, match: Match) -> None:
-    entries = db.session.scalars(
-        select(SeasonEntry)
-        .where(SeasonEntry.season_id == season.id, SeasonEntry.user_id.in_(match.player_ids))
-        .execution_options(populate_existing=True)
-    ).all()
+    parameters = {"season_id": season.id, "user_ids": list(match.player_ids)}
+    entries = db.session.scalars(_select_player_entries(), parameters).all()
     is_confirmed_by_opponent = match.confirmation_method is ConfirmationMethod.OPPONENT
     acting_user_ids = (match.reporter_id, match.confirmer_id if is_confirmed_by_opponent else None)
     for entry in entries:
         entry.has_participated |= entry.user_id in acting_user_ids
-        results = select_player_matches(
-            entry.user_id,
-            Match.league_season_id == season.id,
-            Match.status == MatchStatus.CONFIRMED,
-        )
-        is_win = results.c.frames_won > results.c.frames_lost
         entry.played_count, entry.won_count = db.session.execute(
-            select(func.count(), func.count().filter(is_win)).select_from(results)
+            _select_result_counts(), {"season_id": season.id, "user_id": entry.user_id}
         ).one()
         entry.points = entry.won_count * POINTS_PER_WIN
 
@@ -103,10 +95,48 @@ def publish_season_match_change(transaction: Transaction, match: Match) -> None:
 
 
 def publish_rating_change(transaction: Transaction, match: Match) -> None:
-    statement = (
-        select_current_entries(SeasonEntry.user_id.in_(match.player_ids))
+    parameters = {"user_ids": list(match.player_ids), "game_type": match.game_type}
+    publish_table_change(
+        transaction, set(db.session.scalars(_select_entered_league_ids(), parameters))
+    )
+
+
+@cache
+def _select_counted_played_times() -> Select[datetime]:
+    return select(Match.played_at).where(
+        build_pair_condition(bindparam("player_id"), bindparam("opponent_id")),
+        Match.played_at.between(bindparam("earliest_time"), bindparam("latest_time")),
+        Match.league_season_id.is_not(None),
+        Match.status.in_(COUNTED_STATUSES),
+    )
+
+
+@cache
+def _select_player_entries() -> Select[SeasonEntry]:
+    return (
+        select(SeasonEntry)
+        .where(SeasonEntry.season_id == bindparam("season_id"), IS_PLAYER_ENTRY)
+        .execution_options(populate_existing=True)
+    )
+
+
+@cache
+def _select_result_counts() -> Select[int, int]:
+    """Count the played and the won matches of the bound user in the bound season."""
+    results = select_player_matches(
+        bindparam("user_id"),
+        Match.league_season_id == bindparam("season_id"),
+        Match.status == MatchStatus.CONFIRMED,
+    )
+    is_win = results.c.frames_won > results.c.frames_lost
+    return select(func.count(), func.count().filter(is_win)).select_from(results)
+
+
+@cache
+def _select_entered_league_ids() -> Select[UUID]:
+    return (
+        select_current_entries(IS_PLAYER_ENTRY, SeasonEntry.left_at.is_(None))
         .join(League.group)
-        .where(LeagueGroup.game_type == match.game_type, SeasonEntry.left_at.is_(None))
+        .where(LeagueGroup.game_type == bindparam("game_type"))
         .with_only_columns(Season.league_id)
     )
-    publish_table_change(transaction, set(db.session.scalars(statement)))

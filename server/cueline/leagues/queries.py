@@ -1,12 +1,13 @@
 """Lookups of seasons and entries that the league services share."""
 
 from collections.abc import Collection, Sequence
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, select
+from sqlalchemy import ColumnElement, Select, bindparam, case, select
 from sqlalchemy.orm import contains_eager
 
-from cueline.core.database import IdOrParameter, db
+from cueline.core.database import IdOrParameter, build_id_condition, db
 from cueline.core.errors import NOT_FOUND, RefusalError
 from cueline.leagues.models import League, LeagueGroup, Season, SeasonEntry, SeasonStatus
 
@@ -30,8 +31,7 @@ def select_seasons(*conditions: ColumnElement[bool]) -> Select[Season]:
 
 def list_unclosed_seasons(group_ids: Collection[UUID]) -> Sequence[Season]:
     """Return the open and running seasons of the groups, by division and then number."""
-    statement = select_seasons(League.group_id.in_(group_ids), IS_UNCLOSED)
-    return db.session.scalars(statement.order_by(League.division, Season.number)).all()
+    return db.session.scalars(_select_unclosed_seasons(), {"group_ids": list(group_ids)}).all()
 
 
 def find_season(league: League, number: int) -> Season | None:
@@ -40,9 +40,7 @@ def find_season(league: League, number: int) -> Season | None:
 
 def get_current_season(league: League) -> Season:
     """Return the division's earliest unclosed season, or its last one if all are closed."""
-    statement = select(Season).filter_by(league_id=league.id).limit(1)
-    season = db.session.scalar(statement.where(IS_UNCLOSED).order_by(Season.number))
-    season = season or db.session.scalar(statement.order_by(Season.number.desc()))
+    season = db.session.scalar(_select_current_season(), {"league_id": league.id})
     if season is None:
         # The division was removed before it played a season.
         raise RefusalError(NOT_FOUND)
@@ -61,8 +59,7 @@ def select_current_entries(*conditions: ColumnElement[bool]) -> Select[SeasonEnt
 
 def find_latest_entry(group: LeagueGroup, user_id: UUID) -> SeasonEntry | None:
     """Return the user's active entry in `group`, or else the one that they left last."""
-    statement = select_current_entries(League.group_id == group.id, SeasonEntry.user_id == user_id)
-    return db.session.scalar(statement.order_by(SeasonEntry.left_at.desc().nulls_first()).limit(1))
+    return db.session.scalar(_select_latest_entry(), {"group_id": group.id, "user_id": user_id})
 
 
 def find_active_entry(group: LeagueGroup, user_id: UUID) -> SeasonEntry | None:
@@ -77,7 +74,7 @@ def select_entered_season_ids(user_id: IdOrParameter) -> Select[UUID]:
     ).with_only_columns(SeasonEntry.season_id)
 
 
-def select_entered_group_ids(user_id: UUID) -> Select[UUID]:
+def select_entered_group_ids(user_id: IdOrParameter) -> Select[UUID]:
     return select_entered_season_ids(user_id).with_only_columns(League.group_id)
 
 
@@ -88,3 +85,28 @@ def select_fellow_entrant_ids(user_id: IdOrParameter) -> Select[UUID]:
         SeasonEntry.left_at.is_(None),
         SeasonEntry.user_id != user_id,
     )
+
+
+@cache
+def _select_unclosed_seasons() -> Select[Season]:
+    statement = select_seasons(build_id_condition(League.group_id, "group_ids"), IS_UNCLOSED)
+    return statement.order_by(League.division, Season.number)
+
+
+@cache
+def _select_current_season() -> Select[Season]:
+    unclosed_number = case((IS_UNCLOSED, Season.number))
+    return (
+        select(Season)
+        .where(Season.league_id == bindparam("league_id"))
+        .order_by(unclosed_number.nulls_last(), Season.number.desc())
+        .limit(1)
+    )
+
+
+@cache
+def _select_latest_entry() -> Select[SeasonEntry]:
+    statement = select_current_entries(
+        League.group_id == bindparam("group_id"), SeasonEntry.user_id == bindparam("user_id")
+    )
+    return statement.order_by(SeasonEntry.left_at.desc().nulls_first()).limit(1)

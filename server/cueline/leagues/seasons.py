@@ -120,6 +120,6 @@ def start_season(transaction: Transaction, season: Season) -> None:
     season.start_date = min(season.start_date, group.get_local_date())
     season.status = SeasonStatus.RUNNING
     season.started_at = get_current_time()
-    entrants = build_table(season).users
+    entrants = build_table(season).load_users()
     notify_about_season(transaction, entrants, SEASON_STARTED, season)
     publish_group_change(transaction, group, [user.id for user in entrants])

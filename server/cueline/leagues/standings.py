@@ -9,9 +9,10 @@ from typing import Any, NamedTuple
 from uuid import UUID
 
 from sqlalchemy import Select, and_, func, select
-from sqlalchemy.orm import load_only
 
 from cueline.accounts.models import User
+from cueline.accounts.summaries import PLAYER_SUMMARY, PlayerSummary
+from cueline.accounts.users import load_users
 from cueline.core.database import build_id_condition, db
 from cueline.leagues.models import League, LeagueGroup, Season, SeasonEntry
 from cueline.ratings.models import Rating
@@ -23,13 +24,10 @@ from cueline.rules.leagues import (
     is_within_challenge_range,
 )
 
-# What a table and a notification read. The other columns only slow a long table down.
-USER_COLUMNS = (User.display_name, User.photo_key, User.status, User.language)
-
 
 class EntryValues(NamedTuple):
     season_id: UUID
-    user: User
+    user: PlayerSummary
     rating: int
     points: int
     played_count: int
@@ -39,9 +37,8 @@ class EntryValues(NamedTuple):
     final_movement: Movement | None
 
 
-@dataclass(frozen=True)
-class TableRow:
-    user: User
+class TableRow(NamedTuple):
+    user: PlayerSummary
     position: int
     rating: int
     points: int
@@ -57,8 +54,13 @@ class SeasonTable:
     rows: list[TableRow]
 
     @property
-    def users(self) -> list[User]:
-        return [row.user for row in self.rows]
+    def user_ids(self) -> list[UUID]:
+        return [row.user.id for row in self.rows]
+
+    def load_users(self) -> list[User]:
+        """Return the players as ORM objects, in table order."""
+        user_by_id = load_users(self.user_ids)
+        return [user_by_id[user_id] for user_id in self.user_ids]
 
     def find_row(self, user_id: UUID) -> TableRow | None:
         return next((row for row in self.rows if row.user.id == user_id), None)
@@ -88,7 +90,7 @@ def select_entry_values() -> Select[*tuple[Any, ...]]:
     return (
         select(
             SeasonEntry.season_id,
-            User,
+            PLAYER_SUMMARY,
             func.coalesce(SeasonEntry.final_rating, Rating.value, INITIAL_RATING),
             SeasonEntry.points,
             SeasonEntry.played_count,
@@ -109,17 +111,18 @@ def select_entry_values() -> Select[*tuple[Any, ...]]:
             build_id_condition(SeasonEntry.season_id, "season_ids"),
             SeasonEntry.left_at.is_(None),
         )
-        .options(load_only(*USER_COLUMNS))
     )
 
 
 def build_tables(seasons: Sequence[Season]) -> list[SeasonTable]:
     """Return one table per season, in the order of `seasons`, with one query."""
+    if not seasons:
+        return []
     rows = db.session.execute(
         select_entry_values(), {"season_ids": [season.id for season in seasons]}
     )
     entries_by_season: dict[UUID, list[EntryValues]] = defaultdict(list)
-    for entry in map(EntryValues._make, rows):
+    for entry in map(EntryValues._make, rows.all()):
         entries_by_season[entry.season_id].append(entry)
     return [rank_entries(season, entries_by_season[season.id]) for season in seasons]
 

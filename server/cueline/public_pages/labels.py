@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 
-from cueline.accounts.models import User
+from cueline.accounts.models import PublicIdentity
 from cueline.core.localization import Language, LocalizedText
 
 TEXT_BY_KEY = {
@@ -95,6 +95,6 @@ class Labels:
     def render(self, key: str, **values: object) -> str:
         return TEXT_BY_KEY[key].render(self.language, **values)
 
-    def get_player_name(self, user: User) -> str:
+    def get_player_name(self, user: PublicIdentity) -> str:
         """Unlike `User.public_name`, this follows the page's `lang` parameter."""
         return user.get_public_name(self.language)

@@ -4,7 +4,8 @@ from zoneinfo import ZoneInfo
 
 from cueline.public_pages.content import CardState, MatchCard, Side
 from cueline.public_pages.labels import Labels
-from cueline.tournaments.bracket_models import MatchSide, TournamentMatch, TournamentMatchStatus
+from cueline.tournaments.display_rows import DisplayRow, MatchSide, TournamentMatchStatus
+from cueline.tournaments.entrants import Entrant
 from cueline.tournaments.models import TournamentEntry
 
 CARD_STATE_BY_STATUS: dict[TournamentMatchStatus, CardState] = {
@@ -28,11 +29,11 @@ LABEL_KEY_BY_STATUS = {
 }
 
 
-def get_entry_name(entry: TournamentEntry, labels: Labels) -> str:
+def get_entry_name(entry: TournamentEntry | Entrant, labels: Labels) -> str:
     return labels.get_player_name(entry.user) if entry.user else entry.display_name
 
 
-def build_match_card(row: TournamentMatch, labels: Labels) -> MatchCard:
+def build_match_card(row: DisplayRow, labels: Labels) -> MatchCard:
     frames_a, frames_b = row.frames_a, row.frames_b
     if frames_a is None:
         frames_a, frames_b = row.provisional_frames_a, row.provisional_frames_b
@@ -46,7 +47,7 @@ def build_match_card(row: TournamentMatch, labels: Labels) -> MatchCard:
     )
 
 
-def list_caption_parts(row: TournamentMatch, labels: Labels) -> list[str]:
+def list_caption_parts(row: DisplayRow, labels: Labels) -> list[str]:
     if row.tournament.is_round_robin:
         name = labels.render("round", number=row.round)
     else:
@@ -62,7 +63,7 @@ def list_caption_parts(row: TournamentMatch, labels: Labels) -> list[str]:
     return [name]
 
 
-def build_side(row: TournamentMatch, side: MatchSide, frames: int | None, labels: Labels) -> Side:
+def build_side(row: DisplayRow, side: MatchSide, frames: int | None, labels: Labels) -> Side:
     if side.entry is None:
         key = "bye" if side.is_bye else f"{side.source.type}_of"
         return Side(labels.render(key, number=side.source.number), "placeholder")

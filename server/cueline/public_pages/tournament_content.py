@@ -2,6 +2,9 @@ from collections.abc import Sequence
 from dataclasses import replace
 from zoneinfo import ZoneInfo
 
+from sqlalchemy import select
+
+from cueline.core.database import db
 from cueline.core.game_names import GAME_TYPE_NAMES
 from cueline.notifications.service import LINK_PREFIX
 from cueline.public_pages.bracket_panels import build_bracket_panels
@@ -17,10 +20,11 @@ from cueline.public_pages.content import (
 )
 from cueline.public_pages.labels import Labels
 from cueline.public_pages.match_cards import build_match_card, get_entry_name
-from cueline.tournaments.bracket_models import DECIDED_STATES, TournamentMatch
-from cueline.tournaments.bracket_queries import load_bracket, load_display_rows, load_standings
+from cueline.tournaments.bracket_models import TournamentMatch
+from cueline.tournaments.bracket_queries import load_bracket, load_standings
+from cueline.tournaments.display_rows import load_numbered_rows
 from cueline.tournaments.models import Tournament, TournamentStatus
-from cueline.tournaments.rows import select_rows
+from cueline.tournaments.rows import IS_DECIDED
 from cueline.tournaments.schedule import load_schedule
 
 LAST_PODIUM_PLACE = 4
@@ -106,15 +110,13 @@ def append_match_list(
 
 
 def build_result_cards(tournament: Tournament, labels: Labels) -> list[MatchCard]:
-    latest_ids = (
-        select_rows(tournament, TournamentMatch.state.in_(DECIDED_STATES))
-        .with_only_columns(TournamentMatch.id)
-        .order_by(None)
+    latest_numbers = db.session.scalars(
+        select(TournamentMatch.number)
+        .where(TournamentMatch.tournament_id == tournament.id, IS_DECIDED)
         .order_by(TournamentMatch.number.desc())
         .limit(MAX_LISTED_MATCH_COUNT)
-        .correlate(None)
-    )
-    rows = load_display_rows(tournament, TournamentMatch.id.in_(latest_ids))
+    ).all()
+    rows = load_numbered_rows(tournament, latest_numbers)
     return [build_match_card(row, labels) for row in reversed(rows)]
 
 

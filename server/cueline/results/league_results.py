@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from cueline.core.database import db, get_row
+from cueline.core.database import db
 from cueline.core.errors import RefusalError
 from cueline.invites.models import Invite
 from cueline.leagues.errors import GAME_TYPE_MISMATCH
@@ -18,16 +18,15 @@ from cueline.results.entries import ResultEntry
 
 
 def apply_league_rules(
-    entry: ResultEntry, scheduled_match: Match | None
+    entry: ResultEntry, season: Season | None, scheduled_match: Match | None
 ) -> tuple[ResultEntry, Match | None]:
     """Return the entry to store and the scheduled row that it fills.
 
     A result that fails the rules becomes a friendly with a reason. One that counts fills the pair's
     accepted challenge, even if the reporter did not name it.
     """
-    if entry.league_season_id is None:
+    if season is None:
         return entry, scheduled_match
-    season = get_row(Season, entry.league_season_id)
     if entry.game_type is not season.group.game_type:
         raise RefusalError(GAME_TYPE_MISMATCH)
     match_to_fill = scheduled_match or lock_accepted_challenge(entry)

@@ -18,14 +18,16 @@ from cueline.core.results_lock import lock_results
 from cueline.leagues.models import Season
 from cueline.matches.models import Match
 from cueline.tournaments.access import lock_parent_tournament
+from cueline.tournaments.bracket_models import TournamentMatch
 
 
-def lock_event(league_season_id: UUID | None, tournament_match_id: UUID | None) -> None:
-    """Lock the season or the tournament that a match belongs to, if any."""
-    if league_season_id is not None:
-        lock_row(Season, league_season_id)
-    if tournament_match_id is not None:
-        lock_parent_tournament(tournament_match_id)
+def lock_event(
+    league_season_id: UUID | None, tournament_match_id: UUID | None
+) -> tuple[Season | None, TournamentMatch | None]:
+    """Lock the season or the tournament that a match belongs to, and return its season and row."""
+    season = lock_row(Season, league_season_id) if league_season_id else None
+    row = lock_parent_tournament(tournament_match_id) if tournament_match_id else None
+    return season, row
 
 
 @cache

@@ -58,7 +58,7 @@ def report_match(transaction: Transaction, reporter: User, report: ResultReport)
 
     entry = build_entry(reporter, report)
     lock_results()
-    lock_event(entry.league_season_id, entry.tournament_match_id)
+    season, row = lock_event(entry.league_season_id, entry.tournament_match_id)
     users = lock_users([reporter.id, report.opponent_id])
     # A concurrent resend may have committed while this one waited for the locks.
     stored_match = find_stored_match(reporter, report.id)
@@ -66,8 +66,8 @@ def report_match(transaction: Transaction, reporter: User, report: ResultReport)
         return stored_match
 
     check_entry(entry, users)
-    entry = resolve_tournament_entry(entry, report)
-    entry, scheduled_match = apply_league_rules(entry, lock_scheduled_match(report))
+    entry = resolve_tournament_entry(entry, row, report)
+    entry, scheduled_match = apply_league_rules(entry, season, lock_scheduled_match(report))
     if not report.is_separate_match:
         check_no_duplicate_report(reporter, entry)
     check_not_blocked(entry)
@@ -122,11 +122,12 @@ def check_scheduled_match(match: Match, reporter: User, report: ResultReport) ->
         raise RefusalError(errors.SCHEDULED_MATCH_MISMATCH)
 
 
-def resolve_tournament_entry(entry: ResultEntry, report: ResultReport) -> ResultEntry:
+def resolve_tournament_entry(
+    entry: ResultEntry, row: TournamentMatch | None, report: ResultReport
+) -> ResultEntry:
     """Check the bracket row of `entry`, if any. A separate match of its pair is a friendly."""
-    if entry.tournament_match_id is None:
+    if row is None:
         return entry
-    row = get_row(TournamentMatch, entry.tournament_match_id)
     if row.match_id is not None and has_players(row, entry.player_ids):
         if not report.is_separate_match:
             raise RefusalError(errors.POSSIBLE_DUPLICATE, {"matchId": row.match_id})

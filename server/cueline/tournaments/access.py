@@ -33,14 +33,15 @@ def lock_own_tournament(tournament_id: UUID, organizer: User) -> Tournament:
     return tournament
 
 
-def lock_parent_tournament(tournament_match_id: UUID) -> None:
+def lock_parent_tournament(tournament_match_id: UUID) -> TournamentMatch:
+    """Lock the tournament of the row and return the row as it is under that lock."""
     lock_tournament(get_row(TournamentMatch, tournament_match_id).tournament_id)
+    return get_row(TournamentMatch, tournament_match_id)
 
 
 def lock_tournament_match(tournament_match_id: UUID) -> TournamentMatch:
-    """Lock the tournament of the row and return the row as it is under that lock."""
-    lock_parent_tournament(tournament_match_id)
-    return get_visible_row(tournament_match_id)
+    """Like `lock_parent_tournament`, but refuse a hidden row with 404."""
+    return _require_visible(lock_parent_tournament(tournament_match_id))
 
 
 def lock_own_tournament_match(tournament_match_id: UUID, organizer: User) -> TournamentMatch:
@@ -50,10 +51,7 @@ def lock_own_tournament_match(tournament_match_id: UUID, organizer: User) -> Tou
 
 
 def get_visible_row(tournament_match_id: UUID) -> TournamentMatch:
-    row = get_row(TournamentMatch, tournament_match_id)
-    if row.state is MatchState.SKIPPED:
-        raise RefusalError(NOT_FOUND)
-    return row
+    return _require_visible(get_row(TournamentMatch, tournament_match_id))
 
 
 def get_entry(tournament: Tournament, entry_id: UUID) -> TournamentEntry:
@@ -87,3 +85,9 @@ def require_playable(row: TournamentMatch) -> None:
 def can_view_bracket(tournament: Tournament, viewer: User | None) -> bool:
     is_organizer = viewer is not None and viewer.id == tournament.organizer_id
     return tournament.has_bracket and (is_organizer or not tournament.is_draft)
+
+
+def _require_visible(row: TournamentMatch) -> TournamentMatch:
+    if row.state is MatchState.SKIPPED:
+        raise RefusalError(NOT_FOUND)
+    return row

@@ -1,79 +1,38 @@
-from dataclasses import dataclass
 from datetime import datetime
-from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from cueline.accounts.models import User
 from cueline.core.database import Base
-from cueline.matches.models import Match, MatchStatus
-from cueline.rules.brackets.layout import (
-    BracketNode,
-    BracketSection,
-    Source,
-)
+from cueline.matches.models import Match
+from cueline.rules.brackets.layout import BracketSection
 from cueline.rules.brackets.resolution import MatchState
 from cueline.tournaments.models import Tournament, TournamentEntry
 
-
-class TournamentMatchStatus(StrEnum):
-    WAITING = "waiting"
-    READY = "ready"
-    CALLED = "called"
-    PLAYING = "playing"
-    REPORTED = "reported"
-    DISPUTED = "disputed"
-    FINISHED = "finished"
-    WALKOVER = "walkover"
-    BYE = "bye"
-    VOIDED = "voided"
-
-
-class SideType(StrEnum):
-    PLAYER = "player"
-    UNDECIDED = "undecided"
-    BYE = "bye"
-
-
 OPEN_STATES = (MatchState.WAITING, MatchState.READY)
 DECIDED_STATES = (MatchState.PLAYED, MatchState.WALKOVER)
-
-STATUS_BY_MATCH_STATUS = {
-    MatchStatus.PENDING_CONFIRMATION: TournamentMatchStatus.REPORTED,
-    MatchStatus.DISPUTED: TournamentMatchStatus.DISPUTED,
-    MatchStatus.CONFIRMED: TournamentMatchStatus.FINISHED,
-    MatchStatus.VOIDED: TournamentMatchStatus.VOIDED,
-}
-STATUS_BY_STATE = {
-    MatchState.WAITING: TournamentMatchStatus.WAITING,
-    MatchState.READY: TournamentMatchStatus.READY,
-    MatchState.PLAYED: TournamentMatchStatus.FINISHED,
-    MatchState.WALKOVER: TournamentMatchStatus.WALKOVER,
-    MatchState.BYE: TournamentMatchStatus.BYE,
-    MatchState.SKIPPED: TournamentMatchStatus.WAITING,
-}
-
-
-@dataclass(frozen=True, slots=True)
-class MatchSide:
-    entry: TournamentEntry | None
-    is_bye: bool
-    source: Source
-
-    @property
-    def type(self) -> SideType:
-        if self.entry is not None:
-            return SideType.PLAYER
-        return SideType.BYE if self.is_bye else SideType.UNDECIDED
 
 
 class TournamentMatch(Base):
     """One row of a bracket: the stored form of a `ResolvedMatch`, plus its table and time."""
 
     __tablename__ = "tournament_matches"
-    __table_args__ = (UniqueConstraint("tournament_id", "number"),)
+    __table_args__ = (
+        UniqueConstraint("tournament_id", "number"),
+        Index(None, "tournament_id", "round"),
+        Index(None, "tournament_id", "state", "number"),
+        Index(
+            "ix_tournament_matches_started",
+            "tournament_id",
+            "state",
+            postgresql_where=text(
+                "table_number IS NOT NULL OR provisional_frames_a IS NOT NULL"
+                " OR match_id IS NOT NULL"
+            ),
+        ),
+    )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     tournament_id: Mapped[UUID] = mapped_column(ForeignKey("tournaments.id"))
@@ -105,18 +64,6 @@ class TournamentMatch(Base):
     match: Mapped[Match | None] = relationship()
 
     @property
-    def node(self) -> BracketNode:
-        return self.tournament.layout[self.number - 1]
-
-    @property
-    def side_a(self) -> MatchSide:
-        return MatchSide(self.entry_a, self.is_bye_a, self.node.source_a)
-
-    @property
-    def side_b(self) -> MatchSide:
-        return MatchSide(self.entry_b, self.is_bye_b, self.node.source_b)
-
-    @property
     def entries(self) -> list[TournamentEntry]:
         return [entry for entry in (self.entry_a, self.entry_b) if entry is not None]
 
@@ -134,25 +81,9 @@ class TournamentMatch(Base):
         return self.entry_b.user_id if self.entry_b else None
 
     @property
-    def winner_id(self) -> UUID | None:
-        if self.winner_entry_id is None:
-            return None
-        return self.player_a_id if self.winner_entry_id == self.entry_a_id else self.player_b_id
-
-    @property
     def is_playable(self) -> bool:
         """Whether both sides are known and nobody has reported a result."""
         return self.state is MatchState.READY and self.match is None
-
-    @property
-    def status(self) -> TournamentMatchStatus:
-        if self.match is not None:
-            return STATUS_BY_MATCH_STATUS[self.match.status]
-        if self.provisional_frames_a is not None:
-            return TournamentMatchStatus.PLAYING
-        if self.table_number is not None:
-            return TournamentMatchStatus.CALLED
-        return STATUS_BY_STATE[self.state]
 
     def detach_match(self) -> None:
         """Unlink the report or result, which was really played and so remains as a friendly."""

@@ -16,8 +16,9 @@ from cueline.tournaments.access import (
 )
 from cueline.tournaments.bracket_models import TournamentMatch
 from cueline.tournaments.bracket_queries import Bracket, Standings, load_bracket, load_standings
+from cueline.tournaments.display_rows import DisplayRow, load_display_row
 from cueline.tournaments.models import Tournament
-from cueline.tournaments.rows import load_rows
+from cueline.tournaments.rows import load_rows_with_entries
 from cueline.tournaments.schedule import Schedule, load_schedule
 
 blueprint = Blueprint("brackets", __name__)
@@ -90,7 +91,7 @@ def set_round_time(
     """Set or clear the time of every open match of one round."""
     with open_transaction() as transaction:
         tournament = lock_own_tournament(tournament_id, get_current_user())
-        rows = load_rows(
+        rows = load_rows_with_entries(
             tournament, TournamentMatch.bracket == bracket, TournamentMatch.round == round_number
         )
         tables.schedule_rows(transaction, tournament, rows, scheduled_at)
@@ -99,33 +100,33 @@ def set_round_time(
 @blueprint.put(f"{MATCH_PATH}/time")
 @blueprint.body(schemas.MatchTimeRequestSchema)
 @blueprint.response(200, schemas.TournamentMatchSchema)
-def set_match_time(tournament_match_id: UUID, scheduled_at: datetime | None) -> TournamentMatch:
+def set_match_time(tournament_match_id: UUID, scheduled_at: datetime | None) -> DisplayRow:
     """Set or clear the time of an open match."""
     with open_transaction() as transaction:
         row = lock_own_tournament_match(tournament_match_id, get_current_user())
         tables.schedule_rows(transaction, row.tournament, [row], scheduled_at)
-    return row
+        return load_display_row(row)
 
 
 @blueprint.put(f"{MATCH_PATH}/table")
 @blueprint.body(schemas.TableRequestSchema)
 @blueprint.response(200, schemas.TournamentMatchSchema)
-def assign_table(tournament_match_id: UUID, table_number: int) -> TournamentMatch:
+def assign_table(tournament_match_id: UUID, table_number: int) -> DisplayRow:
     """Call a ready match to a free table, and notify its players."""
     with open_transaction() as transaction:
         row = lock_own_tournament_match(tournament_match_id, get_current_user())
         tables.assign_table(transaction, row, table_number)
-    return row
+        return load_display_row(row)
 
 
 @blueprint.delete(f"{MATCH_PATH}/table")
 @blueprint.response(200, schemas.TournamentMatchSchema)
-def release_table(tournament_match_id: UUID) -> TournamentMatch:
+def release_table(tournament_match_id: UUID) -> DisplayRow:
     """Take a match off its table, and discard its running score."""
     with open_transaction() as transaction:
         row = lock_own_tournament_match(tournament_match_id, get_current_user())
         tables.release_table(transaction, row)
-    return row
+        return load_display_row(row)
 
 
 @score_blueprint.put(f"{MATCH_PATH}/running-score")

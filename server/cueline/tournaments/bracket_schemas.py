@@ -1,5 +1,3 @@
-from typing import Any
-
 from marshmallow import fields, validate
 
 from cueline.core.schemas import BoundedInteger, RequestSchema, ResponseSchema, Timestamp
@@ -11,9 +9,8 @@ from cueline.rules.brackets.layout import (
 )
 from cueline.rules.brackets.round_robin import TieBreak
 from cueline.rules.scores import MAX_FRAMES
-from cueline.tournaments.bracket_models import SideType, TournamentMatchStatus
+from cueline.tournaments.display_rows import SideType, TournamentMatchStatus
 from cueline.tournaments.entry_schemas import EntrantSchema
-from cueline.tournaments.row_json import serialize_rows
 
 MAX_TABLE_COUNT = MAX_ENTRANT_COUNT // 2
 
@@ -39,8 +36,8 @@ class TournamentMatchSchema(ResponseSchema):
     status = fields.Enum(TournamentMatchStatus, by_value=True)
     side_a = fields.Nested(MatchSideSchema)
     side_b = fields.Nested(MatchSideSchema)
-    player_a_id = fields.UUID(allow_none=True)
-    player_b_id = fields.UUID(allow_none=True)
+    player_a_id = fields.UUID(attribute="side_a.player_id", allow_none=True)
+    player_b_id = fields.UUID(attribute="side_b.player_id", allow_none=True)
     winner_id = fields.UUID(allow_none=True)
     winner_entry_id = fields.UUID(allow_none=True)
     frames_a = fields.Integer(allow_none=True)
@@ -54,14 +51,6 @@ class TournamentMatchSchema(ResponseSchema):
     loser_next_match_id = fields.UUID(allow_none=True)
 
 
-class TournamentMatchList(fields.List[Any]):
-    def __init__(self) -> None:
-        super().__init__(fields.Nested(TournamentMatchSchema))
-
-    def _serialize(self, value: Any, attr: str | None, obj: Any, **kwargs: Any) -> list[Any]:
-        return serialize_rows(value)
-
-
 class BracketSchema(ResponseSchema):
     tournament_id = fields.UUID(attribute="tournament.id")
     format = fields.Enum(TournamentFormat, by_value=True, attribute="tournament.format")
@@ -70,7 +59,7 @@ class BracketSchema(ResponseSchema):
     slot_count = fields.Integer()
     round_count = fields.Integer()
     idle_entrant = fields.Nested(EntrantSchema, attribute="idle_entry", allow_none=True)
-    matches = TournamentMatchList()
+    matches = fields.List(fields.Nested(TournamentMatchSchema))
 
 
 class BracketUpdateSchema(ResponseSchema):
@@ -78,7 +67,7 @@ class BracketUpdateSchema(ResponseSchema):
 
     tournament_id = fields.UUID()
     version = fields.Integer()
-    matches = TournamentMatchList()
+    matches = fields.List(fields.Nested(TournamentMatchSchema))
     removed_match_ids = fields.List(fields.UUID())
 
 
@@ -111,10 +100,10 @@ class TournamentTableSchema(ResponseSchema):
 class TournamentScheduleSchema(ResponseSchema):
     version = fields.Integer(attribute="tournament.bracket_version")
     tables = fields.List(fields.Nested(TournamentTableSchema))
-    playing = TournamentMatchList()
-    reported = TournamentMatchList()
-    next = TournamentMatchList()
-    waiting = TournamentMatchList()
+    playing = fields.List(fields.Nested(TournamentMatchSchema))
+    reported = fields.List(fields.Nested(TournamentMatchSchema))
+    next = fields.List(fields.Nested(TournamentMatchSchema))
+    waiting = fields.List(fields.Nested(TournamentMatchSchema))
     waiting_count = fields.Integer()
 
 

@@ -18,7 +18,7 @@ from cueline.tournaments.access import require_status
 from cueline.tournaments.bracket_models import TournamentMatch
 from cueline.tournaments.changes import DETAIL_TAGS, publish_tournament_change
 from cueline.tournaments.models import Tournament, TournamentStatus
-from cueline.tournaments.rows import build_row_values
+from cueline.tournaments.row_values import build_row_values, load_seeding
 
 
 def refresh_seeds(tournament: Tournament) -> None:
@@ -101,7 +101,7 @@ def _insert_rows(tournament: Tournament) -> None:
         for source in (node.source_a, node.source_b)
         if not node.is_bracket_reset
     }
-    resolved_values = build_row_values(tournament, resolve_bracket(nodes, {}, set()))
+    seeding = load_seeding(tournament)
     records = [
         {
             "id": row_id,
@@ -112,9 +112,11 @@ def _insert_rows(tournament: Tournament) -> None:
             "slot": node.slot,
             "next_match_id": target_ids.get(Source(SourceType.WINNER, node.number)),
             "loser_next_match_id": target_ids.get(Source(SourceType.LOSER, node.number)),
-            **values,
+            **build_row_values(match, seeding)._asdict(),
         }
-        for node, row_id, values in zip(nodes, row_ids, resolved_values, strict=True)
+        for node, row_id, match in zip(
+            nodes, row_ids, resolve_bracket(nodes, {}, set()), strict=True
+        )
     ]
     # Binding parameters for the 8,128 rows of a round-robin would be several times slower.
     copy_records(TournamentMatch, records)

@@ -6,7 +6,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, query_expression, relationship
 
-from cueline.accounts.models import City, User
+from cueline.accounts.models import City, PublicIdentity, User
 from cueline.clubs.models import Club
 from cueline.core.clock import get_current_time
 from cueline.core.database import Base
@@ -33,6 +33,10 @@ class TournamentStatus(StrEnum):
 
 
 ACTIVE_STATUSES = (TournamentStatus.REGISTRATION, TournamentStatus.LIVE)
+
+
+def get_entrant_name(user: PublicIdentity | None, guest_name: str | None) -> str:
+    return user.public_name if user else str(guest_name)
 
 
 class Tournament(Base):
@@ -132,7 +136,7 @@ class TournamentEntry(Base):
 
     @property
     def display_name(self) -> str:
-        return self.user.public_name if self.user else str(self.guest_name)
+        return get_entrant_name(self.user, self.guest_name)
 
     @property
     def public_rating(self) -> int | None:
@@ -157,6 +161,8 @@ class Prize(Base):
 
     @property
     def winners(self) -> list[TournamentEntry]:
+        if self.winning_place is None:
+            return []
         return [entry for entry in self.tournament.entries if self.is_won_by(entry)]
 
     @property

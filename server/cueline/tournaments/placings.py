@@ -19,7 +19,8 @@ from cueline.tournaments.models import (
     TournamentEntry,
     TournamentStatus,
 )
-from cueline.tournaments.rows import load_outcomes, load_rows
+from cueline.tournaments.row_values import load_outcomes
+from cueline.tournaments.rows import load_rows
 
 
 def replace_prizes(

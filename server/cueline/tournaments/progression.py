@@ -4,12 +4,10 @@ The caller holds the tournament's lock.
 """
 
 from collections.abc import Mapping, Sequence
-from typing import Any
-
-from sqlalchemy import ColumnElement, true
 
 from cueline.core.database import db
 from cueline.core.transaction import Transaction
+from cueline.rules.brackets.layout import Source, SourceType
 from cueline.rules.brackets.resolution import (
     MatchState,
     Outcome,
@@ -19,31 +17,37 @@ from cueline.rules.brackets.resolution import (
 from cueline.tournaments import notifications
 from cueline.tournaments.bracket_models import DECIDED_STATES, TournamentMatch
 from cueline.tournaments.models import Tournament, TournamentEntry
-from cueline.tournaments.rows import (
-    build_entry_condition,
+from cueline.tournaments.row_values import (
+    RowValues,
+    build_outcomes,
     build_row_values,
-    get_withdrawn_seeds,
-    load_outcomes,
-    load_rows,
+    load_row_values,
+    load_seeding,
 )
+from cueline.tournaments.rows import HAS_NUMBER, IS_DECIDED, load_rows_by_number
 from cueline.tournaments.tables import fill_tables_and_publish
 
 
 def apply_outcome(transaction: Transaction, row: TournamentMatch, outcome: Outcome | None) -> None:
     """Give `row` the `outcome`, or none, and update every row that follows from it."""
     tournament = row.tournament
-    changed_rows = _resolve_rows(
-        transaction, tournament, TournamentMatch.id == row.id, {row.number: outcome}
-    )
+    changed_rows = []
+    # A row that stays open, as it does after a player's report, changes no other row.
+    if outcome is not None or row.state is not MatchState.READY:
+        changed_rows = _resolve_rows(transaction, tournament, [row.number], {row.number: outcome})
     fill_tables_and_publish(transaction, tournament, [row, *changed_rows])
 
 
 def apply_withdrawal(transaction: Transaction, entry: TournamentEntry) -> None:
     """Forfeit the open matches of `entry`, and each later one once its opponent is known."""
     entry.is_withdrawn = True
-    entry_condition = build_entry_condition(entry.id)
-    changed_rows = _resolve_rows(transaction, entry.tournament, entry_condition, {})
-    fill_tables_and_publish(transaction, entry.tournament, changed_rows)
+    tournament = entry.tournament
+    source = Source(SourceType.SEED, entry.seed)
+    numbers = [
+        node.number for node in tournament.layout if source in (node.source_a, node.source_b)
+    ]
+    changed_rows = _resolve_rows(transaction, tournament, numbers, {})
+    fill_tables_and_publish(transaction, tournament, changed_rows)
 
 
 def list_dependent_rows(row: TournamentMatch, outcome: Outcome | None) -> list[TournamentMatch]:
@@ -51,51 +55,49 @@ def list_dependent_rows(row: TournamentMatch, outcome: Outcome | None) -> list[T
     tournament = row.tournament
     if tournament.is_round_robin or row.state not in DECIDED_STATES:
         return []
-    rows = load_rows(tournament)
+    seeding = load_seeding(tournament)
+    outcomes = build_outcomes(load_row_values(tournament, IS_DECIDED), seeding)
     numbers = find_dependent_numbers(
-        tournament.layout,
-        load_outcomes(tournament),
-        get_withdrawn_seeds(tournament),
-        row.number,
-        outcome,
+        tournament.layout, outcomes, seeding.withdrawn_seeds, row.number, outcome
     )
-    return [rows[number - 1] for number in numbers if _has_progress(rows[number - 1])]
+    return list(filter(_has_progress, load_rows_by_number(tournament, numbers)))
 
 
 def _resolve_rows(
     transaction: Transaction,
     tournament: Tournament,
-    round_robin_condition: ColumnElement[bool],
+    round_robin_numbers: list[int],
     new_outcomes: Mapping[int, Outcome | None],
 ) -> list[TournamentMatch]:
     """Store the rows that differ from the engine's result, and return them.
 
-    Round-robin matches are independent, so only those of `round_robin_condition` are loaded.
+    Round-robin matches are independent, so only those of `round_robin_numbers` are resolved.
     """
-    condition = round_robin_condition if tournament.is_round_robin else true()
-    rows = load_rows(tournament, condition)
+    if tournament.is_round_robin:
+        stored_values = load_row_values(tournament, HAS_NUMBER, numbers=round_robin_numbers)
+    else:
+        stored_values = load_row_values(tournament)
+    seeding = load_seeding(tournament)
     layout = tournament.layout
     matches = resolve_bracket(
-        [layout[row.number - 1] for row in rows],
-        {**load_outcomes(tournament, condition), **new_outcomes},
-        get_withdrawn_seeds(tournament),
+        [layout[number - 1] for number in stored_values],
+        {**build_outcomes(stored_values, seeding), **new_outcomes},
+        seeding.withdrawn_seeds,
     )
-    changes = [
-        (row, values)
-        for row, values in zip(rows, build_row_values(tournament, matches), strict=True)
-        if any(getattr(row, name) != value for name, value in values.items())
-    ]
+    new_values = {match.node.number: build_row_values(match, seeding) for match in matches}
+    numbers = [number for number, values in new_values.items() if values != stored_values[number]]
+    changes = [(row, new_values[row.number]) for row in load_rows_by_number(tournament, numbers)]
     _notify_changes(transaction, tournament, changes)
     for row, values in changes:
         _update_row(row, values)
     return [row for row, _ in changes]
 
 
-def _update_row(row: TournamentMatch, values: Mapping[str, Any]) -> None:
-    if _has_other_entries(row, values) or values["state"] is MatchState.WALKOVER:
+def _update_row(row: TournamentMatch, values: RowValues) -> None:
+    if _has_other_entries(row, values) or values.state is MatchState.WALKOVER:
         row.detach_match()
     row.clear_table_and_score()
-    for name, value in values.items():
+    for name, value in values._asdict().items():
         setattr(row, name, value)
     db.session.expire(row, ["entry_a", "entry_b"])
 
@@ -103,19 +105,21 @@ def _update_row(row: TournamentMatch, values: Mapping[str, Any]) -> None:
 def _notify_changes(
     transaction: Transaction,
     tournament: Tournament,
-    changes: Sequence[tuple[TournamentMatch, Mapping[str, Any]]],
+    changes: Sequence[tuple[TournamentMatch, RowValues]],
 ) -> None:
     reset_entry_ids = set()
     walkover_entry_ids = set()
     for row, values in changes:
         if _has_other_entries(row, values) and _has_progress(row):
             reset_entry_ids |= {row.entry_a_id, row.entry_b_id}
-        if values["state"] is MatchState.WALKOVER:
-            walkover_entry_ids |= {values["entry_a_id"], values["entry_b_id"]}
+        if values.state is MatchState.WALKOVER:
+            walkover_entry_ids |= {values.entry_a_id, values.entry_b_id}
     for entry_ids, template in (
         (reset_entry_ids, notifications.MATCH_RESET),
         (walkover_entry_ids, notifications.WALKOVER_RECORDED),
     ):
+        if not entry_ids:
+            continue
         entries = [
             entry
             for entry in tournament.entries
@@ -124,8 +128,8 @@ def _notify_changes(
         notifications.notify_entrants(transaction, tournament, entries, template)
 
 
-def _has_other_entries(row: TournamentMatch, values: Mapping[str, Any]) -> bool:
-    return (row.entry_a_id, row.entry_b_id) != (values["entry_a_id"], values["entry_b_id"])
+def _has_other_entries(row: TournamentMatch, values: RowValues) -> bool:
+    return (row.entry_a_id, row.entry_b_id) != (values.entry_a_id, values.entry_b_id)
 
 
 def _has_progress(row: TournamentMatch) -> bool:

@@ -1,33 +1,30 @@
-"""Lists of tournaments, and what one player needs from them."""
+"""What one player needs from their tournaments."""
 
 from dataclasses import dataclass
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Integer, Select, and_, bindparam, or_, select
-from sqlalchemy.orm import contains_eager, joinedload, selectinload, with_expression
+from sqlalchemy import Select, bindparam, func, select
+from sqlalchemy.orm import joinedload
 
-from cueline.accounts.cities import select_region_city_ids
 from cueline.accounts.models import User
-from cueline.core.database import IdOrParameter, db
-from cueline.core.pagination import Page, fetch_page
-from cueline.rules.game_types import GameType
-from cueline.tournaments.bracket_models import OPEN_STATES, TournamentMatch
-from cueline.tournaments.bracket_queries import (
-    count_open_rows,
-)
+from cueline.core.database import IdOrParameter, build_id_condition, db
+from cueline.core.errors import NOT_FOUND, RefusalError
+from cueline.tournaments.bracket_models import TournamentMatch
+from cueline.tournaments.bracket_queries import count_open_rows
+from cueline.tournaments.display_rows import DisplayRow, attach_sides, select_display_rows
+from cueline.tournaments.entrants import IS_TOURNAMENT_ENTRY, Entrant
+from cueline.tournaments.listing import build_entered_condition, build_summary_options
 from cueline.tournaments.models import (
     ACTIVE_STATUSES,
     Tournament,
     TournamentEntry,
-    TournamentScope,
     TournamentStatus,
 )
-from cueline.tournaments.rows import build_entry_condition, select_rows
+from cueline.tournaments.rows import HAS_ENTRY, IS_OPEN, build_entry_condition
 from cueline.tournaments.schedule import IS_PLAYABLE
 
 PODIUM_PLACE_COUNT = 3
-START_ORDER = (Tournament.starts_at, Tournament.id)
 # A reported match comes last, so that a round-robin player sees what to play meanwhile.
 NEXT_MATCH_ORDER = (
     TournamentMatch.match_id.is_not(None),
@@ -42,7 +39,7 @@ NEXT_MATCH_ORDER = (
 class TournamentDetail:
     tournament: Tournament
     my_entry: TournamentEntry | None
-    my_next_match: TournamentMatch | None
+    my_next_match: DisplayRow | None
     podium: list[TournamentEntry]
     checked_in_count: int
     open_match_count: int
@@ -51,118 +48,45 @@ class TournamentDetail:
 @dataclass(frozen=True)
 class PlayableMatch:
     tournament: Tournament
-    match: TournamentMatch
-    opponent: TournamentEntry
+    match: DisplayRow
+    opponent: Entrant
+
+
+def load_tournament(tournament_id: UUID) -> Tournament:
+    """Return the tournament with everything that describes it, or refuse with 404."""
+    parameters = {"tournament_id": tournament_id}
+    tournament = db.session.scalars(_select_tournament(), parameters).unique().one_or_none()
+    if tournament is None:
+        raise RefusalError(NOT_FOUND)
+    return tournament
 
 
 def load_tournament_detail(tournament: Tournament, viewer: User) -> TournamentDetail:
-    entry = tournament.find_entry(viewer.id)
+    parameters = {"tournament_id": tournament.id, "user_id": viewer.id}
+    entry = db.session.scalar(_select_own_entry(), parameters)
     is_live = tournament.status is TournamentStatus.LIVE
-    podium = [
-        entry for entry in tournament.entries if 0 < (entry.final_place or 0) <= PODIUM_PLACE_COUNT
-    ]
     return TournamentDetail(
         tournament=tournament,
         my_entry=entry,
-        my_next_match=_find_next_match(entry) if entry and is_live else None,
-        podium=sorted(podium, key=lambda entry: entry.final_place or 0),
-        checked_in_count=sum(entry.is_checked_in for entry in tournament.entries),
+        my_next_match=_find_next_match(tournament, entry) if entry and is_live else None,
+        podium=_list_podium(tournament),
+        checked_in_count=db.session.scalars(_select_checked_in_count(), parameters).one(),
         open_match_count=count_open_rows(tournament) if is_live else 0,
-    )
-
-
-def fetch_local_tournaments(
-    viewer: User,
-    cursor: str | None,
-    limit: int,
-    status: TournamentStatus | None = None,
-    scope: TournamentScope | None = None,
-    game_type: GameType | None = None,
-) -> Page[Tournament]:
-    """List the viewer's city (`local`), the region's regional events, or both and all entered."""
-    is_in_city = Tournament.city_id == viewer.city_id
-    is_regional = and_(
-        Tournament.scope == TournamentScope.REGIONAL,
-        Tournament.city_id.in_(select_region_city_ids(viewer.city)),
-    )
-    area_condition = {
-        TournamentScope.LOCAL: is_in_city,
-        TournamentScope.REGIONAL: is_regional,
-        None: or_(is_in_city, is_regional, _build_entered_condition(viewer.id)),
-    }[scope]
-    statement = _select_listed(viewer).where(
-        area_condition,
-        Tournament.status == status if status else Tournament.status != TournamentStatus.CANCELLED,
-    )
-    if game_type is not None:
-        statement = statement.where(Tournament.game_type == game_type)
-    is_descending = status not in ACTIVE_STATUSES
-    return fetch_page(statement, START_ORDER, cursor, limit, descending=is_descending)
-
-
-def fetch_organized_tournaments(
-    organizer: User, cursor: str | None, limit: int
-) -> Page[Tournament]:
-    """List unfinished tournaments first, and within each group the latest first."""
-    statement = _select_listed(organizer).where(Tournament.organizer_id == organizer.id)
-    sort_keys = (Tournament.status.in_(ACTIVE_STATUSES).cast(Integer), *START_ORDER)
-    return fetch_page(statement, sort_keys, cursor, limit, descending=True)
-
-
-def fetch_club_tournaments(
-    viewer: User, club_id: UUID, cursor: str | None, limit: int
-) -> Page[Tournament]:
-    statement = _select_listed(viewer).where(
-        Tournament.club_id == club_id, Tournament.status.in_(ACTIVE_STATUSES)
-    )
-    return fetch_page(statement, START_ORDER, cursor, limit)
-
-
-def fetch_past_entries(user_id: UUID, cursor: str | None, limit: int) -> Page[TournamentEntry]:
-    """List the user's entries in finished tournaments, latest first."""
-    statement = (
-        select(TournamentEntry)
-        .join(TournamentEntry.tournament)
-        .where(TournamentEntry.user_id == user_id, Tournament.status == TournamentStatus.FINISHED)
-        .options(
-            contains_eager(TournamentEntry.tournament).options(
-                joinedload(Tournament.club), selectinload(Tournament.prizes)
-            )
-        )
-    )
-    return fetch_page(statement, START_ORDER, cursor, limit, descending=True)
-
-
-@cache
-def _select_playable_rows() -> Select[TournamentMatch]:
-    return (
-        select(TournamentMatch)
-        .join(TournamentMatch.tournament)
-        .join(TournamentEntry, build_entry_condition(TournamentEntry.id))
-        .where(
-            TournamentEntry.user_id == bindparam("user_id"),
-            TournamentEntry.tournament_id == Tournament.id,
-            Tournament.status == TournamentStatus.LIVE,
-            IS_PLAYABLE,
-        )
-        .options(
-            contains_eager(TournamentMatch.tournament).joinedload(Tournament.club),
-            joinedload(TournamentMatch.entry_a),
-            joinedload(TournamentMatch.entry_b),
-        )
-        .order_by(*NEXT_MATCH_ORDER)
-        .limit(bindparam("limit"))
     )
 
 
 def list_playable_matches(user: User, limit: int | None = None) -> list[PlayableMatch]:
     """Return the user's open matches in live tournaments, the one on a table first."""
-    rows = db.session.scalars(_select_playable_rows(), {"user_id": user.id, "limit": limit})
+    rows = db.session.scalars(_select_playable_rows(), {"user_id": user.id, "limit": limit}).all()
+    if not rows:
+        return []
+    parameters = {"tournament_ids": list({row.tournament_id for row in rows})}
+    tournaments = db.session.scalars(_select_tournaments_with_clubs(), parameters)
     return [
-        PlayableMatch(row.tournament, row, entry)
-        for row in rows
-        for entry in row.entries
-        if entry.user_id != user.id
+        PlayableMatch(row.tournament, row, side.entry)
+        for row in attach_sides(rows, tournaments)
+        for side in (row.side_a, row.side_b)
+        if side.entry is not None and side.player_id != user.id
     ]
 
 
@@ -173,29 +97,68 @@ def select_fellow_entrant_ids(user_id: IdOrParameter) -> Select[UUID | None]:
         .join(TournamentEntry.tournament)
         .where(
             Tournament.status.in_(ACTIVE_STATUSES),
-            _build_entered_condition(user_id),
+            build_entered_condition(user_id),
             TournamentEntry.user_id != user_id,
         )
     )
 
 
-def _find_next_match(entry: TournamentEntry) -> TournamentMatch | None:
-    statement = select_rows(
-        entry.tournament, build_entry_condition(entry.id), TournamentMatch.state.in_(OPEN_STATES)
+def _list_podium(tournament: Tournament) -> list[TournamentEntry]:
+    if tournament.status is not TournamentStatus.FINISHED:
+        return []
+    podium = [
+        entry for entry in tournament.entries if 0 < (entry.final_place or 0) <= PODIUM_PLACE_COUNT
+    ]
+    return sorted(podium, key=lambda entry: entry.final_place or 0)
+
+
+def _find_next_match(tournament: Tournament, entry: TournamentEntry) -> DisplayRow | None:
+    rows = db.session.scalars(_select_next_match(), {"entry_id": entry.id})
+    return next(iter(attach_sides(rows, [tournament])), None)
+
+
+@cache
+def _select_tournament() -> Select[Tournament]:
+    return (
+        select(Tournament)
+        .where(Tournament.id == bindparam("tournament_id"))
+        .options(*build_summary_options(), joinedload(Tournament.prizes))
     )
-    return db.session.scalar(statement.order_by(None).order_by(*NEXT_MATCH_ORDER).limit(1))
 
 
-def _build_entered_condition(user_id: IdOrParameter) -> ColumnElement[bool]:
-    own_entries = select(TournamentEntry.tournament_id).where(TournamentEntry.user_id == user_id)
-    return Tournament.id.in_(own_entries.correlate(None))
+@cache
+def _select_tournaments_with_clubs() -> Select[Tournament]:
+    is_requested = build_id_condition(Tournament.id, "tournament_ids")
+    return select(Tournament).where(is_requested).options(joinedload(Tournament.club))
 
 
-def _select_listed(viewer: User) -> Select[Tournament]:
-    return select(Tournament).options(
-        with_expression(Tournament.is_entered, _build_entered_condition(viewer.id)),
-        joinedload(Tournament.city),
-        joinedload(Tournament.club),
-        joinedload(Tournament.organizer),
-        selectinload(Tournament.champion),
+@cache
+def _select_own_entry() -> Select[TournamentEntry]:
+    is_own = TournamentEntry.user_id == bindparam("user_id")
+    return select(TournamentEntry).where(IS_TOURNAMENT_ENTRY, is_own)
+
+
+@cache
+def _select_checked_in_count() -> Select[int]:
+    return select(func.count()).where(IS_TOURNAMENT_ENTRY, TournamentEntry.is_checked_in)
+
+
+@cache
+def _select_next_match() -> Select[DisplayRow]:
+    return select_display_rows().where(HAS_ENTRY, IS_OPEN).order_by(*NEXT_MATCH_ORDER).limit(1)
+
+
+@cache
+def _select_playable_rows() -> Select[DisplayRow]:
+    return (
+        select_display_rows()
+        .join(TournamentEntry, build_entry_condition(TournamentEntry.id))
+        .join(TournamentEntry.tournament)
+        .where(
+            TournamentEntry.user_id == bindparam("user_id"),
+            Tournament.status == TournamentStatus.LIVE,
+            IS_PLAYABLE,
+        )
+        .order_by(*NEXT_MATCH_ORDER)
+        .limit(bindparam("limit"))
     )

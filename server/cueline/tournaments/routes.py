@@ -5,11 +5,10 @@ from cueline.accounts.authentication import get_current_user
 from cueline.accounts.blocks import is_pair_blocked
 from cueline.accounts.users import get_visible_user
 from cueline.core.blueprint import Blueprint
-from cueline.core.database import get_row
 from cueline.core.errors import NOT_FOUND, RefusalError
 from cueline.core.pagination import Page, PageQuerySchema, build_page_schema
 from cueline.core.transaction import open_transaction
-from cueline.tournaments import placings, queries, schemas, service
+from cueline.tournaments import listing, placings, queries, schemas, service
 from cueline.tournaments.access import lock_own_tournament
 from cueline.tournaments.models import Tournament, TournamentEntry
 from cueline.tournaments.queries import PlayableMatch, TournamentDetail, load_tournament_detail
@@ -24,7 +23,7 @@ TournamentPageSchema = build_page_schema(schemas.TournamentListItemSchema)
 @blueprint.response(200, TournamentPageSchema)
 def list_tournaments(**filters: Any) -> Page[Tournament]:
     """List the tournaments of the caller's city and region."""
-    return queries.fetch_local_tournaments(get_current_user(), **filters)
+    return listing.fetch_local_tournaments(get_current_user(), **filters)
 
 
 @blueprint.get("/tournaments/organized")
@@ -32,7 +31,7 @@ def list_tournaments(**filters: Any) -> Page[Tournament]:
 @blueprint.response(200, TournamentPageSchema)
 def list_organized_tournaments(cursor: str | None, limit: int) -> Page[Tournament]:
     """List the tournaments that the caller organizes, unfinished ones first."""
-    return queries.fetch_organized_tournaments(get_current_user(), cursor, limit)
+    return listing.fetch_organized_tournaments(get_current_user(), cursor, limit)
 
 
 @blueprint.get("/clubs/<uuid:club_id>/tournaments")
@@ -40,7 +39,7 @@ def list_organized_tournaments(cursor: str | None, limit: int) -> Page[Tournamen
 @blueprint.response(200, TournamentPageSchema)
 def list_club_tournaments(club_id: UUID, cursor: str | None, limit: int) -> Page[Tournament]:
     """List the upcoming and live tournaments at a club."""
-    return queries.fetch_club_tournaments(get_current_user(), club_id, cursor, limit)
+    return listing.fetch_club_tournaments(get_current_user(), club_id, cursor, limit)
 
 
 @blueprint.get("/players/<uuid:player_id>/tournaments")
@@ -51,7 +50,7 @@ def list_past_tournaments(player_id: UUID, cursor: str | None, limit: int) -> Pa
     player = get_visible_user(player_id)
     if is_pair_blocked(get_current_user().id, player.id):
         raise RefusalError(NOT_FOUND)
-    return queries.fetch_past_entries(player.id, cursor, limit)
+    return listing.fetch_past_entries(player.id, cursor, limit)
 
 
 @blueprint.get("/tournament-matches/playable")
@@ -76,7 +75,7 @@ def create_tournament(**settings: Any) -> TournamentDetail:
 @blueprint.response(200, schemas.TournamentSchema)
 def get_tournament(tournament_id: UUID) -> TournamentDetail:
     """Return a tournament with its prizes and podium, and the caller's entry and next match."""
-    return load_tournament_detail(get_row(Tournament, tournament_id), get_current_user())
+    return load_tournament_detail(queries.load_tournament(tournament_id), get_current_user())
 
 
 @blueprint.put("/tournaments/<uuid:tournament_id>")

@@ -1,16 +1,38 @@
-"""Translation between stored bracket rows and the pure engine."""
+"""Conditions on the rows of a bracket, and their loading as ORM objects."""
 
-from collections.abc import Iterable, Mapping, Sequence
+from collections.abc import Collection
+from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, or_, select
-from sqlalchemy.orm import Mapped
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Integer,
+    Select,
+    SQLColumnExpression,
+    Uuid,
+    any_,
+    bindparam,
+    or_,
+    select,
+)
+from sqlalchemy.orm import joinedload
 
 from cueline.core.database import db
-from cueline.rules.brackets.resolution import Outcome, ResolvedMatch, Side, Vacancy
-from cueline.tournaments.bracket_models import DECIDED_STATES, TournamentMatch
+from cueline.tournaments.bracket_models import DECIDED_STATES, OPEN_STATES, TournamentMatch
 from cueline.tournaments.models import Tournament
+
+
+def build_entry_condition(entry_id: SQLColumnExpression[UUID]) -> ColumnElement[bool]:
+    return or_(TournamentMatch.entry_a_id == entry_id, TournamentMatch.entry_b_id == entry_id)
+
+
+IS_TOURNAMENT_ROW = TournamentMatch.tournament_id == bindparam("tournament_id")
+HAS_NUMBER = TournamentMatch.number == any_(bindparam("numbers", type_=ARRAY(Integer)))
+HAS_ENTRY = build_entry_condition(bindparam("entry_id", type_=Uuid))
+IS_OPEN = TournamentMatch.state.in_(OPEN_STATES)
+IS_DECIDED = TournamentMatch.state.in_(DECIDED_STATES)
 
 
 def select_rows(
@@ -23,16 +45,25 @@ def select_rows(
     )
 
 
+def select_in_play_order(*columns: Any) -> Select[*tuple[Any, ...]]:
+    """Select from the rows of the bound `tournament_id`."""
+    return select(*columns).where(IS_TOURNAMENT_ROW).order_by(TournamentMatch.number)
+
+
 def load_rows(tournament: Tournament, *conditions: ColumnElement[bool]) -> list[TournamentMatch]:
     return list(db.session.scalars(select_rows(tournament, *conditions)))
 
 
-def build_entry_condition(entry_id: UUID | Mapped[UUID]) -> ColumnElement[bool]:
-    return or_(TournamentMatch.entry_a_id == entry_id, TournamentMatch.entry_b_id == entry_id)
+def load_rows_with_entries(
+    tournament: Tournament, *conditions: ColumnElement[bool]
+) -> list[TournamentMatch]:
+    options = joinedload(TournamentMatch.entry_a), joinedload(TournamentMatch.entry_b)
+    return list(db.session.scalars(select_rows(tournament, *conditions).options(*options)))
 
 
-def get_withdrawn_seeds(tournament: Tournament) -> set[int]:
-    return {entry.seed for entry in tournament.entries if entry.is_withdrawn}
+def load_rows_by_number(tournament: Tournament, numbers: Collection[int]) -> list[TournamentMatch]:
+    parameters = {"tournament_id": tournament.id, "numbers": list(numbers)}
+    return list(db.session.scalars(_select_rows_by_number(), parameters))
 
 
 def get_seeds(row: TournamentMatch) -> tuple[int, int]:
@@ -41,49 +72,6 @@ def get_seeds(row: TournamentMatch) -> tuple[int, int]:
     return entry_a.seed, entry_b.seed
 
 
-def load_outcomes(tournament: Tournament, *conditions: ColumnElement[bool]) -> dict[int, Outcome]:
-    """Return the stored outcomes by match number, without loading the rows as objects."""
-    seeds: dict[UUID | None, int] = {entry.id: entry.seed for entry in tournament.entries}
-    records = db.session.execute(
-        select_rows(
-            tournament, TournamentMatch.state.in_(DECIDED_STATES), *conditions
-        ).with_only_columns(
-            TournamentMatch.number,
-            TournamentMatch.entry_a_id,
-            TournamentMatch.entry_b_id,
-            TournamentMatch.winner_entry_id,
-            TournamentMatch.frames_a,
-            TournamentMatch.frames_b,
-        )
-    )
-    return {
-        number: Outcome(
-            seeds[entry_a_id],
-            seeds[entry_b_id],
-            seeds.get(winner_entry_id),
-            None if frames_a is None or frames_b is None else (frames_a, frames_b),
-        )
-        for number, entry_a_id, entry_b_id, winner_entry_id, frames_a, frames_b in records
-    }
-
-
-def build_row_values(
-    tournament: Tournament, matches: Iterable[ResolvedMatch]
-) -> Sequence[Mapping[str, Any]]:
-    """Return for each of `matches` the values of the columns that the engine decides."""
-    entry_ids: dict[Side, UUID] = {entry.seed: entry.id for entry in tournament.entries}
-
-    def build_values(match: ResolvedMatch) -> dict[str, Any]:
-        frames_a, frames_b = (match.outcome and match.outcome.frames) or (None, None)
-        return {
-            "state": match.state,
-            "entry_a_id": entry_ids.get(match.side_a),
-            "entry_b_id": entry_ids.get(match.side_b),
-            "is_bye_a": match.side_a is Vacancy.BYE,
-            "is_bye_b": match.side_b is Vacancy.BYE,
-            "winner_entry_id": entry_ids.get(match.winner),
-            "frames_a": frames_a,
-            "frames_b": frames_b,
-        }
-
-    return [build_values(match) for match in matches]
+@cache
+def _select_rows_by_number() -> Select[*tuple[Any, ...]]:
+    return select_in_play_order(TournamentMatch).where(HAS_NUMBER)

@@ -18,7 +18,7 @@ from cueline.tournaments.draw import discard_draft, generate_draft, refresh_seed
 from cueline.tournaments.models import ACTIVE_STATUSES, Tournament, TournamentStatus
 from cueline.tournaments.placings import assign_final_places
 from cueline.tournaments.rows import load_rows
-from cueline.tournaments.schedule import IS_REPORTED, IS_UNDER_WAY
+from cueline.tournaments.schedule import IS_STARTED
 from cueline.tournaments.tables import fill_tables_and_publish
 
 DRAW_SETTINGS = {"format", "game_type"}
@@ -96,7 +96,7 @@ def cancel_tournament(transaction: Transaction, tournament: Tournament) -> None:
     require_status(tournament, *ACTIVE_STATUSES)
     if tournament.is_draft:
         discard_draft(tournament)
-    interrupted_rows = load_rows(tournament, IS_UNDER_WAY | IS_REPORTED)
+    interrupted_rows = load_rows(tournament, IS_STARTED)
     for row in interrupted_rows:
         row.detach_match()
         row.clear_table_and_score()

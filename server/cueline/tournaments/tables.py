@@ -4,8 +4,6 @@ from collections.abc import Sequence
 from datetime import datetime
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement
-
 from cueline.accounts.models import User
 from cueline.core.errors import RefusalError
 from cueline.core.transaction import Transaction
@@ -18,8 +16,8 @@ from cueline.tournaments.changes import (
     publish_tournament_change,
 )
 from cueline.tournaments.models import ACTIVE_STATUSES, Tournament, TournamentStatus
-from cueline.tournaments.rows import load_rows
-from cueline.tournaments.schedule import IS_UNDER_WAY, build_tables, list_next_rows
+from cueline.tournaments.rows import load_rows, load_rows_with_entries
+from cueline.tournaments.schedule import list_next_numbers, list_started_rows, propose_tables
 
 
 def configure_tables(
@@ -43,7 +41,7 @@ def assign_table(transaction: Transaction, row: TournamentMatch, table_number: i
         raise RefusalError(errors.UNKNOWN_TABLE, table_number=table_number)
     if row.table_number == table_number:
         return
-    for other_row in load_rows(
+    for other_row in load_rows_with_entries(
         tournament, TournamentMatch.table_number.is_not(None), TournamentMatch.id != row.id
     ):
         if other_row.table_number == table_number:
@@ -58,7 +56,7 @@ def release_table(transaction: Transaction, row: TournamentMatch) -> None:
     """Take `row` off its table and discard its running score."""
     require_playable(row)
     row.clear_table_and_score()
-    fill_tables_and_publish(transaction, row.tournament, [row], TournamentMatch.id != row.id)
+    fill_tables_and_publish(transaction, row.tournament, [row], excluded_number=row.number)
 
 
 def assign_proposed_tables(transaction: Transaction, tournament: Tournament) -> None:
@@ -70,12 +68,12 @@ def fill_tables_and_publish(
     transaction: Transaction,
     tournament: Tournament,
     changed_rows: Sequence[TournamentMatch],
-    *candidate_conditions: ColumnElement[bool],
+    excluded_number: int | None = None,
 ) -> None:
     """End a change of the bracket: fill free tables if that is automatic, and emit one update."""
     called_rows = []
     if tournament.auto_assign_tables and tournament.status is TournamentStatus.LIVE:
-        called_rows = _call_proposed_rows(transaction, tournament, *candidate_conditions)
+        called_rows = _call_proposed_rows(transaction, tournament, excluded_number)
     publish_row_changes(transaction, tournament, [*changed_rows, *called_rows])
 
 
@@ -119,18 +117,17 @@ def set_running_score(
 
 
 def _call_proposed_rows(
-    transaction: Transaction, tournament: Tournament, *candidate_conditions: ColumnElement[bool]
+    transaction: Transaction, tournament: Tournament, excluded_number: int | None = None
 ) -> list[TournamentMatch]:
-    playing_rows = load_rows(tournament, IS_UNDER_WAY)
-    next_rows = list_next_rows(
-        tournament, playing_rows, *candidate_conditions, limit=tournament.table_count
-    )
-    called_rows = []
-    for table in build_tables(tournament, playing_rows, next_rows):
-        if table.proposed_match is not None:
-            _call_to_table(transaction, table.proposed_match, table.number)
-            called_rows.append(table.proposed_match)
-    return called_rows
+    started_rows = list_started_rows(tournament)
+    next_numbers = list_next_numbers(tournament, started_rows, excluded_number)
+    number_by_table = propose_tables(tournament, started_rows, next_numbers)
+    if not number_by_table:
+        return []
+    rows = load_rows_with_entries(tournament, TournamentMatch.number.in_(number_by_table.values()))
+    for table_number, row in zip(number_by_table, rows, strict=True):
+        _call_to_table(transaction, row, table_number)
+    return rows
 
 
 def _call_to_table(transaction: Transaction, row: TournamentMatch, table_number: int) -> None:

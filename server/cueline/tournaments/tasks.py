@@ -8,7 +8,7 @@ from cueline.core.transaction import Transaction
 from cueline.tournaments.access import lock_tournament
 from cueline.tournaments.bracket_models import TournamentMatch
 from cueline.tournaments.models import Tournament, TournamentStatus
-from cueline.tournaments.schedule import IS_PLAYABLE, IS_UNDER_WAY, build_due_condition
+from cueline.tournaments.schedule import HAS_TABLE_OR_SCORE, IS_PLAYABLE, get_due_time
 from cueline.tournaments.tables import fill_tables_and_publish
 
 
@@ -18,8 +18,8 @@ def call_scheduled_matches() -> None:
     due_rows = select(TournamentMatch).where(
         TournamentMatch.tournament_id == Tournament.id,
         IS_PLAYABLE,
-        ~IS_UNDER_WAY,
-        build_due_condition(),
+        ~HAS_TABLE_OR_SCORE,
+        TournamentMatch.scheduled_at <= get_due_time(),
     )
     tournament_ids = select(Tournament.id).where(
         Tournament.status == TournamentStatus.LIVE, Tournament.auto_assign_tables, due_rows.exists()

@@ -8,6 +8,7 @@ from uuid import uuid4
 
 from cueline.accounts.models import User
 from cueline.core.clock import get_current_time
+from cueline.core.database import get_row
 from cueline.core.transaction import Transaction
 from cueline.league_management.service import close_season
 from cueline.leagues.entries import assign_entrant
@@ -137,7 +138,7 @@ class LeagueSeeder:
             first, *others = sorted(build_table(season).rows, key=lambda row: row.user.display_name)
             rows = [first, *others[round_index:], *others[:round_index]]
             for row, other_row in zip(rows[: len(rows) // 2], reversed(rows), strict=False):
-                players = [row.user, other_row.user]
+                players = [get_row(User, row.user.id), get_row(User, other_row.user.id)]
                 if self.random.random() > calculate_expected_score(row.rating, other_row.rating):
                     players.reverse()
                 if mira in players:
@@ -153,7 +154,7 @@ class LeagueSeeder:
         """Report a result in Mira's division that the organizer may approve."""
         season = self.list_current_seasons()[MIRA_DIVISION - 1]
         excluded_users = (self.group.organizer, self.context.users["mira"])
-        players = [user for user in build_table(season).users if user not in excluded_users]
+        players = [user for user in build_table(season).load_users() if user not in excluded_users]
         report_league_win(transaction, season, players[1], players[-1], 3)
 
 

@@ -80,7 +80,7 @@ def close_season(season):
 
 
 def list_entrants(season):
-    return build_table(season).users
+    return build_table(season).load_users()
 
 
 def get_points(season, player):

@@ -8,6 +8,7 @@ from cueline.rules.game_types import GameType
 from cueline.tournaments import draw, entries, service, tables
 from cueline.tournaments.access import lock_tournament
 from cueline.tournaments.bracket_models import TournamentMatch
+from cueline.tournaments.display_rows import load_display_row
 from cueline.tournaments.models import TournamentScope
 from cueline.tournaments.rows import load_rows
 from cueline.tournaments.schedule import IS_PLAYABLE
@@ -62,6 +63,10 @@ def build_guest_names(guest_count):
 def get_match_row(tournament, number):
     (row,) = load_rows(tournament, TournamentMatch.number == number)
     return row
+
+
+def get_match_status(tournament, number):
+    return load_display_row(get_match_row(tournament, number)).status
 
 
 def get_match_path(tournament, number):

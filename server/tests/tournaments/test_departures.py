@@ -12,7 +12,7 @@ from tests.tournaments.factories import (
     create_live_tournament,
     create_tournament,
     get_match_path,
-    get_match_row,
+    get_match_status,
     list_seeds,
     play_remaining_matches,
     record_result,
@@ -29,7 +29,7 @@ def withdraw_seed(client, tournament, seed):
 
 
 def list_walkovers(tournament):
-    return [row for row in load_rows(tournament) if row.status == "walkover"]
+    return [row for row in load_rows(tournament) if row.state == "walkover"]
 
 
 def test_withdrawal_after_a_win_forfeits_both_brackets_without_ratings(client, organizer):
@@ -69,7 +69,7 @@ def test_reinstated_player_can_play_a_reopened_match(client, organizer, single):
     client.post(f"{get_entry_path(single, 4)}/reinstate", user=organizer)
     client.post(f"{get_match_path(single, 1)}/reopen", user=organizer)
 
-    assert get_match_row(single, 1).status == "ready"
+    assert get_match_status(single, 1) == "ready"
 
 
 def test_departing_user_leaves_upcoming_and_live_tournaments(organizer, players, single):

@@ -7,6 +7,7 @@ from tests.tournaments.factories import (
     create_finished_tournament,
     get_match_path,
     get_match_row,
+    get_match_status,
     play_remaining_matches,
 )
 
@@ -74,7 +75,7 @@ def test_void_in_a_finished_bracket_only_marks_the_match(organizer, players):
 
     void_matches(get_match_row(tournament, 1).match)
 
-    assert [get_match_row(tournament, n).status for n in (1, 3)] == ["voided", "finished"]
+    assert [get_match_status(tournament, n) for n in (1, 3)] == ["voided", "finished"]
     assert has_title(players[0])
 
 

@@ -17,6 +17,7 @@ from tests.tournaments.factories import (
     create_live_tournament,
     get_match_path,
     get_match_row,
+    get_match_status,
     list_seeds,
     play_remaining_matches,
     record_result,
@@ -39,7 +40,8 @@ def test_pending_report_shows_its_score_and_advances_nobody(client, single, play
     post_report(client, single, 1, players[3], players[0])
 
     row = get_match_row(single, 1)
-    assert (row.status, row.provisional_frames_a, row.provisional_frames_b) == ("reported", 3, 5)
+    assert get_match_status(single, 1) == "reported"
+    assert (row.provisional_frames_a, row.provisional_frames_b) == (3, 5)
     assert list_seeds(single, 3) == []
 
 
@@ -103,7 +105,7 @@ def test_withdrawn_report_reopens_the_match(client, single, players):
 
     client.post(f"/matches/{match.id}/withdraw", user=players[3])
 
-    assert get_match_row(single, 1).status == "ready"
+    assert get_match_status(single, 1) == "ready"
 
 
 def test_late_report_points_to_the_organizers_entry(client, single, players):
@@ -163,7 +165,7 @@ def test_void_reopens_the_match_and_resets_its_dependents(single):
 
     void_matches(get_match_row(single, 1).match)
 
-    assert [get_match_row(single, n).status for n in (1, 2, 3)] == ["ready", "finished", "waiting"]
+    assert [get_match_status(single, n) for n in (1, 2, 3)] == ["ready", "finished", "waiting"]
 
 
 def test_void_of_a_match_and_its_dependent_together(single):
@@ -171,7 +173,7 @@ def test_void_of_a_match_and_its_dependent_together(single):
 
     void_matches(get_match_row(single, 1).match, get_match_row(single, 3).match)
 
-    assert [get_match_row(single, n).status for n in (1, 2, 3)] == ["ready", "finished", "waiting"]
+    assert [get_match_status(single, n) for n in (1, 2, 3)] == ["ready", "finished", "waiting"]
 
 
 def test_restore_advances_the_winner_again(single):

@@ -13,6 +13,7 @@ from tests.tournaments.factories import (
     create_tournament,
     get_match_path,
     get_match_row,
+    get_match_status,
     list_push_titles,
     list_seeds,
     play_remaining_matches,
@@ -114,7 +115,7 @@ def test_same_winner_correction_changes_only_the_frames(client, single):
     row = put_result(client, single, 1, 5, 0)
 
     assert row["framesB"] == get_match_row(single, 1).match.frames_b == 0
-    assert get_match_row(single, 3).status == "finished"
+    assert get_match_status(single, 3) == "finished"
 
 
 def test_played_result_replaces_a_walkover_of_the_same_winner(client, single):
@@ -123,7 +124,7 @@ def test_played_result_replaces_a_walkover_of_the_same_winner(client, single):
 
     row = put_result(client, single, 1, 5, 2)
 
-    assert row["status"] == get_match_row(single, 3).status == "finished"
+    assert row["status"] == get_match_status(single, 3) == "finished"
 
 
 def test_walkover_in_place_of_a_result_voids_the_match(client, single, players):
@@ -176,7 +177,7 @@ def test_agreed_correction_resets_only_dependent_matches(client, single):
 
     correct_winner(client, single, 1)
 
-    assert [get_match_row(single, number).status for number in (2, 3)] == ["finished", "ready"]
+    assert [get_match_status(single, number) for number in (2, 3)] == ["finished", "ready"]
 
 
 def test_reset_match_stays_rated_outside_the_bracket(client, single):

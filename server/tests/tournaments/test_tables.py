@@ -11,7 +11,7 @@ from tests.tournaments.factories import (
     configure_tables,
     create_live_tournament,
     get_match_path,
-    get_match_row,
+    get_match_status,
     list_push_titles,
     list_seeds,
     record_result,
@@ -180,7 +180,7 @@ def test_match_time_is_announced_in_the_citys_time_zone(client, services, organi
 def test_running_score_never_advances_anyone(client, single, players):
     put_running_score(client, single, players[0], 5, 0)
 
-    assert (get_match_row(single, 1).status, list_seeds(single, 3)) == ("playing", [])
+    assert (get_match_status(single, 1), list_seeds(single, 3)) == ("playing", [])
 
 
 def test_running_score_of_another_entrant_is_refused(client, single, players):
@@ -198,4 +198,4 @@ def test_running_score_can_be_cleared(client, single, players):
 
     client.delete(f"{get_match_path(single, 1)}/running-score", user=players[3])
 
-    assert get_match_row(single, 1).status == "ready"
+    assert get_match_status(single, 1) == "ready"
