@@ -1,5 +1,5 @@
 import {FlashList} from '@shopify/flash-list';
-import type {ReactNode} from 'react';
+import {useLayoutEffect, useRef, type ReactNode} from 'react';
 import {ActivityIndicator, View} from 'react-native';
 
 import {translateMessage} from '@/i18n';
@@ -15,6 +15,7 @@ import {useRefreshControl} from '../Screen/useRefreshControl';
 import {ListSkeleton} from '../Skeleton';
 import {SyncLabel} from '../SyncLabel';
 import {GroupedCell} from './GroupedCell';
+import {ItemCountContext, ListCell} from './ListCell';
 import {useStyles} from './styles';
 
 interface PagedQueryStatus extends QueryStatus {
@@ -56,6 +57,11 @@ export function PagedList<Item>({
   const refreshControl = useRefreshControl(query.refetch);
   const visibleItems = isRefused(query) ? undefined : items;
   const isStale = useIsStale(query) && visibleItems !== undefined;
+  const itemCount = useRef(0);
+
+  useLayoutEffect(() => {
+    itemCount.current = visibleItems?.length ?? 0;
+  });
 
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetching) {
@@ -76,45 +82,48 @@ export function PagedList<Item>({
 
   return (
     <View style={styles.container}>
-      <FlashList
-        tabIndex={0}
-        data={visibleItems ?? []}
-        keyExtractor={getKey}
-        renderItem={renderCell}
-        refreshControl={refreshControl}
-        onEndReached={loadNextPage}
-        onEndReachedThreshold={1}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
-        contentContainerStyle={styles.content}
-        ListHeaderComponent={
-          <View style={(isStale || Boolean(header)) && styles.header}>
-            {isStale && <SyncLabel syncedAt={query.fulfilledTimeStamp} />}
-            {header}
-          </View>
-        }
-        ListEmptyComponent={
-          <View style={styles.empty}>
-            {visibleItems ? (
-              empty
-            ) : (
-              <QueryFallback query={query} skeleton={skeleton} />
-            )}
-          </View>
-        }
-        ListFooterComponent={
-          <View style={styles.footer}>
-            {query.isFetchingNextPage && (
-              <ActivityIndicator
-                aria-label={translateMessage('common.loading')}
-                color={colors.link}
-              />
-            )}
-            {footer}
-          </View>
-        }
-      />
+      <ItemCountContext value={itemCount}>
+        <FlashList
+          tabIndex={0}
+          data={visibleItems ?? []}
+          keyExtractor={getKey}
+          renderItem={renderCell}
+          CellRendererComponent={ListCell}
+          refreshControl={refreshControl}
+          onEndReached={loadNextPage}
+          onEndReachedThreshold={1}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={SCROLL_ANCHORING}
+          contentContainerStyle={styles.content}
+          ListHeaderComponent={
+            <View style={(isStale || Boolean(header)) && styles.header}>
+              {isStale && <SyncLabel syncedAt={query.fulfilledTimeStamp} />}
+              {header}
+            </View>
+          }
+          ListEmptyComponent={
+            <View style={styles.empty}>
+              {visibleItems ? (
+                empty
+              ) : (
+                <QueryFallback query={query} skeleton={skeleton} />
+              )}
+            </View>
+          }
+          ListFooterComponent={
+            <View style={styles.footer}>
+              {query.isFetchingNextPage && (
+                <ActivityIndicator
+                  aria-label={translateMessage('common.loading')}
+                  color={colors.link}
+                />
+              )}
+              {footer}
+            </View>
+          }
+        />
+      </ItemCountContext>
     </View>
   );
 }

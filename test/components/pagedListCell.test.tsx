@@ -1,0 +1,39 @@
+import {screen} from '@testing-library/react-native';
+
+import {PagedList} from '@/components/PagedList';
+import {Text} from '@/components/Text';
+
+import {renderComponent} from './renderComponent';
+
+const query = {isError: false, isFetching: false, refetch: jest.fn()};
+
+function buildList(names: string[]) {
+  return (
+    <PagedList
+      query={query}
+      items={names}
+      getKey={name => name}
+      renderItem={name => <Text>{name}</Text>}
+      empty={null}
+    />
+  );
+}
+
+function getCellLayoutHandler(text: string) {
+  let element = screen.getByText(text);
+  while (!element.props.onLayout) {
+    element = element.parent;
+  }
+  return element.props.onLayout;
+}
+
+test('a layout event of a removed row does not throw', () => {
+  renderComponent(buildList(['Ann', 'Ben']));
+  const handleLayout = getCellLayoutHandler('Ben');
+
+  screen.rerender(buildList(['Ann']));
+
+  expect(() =>
+    handleLayout({nativeEvent: {layout: {width: 390, height: 60}}}),
+  ).not.toThrow();
+});
