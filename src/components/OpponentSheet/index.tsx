@@ -31,6 +31,7 @@ export function OpponentSheet({
   const styles = useStyles();
   const {knownPlayers, otherPlayers, isSearching} = picker;
   const isEmpty = knownPlayers.length + otherPlayers.length === 0;
+  const emptyKey = picker.searchText.trim() === '' ? 'noPlayers' : 'noResults';
 
   function renderSection(title: string, players: PlayerCard[]) {
     return (
@@ -87,8 +88,13 @@ export function OpponentSheet({
           <EmptyState
             isCompact
             illustration="search"
-            title={translateMessage('matches.picker.noResults')}
-            message={translateMessage('matches.picker.noResultsMessage')}
+            title={translateMessage(`matches.picker.${emptyKey}`)}
+            message={translateMessage(`matches.picker.${emptyKey}Message`)}
+            action={{
+              label: translateMessage('players.profile.share'),
+              icon: 'share-variant',
+              onPress: picker.shareOwnProfile,
+            }}
           />
         )}
         {picker.isTruncated && (

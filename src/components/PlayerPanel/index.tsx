@@ -55,6 +55,7 @@ export function PlayerPanel({
 }: PlayerPanelProps) {
   const styles = useStyles();
   const isChangeable = player !== null && onPressPlayer !== undefined;
+  const scorerName = player ? name : translateMessage('common.unchosenPlayer');
   const identity = (
     <>
       <Avatar player={player} size={44} />
@@ -104,13 +105,13 @@ export function PlayerPanel({
         <View style={styles.scoreButtons}>
           <ScoreButton
             icon="minus"
-            label={translateMessage('common.removeFrame', {name})}
+            label={translateMessage('common.removeFrame', {name: scorerName})}
             isDisabled={score <= 0}
             onPress={() => onScoreChange(score - 1)}
           />
           <ScoreButton
             icon="plus"
-            label={translateMessage('common.addFrame', {name})}
+            label={translateMessage('common.addFrame', {name: scorerName})}
             isDisabled={score >= maximumScore}
             onPress={() => onScoreChange(score + 1)}
           />

@@ -10,6 +10,8 @@ import {
   useSearchPlayersQuery,
 } from '../api';
 import {useIsOffline} from '../connectivity/useIsOffline';
+import {useShareProfile} from '../players/useShareProfile';
+import {useAccount} from '../session/hooks';
 
 const MAX_SECTION_LENGTH = 15;
 
@@ -26,12 +28,16 @@ export interface OpponentPicker {
   isSearching: boolean;
   isSearchUnavailable: boolean;
   isTruncated: boolean;
+  /** For an opponent who has no account yet. */
+  shareOwnProfile(): void;
 }
 
 export function useOpponentPicker(): OpponentPicker {
   const [isOpen, setIsOpen] = useState(false);
   const [searchText, setSearchText] = useState('');
   const isOffline = useIsOffline();
+  const account = useAccount();
+  const shareProfile = useShareProfile();
   const query = useDebouncedValue(searchText.trim());
   const isTyping = query !== searchText.trim();
   const search = useSearchPlayersQuery(
@@ -61,5 +67,6 @@ export function useOpponentPicker(): OpponentPicker {
     isSearchUnavailable: isOffline || search.isError,
     isTruncated:
       Math.max(knownResults.length, otherResults.length) > MAX_SECTION_LENGTH,
+    shareOwnProfile: () => shareProfile(account),
   };
 }

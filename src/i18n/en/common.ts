@@ -24,6 +24,7 @@ export const common = {
   decrease: 'Decrease: {{label}}',
   addFrame: 'Add a frame for {{name}}',
   removeFrame: 'Remove a frame from {{name}}',
+  unchosenPlayer: 'this player',
   choosePlayer: 'Choose opponent',
   labelWithBadge: '{{label}}, {{count}} new',
   tooShort: {

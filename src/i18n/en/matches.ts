@@ -48,6 +48,9 @@ export const matches = {
     search: 'Search by name',
     known: 'Recent and followed',
     others: 'Other players',
+    noPlayers: 'Nobody to play yet',
+    noPlayersMessage:
+      'Search for a player from another city, or send your opponent your profile so that they can sign up.',
     noResults: 'No players found',
     noResultsMessage:
       'Check the spelling. Your opponent needs a Cueline account.',

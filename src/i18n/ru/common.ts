@@ -27,6 +27,7 @@ export const common: Translation<typeof source> = {
   decrease: 'Уменьшить: {{label}}',
   addFrame: 'Добавить партию: {{name}}',
   removeFrame: 'Убрать партию: {{name}}',
+  unchosenPlayer: 'этот игрок',
   choosePlayer: 'Выбрать соперника',
   labelWithBadge: '{{label}}, новых: {{count}}',
   tooShort: {

@@ -51,6 +51,9 @@ export const matches: Translation<typeof source> = {
     search: 'Поиск по имени',
     known: 'Недавние и подписки',
     others: 'Другие игроки',
+    noPlayers: 'Пока не с кем играть',
+    noPlayersMessage:
+      'Найдите игрока из другого города или отправьте сопернику свой профиль, чтобы он зарегистрировался.',
     noResults: 'Игроки не найдены',
     noResultsMessage: 'Проверьте имя. У соперника должен быть аккаунт Cueline.',
     offline:
