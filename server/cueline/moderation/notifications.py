@@ -42,6 +42,8 @@ TITLE_BY_ACTION = {
     ),
 }
 
+PROFILE_ACTIONS = (ModerationAction.REMOVE_PHOTO, ModerationAction.REMOVE_NAME)
+
 REPORT_REVIEWED = NotificationTemplate(
     NotificationCategory.ACCOUNT,
     LocalizedText(en="Your report was reviewed", ru="Ваша жалоба рассмотрена"),
@@ -67,5 +69,6 @@ def notify_player(context: ActionContext, action: ModerationAction, player: User
     template = NotificationTemplate(
         NotificationCategory.ACCOUNT, TITLE_BY_ACTION[action], REASON_BODY
     )
-    notify_user(context.transaction, player, template, "reputation", reason=context.reason)
+    path = "settings/profile" if action in PROFILE_ACTIONS else "reputation"
+    notify_user(context.transaction, player, template, path, reason=context.reason)
     publish_change(context.transaction, [player.id], "account", "reputation", "players")

@@ -166,6 +166,14 @@ def test_removed_name_is_no_longer_found(client, moderation, user, opponent):
     assert client.get("/players?query=mira", user=opponent).json["items"] == []
 
 
+def test_notification_of_a_removed_name_opens_the_profile_form(client, moderation, user):
+    moderation.apply_action(user, "remove_name")
+
+    (notification,) = client.get("/notifications", user=user).json["items"]
+
+    assert notification["link"] == "cueline://settings/profile"
+
+
 def test_moderator_cannot_act_on_their_own_account(moderation, moderator):
     assert moderation.apply_action(moderator, "warn").json["error"] == "own_case"
 

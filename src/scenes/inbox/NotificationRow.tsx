@@ -23,7 +23,7 @@ const CATEGORY_ICONS: Record<NotificationCategory, IconName> = {
 interface NotificationRowProps {
   notification: Notification;
   isNew: boolean;
-  onPress: () => void;
+  onPress?: () => void;
 }
 
 export function NotificationRow({
@@ -36,7 +36,10 @@ export function NotificationRow({
   const icon = CATEGORY_ICONS[category];
   const age = formatRelativeTime(Math.min(Date.parse(createdAt), Date.now()));
   return (
-    <Touchable onPress={onPress} style={[styles.row, isNew && styles.newRow]}>
+    <Touchable
+      disabled={!onPress}
+      onPress={onPress}
+      style={[styles.row, isNew && styles.newRow]}>
       {actor ? (
         <View>
           <Avatar player={actor} size={42} />

@@ -4,9 +4,12 @@ import {PagedList} from '@/components/PagedList';
 import {Screen} from '@/components/Screen';
 import {translateMessage} from '@/i18n';
 import type {SceneProps} from '@/navigation/types';
+import {buildDeepLink} from '@/utils/deepLinks';
 
 import {NotificationRow} from './NotificationRow';
 import {useInboxViewModel} from './useInboxViewModel';
+
+const INBOX_LINK = buildDeepLink('inbox');
 
 export function InboxScene(props: SceneProps<'Inbox'>) {
   const viewModel = useInboxViewModel(props);
@@ -45,7 +48,11 @@ export function InboxScene(props: SceneProps<'Inbox'>) {
           <NotificationRow
             notification={notification}
             isNew={viewModel.isNew(notification)}
-            onPress={() => viewModel.openLink(notification.link)}
+            onPress={
+              notification.link === INBOX_LINK
+                ? undefined
+                : () => viewModel.openLink(notification.link)
+            }
           />
         )}
       />
