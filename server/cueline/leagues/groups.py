@@ -112,7 +112,9 @@ def cancel_group(transaction: Transaction, group: LeagueGroup) -> None:
     tables = build_tables(list_unclosed_seasons([group.id]))
     for table in tables:
         close_final_season(transaction, table)
-        notify_about_season(transaction, table.load_users(), GROUP_CANCELLED, table.season)
+    for table in tables:
+        final_season = get_current_season(table.season.league)
+        notify_about_season(transaction, table.load_users(), GROUP_CANCELLED, final_season)
     publish_group_change(
         transaction, group, [user_id for table in tables for user_id in table.user_ids]
     )

@@ -39,7 +39,7 @@ def find_season(league: League, number: int) -> Season | None:
 
 
 def get_current_season(league: League) -> Season:
-    """Return the division's earliest unclosed season, or its last one if all are closed."""
+    """Return the division's earliest unclosed season, or else the last one that it played."""
     season = db.session.scalar(_select_current_season(), {"league_id": league.id})
     if season is None:
         # The division was removed before it played a season.
@@ -99,7 +99,7 @@ def _select_current_season() -> Select[Season]:
     return (
         select(Season)
         .where(Season.league_id == bindparam("league_id"))
-        .order_by(unclosed_number.nulls_last(), Season.number.desc())
+        .order_by(unclosed_number.nulls_last(), Season.started_at.is_(None), Season.number.desc())
         .limit(1)
     )
 

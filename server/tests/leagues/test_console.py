@@ -173,6 +173,17 @@ def test_cancelled_league_freezes_its_table_and_has_no_next_season(client, group
     assert (league["season"]["status"], league["season"]["number"]) == ("closed", 1)
 
 
+def test_league_cancelled_between_seasons_opens_on_the_last_played_one(
+    client, group, season, players
+):
+    close_season(season)
+    client.post(f"/leagues/{season.league_id}/cancel", user=group.organizer)
+
+    league = client.get(f"/leagues/{season.league_id}", user=players[0]).json
+
+    assert league["season"]["number"] == 1
+
+
 def test_cancelled_league_cannot_be_joined(client, group, season, user):
     client.post(f"/leagues/{season.league_id}/cancel", user=group.organizer)
 

@@ -58,6 +58,9 @@ export const leagueConsole = {
   results: {
     title: 'Waiting for confirmation',
     approve: 'Approve',
+    needsConfirmer:
+      'Only {{name}} can confirm this one. With no answer, it confirms itself {{time}}.',
+    needsModerator: 'A moderator will decide.',
     approveTitle: 'Approve this result?',
     approveMessage:
       'Points and ratings change now, without waiting for the other player.',

@@ -66,6 +66,8 @@ export const leagues = {
     cancelled: 'This league has ended. Its tables stay here.',
     awaitingResults:
       'The last day has passed. Results confirmed by {{time}} still count.',
+    removed:
+      'The organizer removed you from this season. You can join the next one.',
     playsElsewhere: 'You play in {{season}}.',
     showOwnTable: 'Show my table',
     open: 'Challenges open when the organizer starts the season.',

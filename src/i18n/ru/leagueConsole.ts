@@ -62,6 +62,9 @@ export const leagueConsole: Translation<typeof source> = {
   results: {
     title: 'Ждут подтверждения',
     approve: 'Утвердить',
+    needsConfirmer:
+      'Подтвердить может только {{name}}. Без ответа результат подтвердится {{time}}.',
+    needsModerator: 'Решение примет модератор.',
     approveTitle: 'Утвердить результат?',
     approveMessage:
       'Очки и рейтинг изменятся сразу, без ответа второго игрока.',

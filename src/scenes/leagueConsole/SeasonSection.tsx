@@ -116,7 +116,8 @@ export function SeasonSection(props: ConsoleSectionProps) {
             <Tag
               icon="clock-outline"
               label={translateMessage('leagueConsole.autoClose', {
-                date: formatDate(season.autoClosesAt),
+                // `autoClosesAt` is a midnight: name the day that it ends.
+                date: formatDate(Date.parse(season.autoClosesAt) - 1),
               })}
             />
           )}

@@ -4,9 +4,9 @@ import {formatSeasonName} from '@/i18n/seasons';
 
 import type {LeagueSectionProps} from './useLeagueDetailViewModel';
 
-/** Says why the table has no Challenge buttons, if the reason is not evident. */
+/** Says why the table has no Join or Challenge buttons, if the reason is not evident. */
 export function SeasonNotice({league, viewModel}: LeagueSectionProps) {
-  const {group, season, ownSeason} = league;
+  const {group, season, ownSeason, joinSeason} = league;
   if (group.isCancelled) {
     return <Banner message={translateMessage('leagues.notices.cancelled')} />;
   }
@@ -25,6 +25,9 @@ export function SeasonNotice({league, viewModel}: LeagueSectionProps) {
         action={hasNextSeason ? action : undefined}
       />
     );
+  }
+  if (!ownSeason && !joinSeason) {
+    return <Banner message={translateMessage('leagues.notices.removed')} />;
   }
   if (ownSeason && ownSeason.number !== season.number) {
     return (
