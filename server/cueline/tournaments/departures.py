@@ -40,7 +40,13 @@ def reinstate_entry(transaction: Transaction, entry: TournamentEntry) -> None:
     require_status(entry.tournament, TournamentStatus.LIVE)
     if entry.user is not None and not entry.user.is_active:
         raise RefusalError(errors.ENTRANT_UNAVAILABLE)
+    if not entry.is_withdrawn:
+        return
     entry.is_withdrawn = False
+    if entry.user_id != entry.tournament.organizer_id:
+        notifications.notify_entrants(
+            transaction, entry.tournament, [entry], notifications.ENTRY_REINSTATED
+        )
     publish_tournament_change(transaction, entry.tournament, [entry.user_id])
 
 

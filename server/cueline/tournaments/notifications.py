@@ -41,6 +41,14 @@ ENTRY_WITHDRAWN = NotificationTemplate(
         ru="В оставшихся матчах турнира «{tournament}» вам засчитаны поражения.",
     ),
 )
+ENTRY_REINSTATED = NotificationTemplate(
+    NotificationCategory.TOURNAMENTS,
+    LocalizedText(en="You’re back in", ru="Вы снова в турнире"),
+    LocalizedText(
+        en="The organizer brought you back into {tournament}.",
+        ru="Организатор вернул вас в турнир «{tournament}».",
+    ),
+)
 STARTED = NotificationTemplate(
     NotificationCategory.TOURNAMENTS,
     LocalizedText(en="The draw is out", ru="Сетка готова"),

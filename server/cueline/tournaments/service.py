@@ -72,6 +72,9 @@ def start_tournament(
         generate_draft(transaction, tournament)
     tournament.status = TournamentStatus.LIVE
     tournament.started_at = get_current_time()
+    # Whole minutes, as the form sends them, so that a later edit does not count as a new time.
+    start_minute = tournament.started_at.replace(second=0, microsecond=0)
+    tournament.starts_at = min(tournament.starts_at, start_minute)
     tournament.is_check_in_open = False
     _announce_change(transaction, tournament, notifications.STARTED)
     fill_tables_and_publish(transaction, tournament, [])

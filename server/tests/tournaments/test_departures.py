@@ -13,6 +13,7 @@ from tests.tournaments.factories import (
     create_tournament,
     get_match_path,
     get_match_status,
+    list_push_titles,
     list_seeds,
     play_remaining_matches,
     record_result,
@@ -70,6 +71,14 @@ def test_reinstated_player_can_play_a_reopened_match(client, organizer, single):
     client.post(f"{get_match_path(single, 1)}/reopen", user=organizer)
 
     assert get_match_status(single, 1) == "ready"
+
+
+def test_reinstated_player_is_notified(client, services, organizer, players, single):
+    withdraw_seed(client, single, 4)
+
+    client.post(f"{get_entry_path(single, 4)}/reinstate", user=organizer)
+
+    assert list_push_titles(services, players[3])[-1] == "You’re back in"
 
 
 def test_departing_user_leaves_upcoming_and_live_tournaments(organizer, players, single):

@@ -62,6 +62,14 @@ def test_format_and_game_type_lock_at_the_start(client, organizer, single, chang
     assert response.json["error"] == "tournament_started"
 
 
+def test_early_start_moves_the_start_time(client, organizer, players):
+    tournament = create_tournament(organizer, players)
+
+    client.post(f"/tournaments/{tournament.id}/start", user=organizer, json={})
+
+    assert tournament.starts_at == tournament.started_at.replace(second=0, microsecond=0)
+
+
 def test_entrants_are_notified_of_a_new_start_time(client, services, organizer, user):
     tournament = create_tournament(organizer, [user])
 

@@ -46,7 +46,7 @@ export const tournamentConsole = {
         one: '{{count}} table is free',
         other: '{{count}} tables are free',
       },
-      detail: 'Send the next matches to {{tables}}',
+      detail: 'Send the next matches to tables {{tables}}',
       action: 'Call',
     },
     enterResult: {title: 'Match {{number}}', action: 'Result'},

@@ -33,8 +33,16 @@ function selectEntries(entries: TournamentEntry[], searchText: string) {
     );
 }
 
-function hasAbsentEntrants({checkedInCount, entrantCount}: Tournament) {
-  return checkedInCount > 0 && checkedInCount < entrantCount;
+/** Guests are checked in when they are added, so they do not show that check-in has begun. */
+function hasAbsentEntrants(
+  {isCheckInOpen}: Tournament,
+  entries: TournamentEntry[] = [],
+) {
+  const checkedInEntries = entries.filter(entry => entry.isCheckedIn);
+  return (
+    checkedInEntries.some(entry => isCheckInOpen || entry.player) &&
+    checkedInEntries.length < entries.length
+  );
 }
 
 function RegistrationHeader({viewModel}: ConsoleProps) {
@@ -126,7 +134,7 @@ export function EntrantsTab({viewModel}: ConsoleProps) {
       }
       footer={
         isRegistering &&
-        hasAbsentEntrants(tournament) && (
+        hasAbsentEntrants(tournament, entries) && (
           <Button
             requiresWriteAccess
             variant="danger"
