@@ -37,6 +37,14 @@ def test_access_token_expires_after_fifteen_minutes(client, tokens):
     assert (response.status_code, response.json["error"]) == (401, "token_expired")
 
 
+@pytest.mark.parametrize(("day_count", "expected_status"), [(89, 200), (91, 401)])
+def test_refresh_token_lasts_ninety_days(client, tokens, day_count, expected_status):
+    with time_machine.travel(get_current_time() + timedelta(days=day_count)):
+        response = refresh_tokens(client, tokens.refresh_token)
+
+    assert response.status_code == expected_status
+
+
 def test_refresh_token_is_not_an_access_token(client, tokens):
     assert client.get("/me", headers=build_headers(tokens.refresh_token)).status_code == 401
 
