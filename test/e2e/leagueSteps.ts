@@ -1,8 +1,10 @@
+import type {Page} from '@playwright/test';
 import dayjs from 'dayjs';
 
 import type {League, LeagueConsole} from '@/data/api';
 
 import type {TestUser} from '../harness';
+import {pressButton, submitSheet} from './consoleSteps';
 
 /** Creates a league whose first season has not started. */
 export function createLeague(organizer: TestUser, divisionCount = 1) {
@@ -34,4 +36,37 @@ export async function createRunningLeague(
     await organizer.api.post(`/seasons/${season.id}/start`);
   }
   return league;
+}
+
+/** Presses the button `name`, then the one of the same name in the sheet that it opens. */
+export async function pressAndConfirm(page: Page, name: string) {
+  await pressButton(page, name);
+  await submitSheet(page, name);
+}
+
+export function selectDivision(page: Page, label: string) {
+  return page.getByRole('radio', {name: label, exact: true}).click();
+}
+
+export function getRow(page: Page, position: string, player: TestUser) {
+  const name = new RegExp(`^${position}, ${player.displayName},`);
+  return page.getByRole('button', {name});
+}
+
+export function createPlayers(
+  createUser: () => Promise<TestUser>,
+  playerCount: number,
+) {
+  return Promise.all(Array.from({length: playerCount}, () => createUser()));
+}
+
+/** Fills the two sides of the organizer's result form. */
+export async function chooseEntrants(page: Page, players: TestUser[]) {
+  for (const {displayName} of players) {
+    await page
+      .getByRole('button', {name: /^Choose player/})
+      .first()
+      .click();
+    await submitSheet(page, new RegExp(displayName));
+  }
 }

@@ -1,4 +1,4 @@
-import {expect, test} from '../harness';
+import {expect, getDeviceState, test} from '../harness';
 import {createConfirmedMatch, getButton} from './matchSteps';
 
 test('following a player found by search shows their result on Home', async ({
@@ -42,4 +42,19 @@ test('a blocked player is hidden until unblocked', async ({
   expect((await blocker.api.send('GET', `/players/${player.id}`)).status).toBe(
     200,
   );
+});
+
+test('the first player of a city can share their profile from the opponent list', async ({
+  createUser,
+  openApp,
+}) => {
+  const player = await createUser();
+  const page = await openApp(player, '/record');
+
+  await page.getByRole('button', {name: 'Choose opponent'}).click();
+  await page.getByRole('button', {name: 'Share profile'}).click();
+
+  await expect
+    .poll(async () => (await getDeviceState(page)).shares)
+    .toMatchObject([{url: `cueline://players/${player.id}`}]);
 });

@@ -4,6 +4,7 @@ import type {Page} from '@playwright/test';
 import dayjs from 'dayjs';
 
 import {
+  anonymousApi,
   expect,
   goOffline,
   pickDateTime,
@@ -122,5 +123,20 @@ test('an unreachable server keeps the address and shows a toast', async ({
   await submitEmail(page, email);
 
   await expect(page.getByRole('alert')).toContainText(/try again/i);
+  await expect(page.getByRole('textbox', {name: 'E-mail'})).toHaveValue(email);
+});
+
+test('too many code requests keep the address and show a toast', async ({
+  openApp,
+}) => {
+  const email = createEmail();
+  for (let index = 0; index < 5; index++) {
+    await anonymousApi.post('/auth/code', {email});
+  }
+  const page = await openApp(null);
+
+  await submitEmail(page, email);
+
+  await expect(page.getByRole('alert')).toContainText('Too many');
   await expect(page.getByRole('textbox', {name: 'E-mail'})).toHaveValue(email);
 });

@@ -9,6 +9,11 @@ import type {TestUser} from '../harness';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
+/** Match 1 is Ann against Dee, match 2 is Ben against Cal, and match 3 is the final. */
+export const GUEST_NAMES = ['Ann', 'Ben', 'Cal', 'Dee'];
+
+export const EMPTY_FINAL = 'Match 3: Winner of 1; Winner of 2';
+
 interface TournamentOptions extends Partial<TournamentRequest> {
   /** Registered in this order. With equal ratings, that is the seed order. */
   players?: TestUser[];
