@@ -115,6 +115,23 @@ test('a match scheduled for now is suggested and then filled', async () => {
   expect(listReports()).toMatchObject([{scheduledMatchId: 'tonight'}]);
 });
 
+test('a league shared with the opponent is suggested and then filled', async () => {
+  serveList('/leagues/mine', [
+    {
+      seasonId: 'winter',
+      name: 'Ladder',
+      gameType: 'pool',
+      opponents: [{player: TOM, isInRange: true}],
+    },
+  ]);
+  await openForm();
+
+  await pressText('Yes, it was');
+  await pressText(/^Send to/);
+
+  expect(listReports()).toMatchObject([{leagueSeasonId: 'winter'}]);
+});
+
 test('a match that arrives while the form is open does not change its game type', async () => {
   serveList('/matches', [createMatch('earlier', {gameType: 'pyramid'})]);
   await openForm();

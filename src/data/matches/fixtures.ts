@@ -131,6 +131,6 @@ export function createLeagueFixtures(season: OwnLeagueSeason): Fixture[] {
     gameType: season.gameType,
     opponent: player,
     club: null,
-    isDue: false,
+    isDue: isInRange,
   }));
 }

@@ -24,8 +24,11 @@ export const recordMatch = {
     friendly: 'Counts for ratings, but not for a league or tournament',
     hint: 'Leagues, tournaments and scheduled matches that you share with your opponent appear here.',
     outOfRange: 'More than 10 positions apart: may be saved as a friendly',
-    suggestion: 'Was this your match in “{{title}}”?',
-    scheduledSuggestion: 'Was this your scheduled match ({{title}})?',
+    suggestions: {
+      tournament: 'Was this your match in “{{title}}”?',
+      scheduled: 'Was this your scheduled match ({{title}})?',
+      league: 'Was this a league match in “{{title}}”?',
+    },
     accept: 'Yes, it was',
   },
   duplicate: {

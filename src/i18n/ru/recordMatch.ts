@@ -26,8 +26,11 @@ export const recordMatch: Translation<typeof source> = {
     friendly: 'Идёт в рейтинг, но не в зачёт лиги или турнира',
     hint: 'Здесь появляются лиги, турниры и запланированные матчи, общие с соперником.',
     outOfRange: 'Разница больше 10 мест: матч может стать товарищеским',
-    suggestion: 'Это ваш матч в турнире «{{title}}»?',
-    scheduledSuggestion: 'Это запланированный матч ({{title}})?',
+    suggestions: {
+      tournament: 'Это ваш матч в турнире «{{title}}»?',
+      scheduled: 'Это запланированный матч ({{title}})?',
+      league: 'Это матч лиги «{{title}}»?',
+    },
     accept: 'Да',
   },
   duplicate: {

@@ -26,9 +26,7 @@ export function DetailsSection({viewModel}: {viewModel: RecordMatchViewModel}) {
           tone="warning"
           icon="trophy-outline"
           message={translateMessage(
-            suggestion.tournament
-              ? 'recordMatch.fixture.suggestion'
-              : 'recordMatch.fixture.scheduledSuggestion',
+            `recordMatch.fixture.suggestions.${suggestion.kind}`,
             {title: suggestion.title},
           )}
           action={{
