@@ -9,6 +9,7 @@ from cueline.accounts.status_lock import lock_user_status
 from cueline.accounts.users import get_visible_user
 from cueline.core.blueprint import Blueprint
 from cueline.core.database import get_row
+from cueline.core.event_ids import find_stored_event
 from cueline.core.pagination import Page, PageQuerySchema, build_page_schema
 from cueline.core.transaction import open_transaction
 from cueline.league_management import results, schemas, service
@@ -17,12 +18,11 @@ from cueline.leagues import groups, listing, seasons
 from cueline.leagues.changes import CONSOLE_TAG
 from cueline.leagues.details import LeagueDetail, build_league_detail, load_league
 from cueline.leagues.locks import check_organizer, lock_organized_group, lock_organized_season
-from cueline.leagues.models import Season
+from cueline.leagues.models import LeagueGroup, Season
 from cueline.leagues.schemas import LeagueSchema, LeagueSummarySchema, SeasonSchema
 from cueline.leagues.seasons import SeasonSettings
 from cueline.matches.models import Match
 from cueline.matches.schemas import MatchSchema
-from cueline.rules.game_types import GameType
 
 blueprint = Blueprint(CONSOLE_TAG, __name__)
 
@@ -38,20 +38,16 @@ def list_organized_leagues(cursor: str | None, limit: int) -> Page[listing.Group
 @blueprint.post("/leagues")
 @blueprint.body(schemas.LeagueCreationSchema)
 @blueprint.response(201, LeagueSchema)
-def create_league(
-    name: str, description: str, game_type: GameType, division_count: int, settings: SeasonSettings
-) -> LeagueDetail:
-    """Create a league in the caller's city and return its top division."""
+def create_league(group_id: UUID | None = None, **league_fields: Any) -> LeagueDetail:
+    """Create a league in the caller's city and return its top division.
+
+    `id` becomes the id of the group. Resending it returns the stored league.
+    """
     organizer = get_current_user()
     with open_transaction() as transaction:
-        group = groups.create_group(
-            transaction,
-            organizer,
-            name=name,
-            description=description,
-            game_type=game_type,
-            division_count=division_count,
-            settings=settings,
+        stored_group = find_stored_event(LeagueGroup, group_id, organizer.id)
+        group = stored_group or groups.create_group(
+            transaction, organizer, group_id=group_id, **league_fields
         )
         return build_league_detail(group.leagues[0], organizer)
 
@@ -68,13 +64,14 @@ def get_league_console(league_id: UUID) -> Console:
 @blueprint.put("/leagues/<uuid:league_id>")
 @blueprint.body(schemas.LeagueUpdateSchema)
 @blueprint.response(204)
-def update_league(league_id: UUID, name: str, description: str, division_count: int) -> None:
-    """Rename the league, and add or remove divisions at the bottom."""
+def update_league(league_id: UUID, **league_fields: Any) -> None:
+    """Rename the league, and add or remove divisions at the bottom.
+
+    `gameType` can change only until a season has started.
+    """
     with open_transaction() as transaction:
         group = lock_organized_group(league_id, get_current_user())
-        groups.update_group(
-            transaction, group, name=name, description=description, division_count=division_count
-        )
+        groups.update_group(transaction, group, **league_fields)
 
 
 @blueprint.post("/leagues/<uuid:league_id>/cancel")

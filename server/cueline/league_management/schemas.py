@@ -38,13 +38,18 @@ class SeasonUpdateSchema(SeasonSettingsSchema):
     applies_to_all_divisions = fields.Boolean(load_default=False)
 
 
-class LeagueUpdateSchema(RequestSchema):
+class LeagueFieldsSchema(RequestSchema):
     name = Text(required=True, min_length=3, max_length=50, validate=validate_name)
     description = Text(min_length=0, max_length=500, multiline=True, load_default="")
     division_count = BoundedInteger(1, MAX_DIVISION_COUNT, required=True)
 
 
-class LeagueCreationSchema(LeagueUpdateSchema, SeasonSettingsSchema):
+class LeagueUpdateSchema(LeagueFieldsSchema):
+    game_type = fields.Enum(GameType, by_value=True)
+
+
+class LeagueCreationSchema(LeagueFieldsSchema, SeasonSettingsSchema):
+    group_id = fields.UUID(data_key="id")
     game_type = fields.Enum(GameType, by_value=True, required=True)
 
 

@@ -67,6 +67,14 @@ START_DATE_LOCKED = Refusal(
         ru="После начала сезона первый день изменить нельзя.",
     ),
 )
+GAME_TYPE_LOCKED = Refusal(
+    "game_type_locked",
+    409,
+    LocalizedText(
+        en="The game can’t change once a season has started.",
+        ru="После начала сезона игру изменить нельзя.",
+    ),
+)
 REMOVED_FROM_LEAGUE = Refusal(
     "removed_from_league",
     403,

@@ -1,5 +1,7 @@
 """Creating and changing league groups. Except for creation, the caller holds the group lock."""
 
+from uuid import UUID
+
 from sqlalchemy import delete, func, select
 
 from cueline.accounts.models import User
@@ -10,10 +12,10 @@ from cueline.core.transaction import Transaction
 from cueline.leagues.changes import publish_group_change
 from cueline.leagues.closing import close_final_season
 from cueline.leagues.entries import assign_entrant
-from cueline.leagues.errors import DIVISION_RUNNING
+from cueline.leagues.errors import DIVISION_RUNNING, GAME_TYPE_LOCKED
 from cueline.leagues.models import League, LeagueGroup, Season, SeasonEntry
 from cueline.leagues.notifications import GROUP_CANCELLED, GROUP_REASSIGNED, notify_about_season
-from cueline.leagues.queries import get_current_season, list_unclosed_seasons
+from cueline.leagues.queries import get_current_season, list_unclosed_seasons, select_seasons
 from cueline.leagues.seasons import SeasonSettings, check_dates, create_season, get_settings
 from cueline.leagues.standings import build_tables
 from cueline.rules.game_types import GameType
@@ -28,9 +30,11 @@ def create_group(
     game_type: GameType,
     division_count: int,
     settings: SeasonSettings,
+    group_id: UUID | None = None,
 ) -> LeagueGroup:
     """Create a group in the organizer's city, with an open first season in every division."""
     group = LeagueGroup(
+        id=group_id,
         name=name,
         description=description,
         city=organizer.city,
@@ -54,8 +58,11 @@ def update_group(
     name: str,
     description: str,
     division_count: int,
+    game_type: GameType | None = None,
 ) -> None:
     """Rename the group and add or remove divisions at the bottom."""
+    if game_type is not None and game_type is not group.game_type:
+        change_game_type(group, game_type)
     group.name = name
     group.description = description
     while group.division_count < division_count:
@@ -63,6 +70,14 @@ def update_group(
     while group.division_count > division_count:
         remove_bottom_division(transaction, group)
     publish_group_change(transaction, group)
+
+
+def change_game_type(group: LeagueGroup, game_type: GameType) -> None:
+    """Refuse once a season has started, because its matches and challenges have the old type."""
+    started_seasons = select_seasons(League.group_id == group.id, Season.started_at.is_not(None))
+    if db.session.scalar(started_seasons.limit(1)) is not None:
+        raise RefusalError(GAME_TYPE_LOCKED)
+    group.game_type = game_type
 
 
 def add_bottom_division(group: LeagueGroup) -> None:

@@ -6,6 +6,7 @@ from cueline.accounts.blocks import is_pair_blocked
 from cueline.accounts.users import get_visible_user
 from cueline.core.blueprint import Blueprint
 from cueline.core.errors import NOT_FOUND, RefusalError
+from cueline.core.event_ids import find_stored_event
 from cueline.core.pagination import Page, PageQuerySchema, build_page_schema
 from cueline.core.transaction import open_transaction
 from cueline.tournaments import listing, placings, queries, schemas, service
@@ -61,13 +62,14 @@ def list_playable_matches() -> Page[PlayableMatch]:
 
 
 @blueprint.post("/tournaments")
-@blueprint.body(schemas.TournamentRequestSchema)
+@blueprint.body(schemas.TournamentCreationSchema)
 @blueprint.response(201, schemas.TournamentSchema)
 def create_tournament(**settings: Any) -> TournamentDetail:
-    """Create a tournament that the caller organizes."""
+    """Create a tournament that the caller organizes. Resending `id` returns the stored one."""
     user = get_current_user()
     with open_transaction() as transaction:
-        tournament = service.create_tournament(transaction, user, **settings)
+        stored_tournament = find_stored_event(Tournament, settings.get("id"), user.id)
+        tournament = stored_tournament or service.create_tournament(transaction, user, **settings)
     return load_tournament_detail(tournament, user)
 
 

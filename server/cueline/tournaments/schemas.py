@@ -114,6 +114,10 @@ class TournamentRequestSchema(RequestSchema):
     club_id = fields.UUID(allow_none=True)
 
 
+class TournamentCreationSchema(TournamentRequestSchema):
+    id = fields.UUID()
+
+
 class StartRequestSchema(RequestSchema):
     bracket_version = fields.Integer(strict=True)
 

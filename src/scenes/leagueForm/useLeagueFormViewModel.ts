@@ -1,33 +1,21 @@
 import {useNavigation} from '@react-navigation/native';
 import {useController, useForm} from 'react-hook-form';
 
-import {
-  useCreateLeagueMutation,
-  useUpdateLeagueMutation,
-  type League,
-} from '@/data/api';
+import {useUpdateLeagueMutation, type League} from '@/data/api';
 import type {ApiError} from '@/data/api/errors';
 import {showFieldErrors} from '@/data/api/formErrors';
 import {schemaLimits} from '@/data/api/generated/limits';
 import {
   createDefaultSettings,
   validateSettings,
-  type SeasonSettings,
 } from '@/data/leagues/seasonSettings';
 import {useAccount} from '@/data/session/hooks';
-import {useSubmit} from '@/data/useSubmit';
+import {useAsyncSubmit, useSubmit} from '@/data/useSubmit';
 import {createLengthValidator} from '@/data/validators';
 import {translateMessage} from '@/i18n';
 import type {StackNavigation} from '@/navigation/types';
-import type {GameType} from '@/utils/gameTypes';
 
-interface LeagueValues {
-  name: string;
-  description: string;
-  gameType: GameType;
-  divisionCount: number;
-  settings: SeasonSettings;
-}
+import {useLeagueCreation, type LeagueValues} from './useLeagueCreation';
 
 export type EditedLeague = Pick<League, 'id' | 'group'>;
 
@@ -66,7 +54,7 @@ export function useLeagueFormViewModel(league: EditedLeague | undefined) {
 
   const onError = (error: ApiError) =>
     showFieldErrors(error, ['name', 'description'], setError);
-  const creation = useSubmit(useCreateLeagueMutation(), {
+  const creation = useAsyncSubmit(useLeagueCreation(), {
     successMessage: translateMessage('leagueConsole.form.created'),
     onSuccess: ({id}) => navigation.replace('LeagueConsole', {leagueId: id}),
     onError,
@@ -82,12 +70,12 @@ export function useLeagueFormViewModel(league: EditedLeague | undefined) {
     cityName,
     isDirty: formState.isDirty,
     isSubmitting: creation.isSubmitting || update.isSubmitting,
-    saveLeague: handleSubmit(({settings, gameType, ...leagueUpdate}) =>
-      league
+    saveLeague: handleSubmit(values => {
+      const {name, description, divisionCount} = values;
+      const leagueUpdate = {name, description, divisionCount};
+      return league
         ? update.submit({leagueId: league.id, leagueUpdate})
-        : creation.submit({
-            leagueCreation: {...leagueUpdate, ...settings, gameType},
-          }),
-    ),
+        : creation.submit(values);
+    }),
   };
 }

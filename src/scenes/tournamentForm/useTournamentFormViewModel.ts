@@ -13,7 +13,8 @@ import {showFieldErrors} from '@/data/api/formErrors';
 import {schemaLimits} from '@/data/api/generated/limits';
 import {useClubPicker} from '@/data/clubs/useClubPicker';
 import {useAccount} from '@/data/session/hooks';
-import {useSubmit} from '@/data/useSubmit';
+import {useIdempotentCreation} from '@/data/useIdempotentCreation';
+import {useAsyncSubmit, useSubmit} from '@/data/useSubmit';
 import {createLengthValidator} from '@/data/validators';
 import {translateMessage} from '@/i18n';
 import type {StackNavigation} from '@/navigation/types';
@@ -67,13 +68,22 @@ export function useTournamentFormViewModel(tournament: Tournament | undefined) {
 
   const onError = (error: ApiError) =>
     showFieldErrors(error, ['name', 'description', 'startsAt'], setError);
-  const creation = useSubmit(useCreateTournamentMutation(), {
+  const [createTournament] = useCreateTournamentMutation();
+  const updateMutation = useUpdateTournamentMutation();
+  const [updateTournament] = updateMutation;
+  const createOnce = useIdempotentCreation<TournamentRequest, Tournament>({
+    create: tournamentCreation =>
+      createTournament({tournamentCreation}).unwrap(),
+    update: ({id}, tournamentRequest) =>
+      updateTournament({tournamentId: id, tournamentRequest}).unwrap(),
+  });
+  const creation = useAsyncSubmit(createOnce, {
     successMessage: translateMessage('tournamentForm.created'),
     onSuccess: ({id}) =>
       navigation.replace('TournamentConsole', {tournamentId: id}),
     onError,
   });
-  const update = useSubmit(useUpdateTournamentMutation(), {
+  const update = useSubmit(updateMutation, {
     successMessage: translateMessage('tournamentForm.saved'),
     onSuccess: () => navigation.goBack(),
     onError,
@@ -97,7 +107,7 @@ export function useTournamentFormViewModel(tournament: Tournament | undefined) {
       const tournamentRequest = {...settings, clubId: club?.id ?? null};
       return tournament
         ? update.submit({tournamentId: tournament.id, tournamentRequest})
-        : creation.submit({tournamentRequest});
+        : creation.submit(tournamentRequest);
     }),
   };
 }
