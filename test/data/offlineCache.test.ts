@@ -98,6 +98,30 @@ test('an entry survives a restart after its refetch failed', async () => {
   expect(selectHome().data).toEqual({owner: 'home of mira'});
 });
 
+test('a failed refetch does not rewrite the stored cache', async () => {
+  const setItem = jest.mocked(phone.services.storage.setItem).mockClear();
+  phone.server.isReachable = false;
+
+  await refetchHome();
+
+  expect(setItem).not.toHaveBeenCalled();
+});
+
+test('a failed write is repeated although the data is unchanged', async () => {
+  // redux-persist logs the failure.
+  jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+  jest
+    .mocked(phone.services.storage.setItem)
+    .mockRejectedValueOnce(new Error('Disk full'));
+  phone.server.handlers['GET /home'] = () => [200, {owner: 'changed'}];
+  await refetchHome();
+  phone.server.isReachable = false;
+
+  await refetchHome();
+
+  expect(phone.storedText).toContain('changed');
+});
+
 test('an entry that the server now refuses is not restored', async () => {
   await visitQuery(api.endpoints.getClub, {clubId: 'removed'});
   phone.server.handlers['GET /clubs/removed'] = () =>

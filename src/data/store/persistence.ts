@@ -4,6 +4,7 @@ import {
   type PersistConfig,
   type PersistedState,
   persistReducer,
+  type Storage,
 } from 'redux-persist';
 
 import type {KeyValueStorage} from '@/services';
@@ -11,6 +12,7 @@ import type {KeyValueStorage} from '@/services';
 import {CACHE_PERSIST_KEY} from '../api/baseApi';
 import {SCHEMA_VERSION} from '../api/generated/version';
 import {createCacheSnapshot} from '../offline/cacheSnapshot';
+import {createCacheStorage} from '../offline/cacheStorage';
 
 /** Increment when the shape of a slice that `persistSlice` stores changes incompatibly. */
 const SLICE_VERSION = 1;
@@ -34,7 +36,7 @@ async function discardOtherVersions(
 function createPersistConfig<State>(
   key: string,
   version: number,
-  storage: KeyValueStorage,
+  storage: Storage,
 ): PersistConfig<State> {
   // After a timeout, redux-persist would overwrite the stored state with the initial state.
   return {key, version, storage, migrate: discardOtherVersions, timeout: 0};
@@ -62,7 +64,12 @@ export function persistCache<State>(
 ) {
   return persistReducer<State>(
     {
-      ...createPersistConfig(CACHE_PERSIST_KEY, SCHEMA_VERSION, storage),
+      ...createPersistConfig(
+        CACHE_PERSIST_KEY,
+        SCHEMA_VERSION,
+        createCacheStorage(storage),
+      ),
+      serialize: false,
       whitelist: ['queries'],
       transforms: [
         createTransform(createCacheSnapshot, null, {whitelist: ['queries']}),
