@@ -81,6 +81,22 @@ test('a result that the organizer cannot approve names its confirmer', async ({
   ).toBeVisible();
 });
 
+test('an organizer who lost opens the result from the console to answer it', async ({
+  createUser,
+  openApp,
+}) => {
+  const [organizer, opponent] = await createPlayers(createUser, 2);
+  const league = await createRunningLeague(organizer, [organizer, opponent]);
+  const match = await reportMatch(opponent, organizer, {
+    leagueSeasonId: league.season.id,
+  });
+  const page = await openApp(organizer, `/leagues/${league.id}/console`);
+
+  await pressButton(page, 'Confirm or dispute');
+
+  await expect(page).toHaveURL(new RegExp(`/matches/${match.id}/confirm`));
+});
+
 test('a possible duplicate can be entered as a separate match', async ({
   createUser,
   openApp,

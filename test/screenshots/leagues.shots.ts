@@ -1,5 +1,9 @@
+import {randomUUID} from 'node:crypto';
+
 import type {LeagueSummaryPage} from '@/data/api';
 
+import {createRunningLeague} from '../e2e/leagueSteps';
+import {reportMatch} from '../e2e/matchSteps';
 import {
   buildStateShots,
   createTestUser,
@@ -25,6 +29,38 @@ function pressButton(page, name: string | RegExp) {
 function openDivisionTwo({page, messages}) {
   const name = messages.leagues.division.replace('{{division}}', '2');
   return page.getByRole('radio', {name}).first().click();
+}
+
+function createPlayer(displayName: string) {
+  return createTestUser({displayName, city: 'Ripon'});
+}
+
+/** Returns the console of a new league with one result for each reason against approving it. */
+async function createUnapprovableResults(organizer: TestUser) {
+  const [owen, priya, callum] = await Promise.all(
+    ['Owen Price', 'Priya Nair', 'Callum Reid'].map(createPlayer),
+  );
+  const {id, season} = await createRunningLeague(organizer, [
+    organizer,
+    owen,
+    priya,
+    callum,
+  ]);
+  const fields = {leagueSeasonId: season.id};
+  await reportMatch(owen, organizer, fields);
+  await reportMatch(owen, priya, fields);
+  await organizer.api.post(`/seasons/${season.id}/results`, {
+    id: randomUUID(),
+    playerAId: priya.id,
+    playerBId: callum.id,
+    framesA: 5,
+    framesB: 2,
+  });
+  const match = await reportMatch(callum, owen, fields);
+  await owen.api.post(`/matches/${match.id}/dispute`, {
+    reason: 'I won the last two frames.',
+  });
+  return `/leagues/${id}/console`;
 }
 
 const consoleShot = {user: 'olga', path: linkTo(LADDER, '/console')};
@@ -64,6 +100,11 @@ defineShots('leagues', {
   console: {...consoleShot, prepare: openDivisionTwo, isFullHeight: true},
   ...buildStateShots('console', consoleShot),
   'console-open': {user: 'olga', path: linkTo('Pyramid Circle', '/console')},
+  'console-unapprovable': {
+    user: () => createPlayer('Ruth Adler'),
+    path: createUnapprovableResults,
+    isFullHeight: true,
+  },
   'console-refused': {path: linkTo(LADDER, '/console')},
   'console-close': {
     ...consoleShot,

@@ -58,6 +58,17 @@ export const leagueConsole = {
   results: {
     title: 'Waiting for confirmation',
     approve: 'Approve',
+    answer: 'Confirm or dispute',
+    reasons: {
+      played: 'You can’t approve a match you played in.',
+      entered: 'You can’t approve a result you entered yourself.',
+      newPlayer:
+        'You can’t approve this until {{name}} has taken part in the league.',
+      disputed: 'You can’t approve a disputed result.',
+      underReview: 'You can’t approve a result that is under review.',
+    },
+    needsOwnAnswer:
+      'Answer it as a player. With no answer, it confirms itself {{time}}.',
     needsConfirmer:
       'Only {{name}} can confirm this one. With no answer, it confirms itself {{time}}.',
     needsModerator: 'A moderator will decide.',

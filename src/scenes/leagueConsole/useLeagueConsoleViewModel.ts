@@ -105,6 +105,8 @@ export function useLeagueConsoleViewModel({
         'LeagueDetail',
         season ? getSeasonParams(season) : {leagueId},
       ),
+    openConfirmation: (matchId: string) =>
+      navigation.navigate('ConfirmResult', {matchId}),
     openPlayer: (playerId: string) =>
       navigation.navigate('PlayerProfile', {playerId}),
   };
