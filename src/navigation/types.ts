@@ -74,7 +74,7 @@ export type SceneParamList = {
   OrganizerConsole: undefined;
 
   TournamentDetail: {tournamentId: string};
-  TournamentForm: {tournamentId?: string} | undefined;
+  TournamentForm: {tournamentId?: string; clubId?: string} | undefined;
   TournamentConsole: {tournamentId: string};
 
   ModerationQueue: undefined;

@@ -103,6 +103,19 @@ test('a club lists its upcoming tournaments', async ({createUser, openApp}) => {
   await expect(page.getByRole('button', {name: /Spring Cup/})).toBeVisible();
 });
 
+test('a tournament created from a club starts with that club', async ({
+  createUser,
+  openApp,
+}) => {
+  const user = await createUser();
+  const club = await createClub(user, {name: 'Alpha Hall'});
+  const page = await openApp(user, `/clubs/${club.id}`);
+
+  await page.getByRole('button', {name: 'Create tournament'}).click();
+
+  await expect(page.getByRole('button', {name: /Alpha Hall/})).toBeVisible();
+});
+
 test('the club picker searches the cached clubs offline', async ({
   createUser,
   openApp,

@@ -27,6 +27,6 @@ export function useClubDetailViewModel(clubId: string) {
     tournaments: usePageItems(tournamentQuery),
     openTournament: (tournamentId: string) =>
       navigation.navigate('TournamentDetail', {tournamentId}),
-    openTournamentForm: () => navigation.navigate('TournamentForm'),
+    openTournamentForm: () => navigation.navigate('TournamentForm', {clubId}),
   };
 }

@@ -9,7 +9,7 @@ import {Screen} from '@/components/Screen';
 import {SectionHeader} from '@/components/SectionHeader';
 import {SwitchRow} from '@/components/SwitchRow';
 import {TextField} from '@/components/TextField';
-import type {Tournament} from '@/data/api';
+import type {ClubSummary, Tournament} from '@/data/api';
 import {translateMessage} from '@/i18n';
 
 import {FormatSection} from './FormatSection';
@@ -18,6 +18,11 @@ import {
   useTournamentFormViewModel,
   type FormSectionProps,
 } from './useTournamentFormViewModel';
+
+interface TournamentEditorProps {
+  tournament?: Tournament;
+  initialClub?: ClubSummary;
+}
 
 function VenueSection({viewModel}: FormSectionProps) {
   const {clubPicker, regionName, isDrawLocked} = viewModel;
@@ -61,8 +66,11 @@ function VenueSection({viewModel}: FormSectionProps) {
   );
 }
 
-export function TournamentEditor({tournament}: {tournament?: Tournament}) {
-  const viewModel = useTournamentFormViewModel(tournament);
+export function TournamentEditor({
+  tournament,
+  initialClub,
+}: TournamentEditorProps) {
+  const viewModel = useTournamentFormViewModel(tournament, initialClub);
   const {isDirty, isSubmitting} = viewModel;
   const {name, description, gameType} = viewModel.fields;
   return (

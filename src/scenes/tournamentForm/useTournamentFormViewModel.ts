@@ -5,6 +5,7 @@ import {useController, useForm} from 'react-hook-form';
 import {
   useCreateTournamentMutation,
   useUpdateTournamentMutation,
+  type ClubSummary,
   type Tournament,
   type TournamentRequest,
 } from '@/data/api';
@@ -25,7 +26,10 @@ type TournamentValues = Required<Omit<TournamentRequest, 'clubId'>> &
 export const TOURNAMENT_LIMITS = schemaLimits.TournamentRequest;
 const DEFAULT_START_HOUR = 19;
 
-function buildDefaultValues(tournament?: Tournament): TournamentValues {
+function buildDefaultValues(
+  tournament: Tournament | undefined,
+  initialClub: ClubSummary | undefined,
+): TournamentValues {
   const defaultStart = dayjs().add(1, 'day').hour(DEFAULT_START_HOUR);
   return {
     name: tournament?.name ?? '',
@@ -37,18 +41,21 @@ function buildDefaultValues(tournament?: Tournament): TournamentValues {
     raceTo: tournament?.raceTo ?? 5,
     startsAt:
       tournament?.startsAt ?? defaultStart.startOf('hour').toISOString(),
-    club: tournament?.club ?? null,
+    club: tournament?.club ?? initialClub ?? null,
   };
 }
 
 const validateName = createLengthValidator(TOURNAMENT_LIMITS.name);
 
-/** Edits `tournament`, or creates a tournament if it is undefined. */
-export function useTournamentFormViewModel(tournament: Tournament | undefined) {
+/** Edits `tournament`, or creates a tournament at `initialClub` if it is undefined. */
+export function useTournamentFormViewModel(
+  tournament: Tournament | undefined,
+  initialClub: ClubSummary | undefined,
+) {
   const navigation = useNavigation<StackNavigation>();
   const {city} = useAccount();
   const {control, handleSubmit, setError, formState} = useForm({
-    defaultValues: buildDefaultValues(tournament),
+    defaultValues: buildDefaultValues(tournament, initialClub),
   });
   const fields = {
     name: useController({
