@@ -87,6 +87,7 @@ class User(PublicIdentity, Base):
             postgresql_using="gin",
             postgresql_ops={"search_name": "gin_trgm_ops"},
         ),
+        Index("ix_users_inactive", "id", postgresql_where=text("status <> 'active'")),
         Index(
             "ix_users_under_suspension",
             "id",

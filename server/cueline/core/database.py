@@ -10,15 +10,19 @@ from sqlalchemy import (
     ARRAY,
     BindParameter,
     ColumnElement,
+    CompoundSelect,
     DateTime,
     Enum,
     MetaData,
+    Select,
     SQLColumnExpression,
     Text,
     Uuid,
     any_,
     bindparam,
     exc,
+    func,
+    literal_column,
 )
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import DeclarativeBase
@@ -67,6 +71,18 @@ def build_id_condition(
 ) -> ColumnElement[bool]:
     """Test `column` against a bound list of ids. Unlike IN, the SQL is equal for every length."""
     return column == any_(bindparam(parameter_name, type_=ARRAY(Uuid)))
+
+
+def build_lookup_condition(
+    column: SQLColumnExpression[UUID], ids: Select[Any] | CompoundSelect[Any]
+) -> ColumnElement[bool]:
+    """Test `column` against `ids` through its index. With IN, PostgreSQL may scan the table."""
+    return column == any_(func.array(ids.scalar_subquery()))
+
+
+def inline_constant(member: enum.StrEnum) -> ColumnElement[str]:
+    """Put `member` into the SQL text, so that a cached plan can use a partial index on it."""
+    return literal_column(f"'{member.value}'", Text)
 
 
 def get_row(model: type[Model], row_id: UUID) -> Model:

@@ -24,7 +24,7 @@ from cueline.players.rankings import get_city_positions
 from cueline.ratings.service import list_ratings
 from cueline.rules.game_types import GameType
 from cueline.stats.months import get_month_start
-from cueline.stats.trend import fetch_rating_changes, fetch_recent_trend
+from cueline.stats.trend import fetch_rating_changes, fetch_recent_trends
 from cueline.tournaments.queries import PlayableMatch, list_playable_matches
 
 MAX_MATCHES_PER_SECTION = 20
@@ -74,6 +74,7 @@ def build_home(user: User) -> Home:
 
 def list_home_ratings(user: User) -> list[HomeRating]:
     month_changes = fetch_rating_changes(user.id, get_month_start(user.city.time_zone))
+    trends = fetch_recent_trends(user.id)
     city_positions = get_city_positions(user)
     return [
         HomeRating(
@@ -82,7 +83,7 @@ def list_home_ratings(user: User) -> list[HomeRating]:
             rated_matches=rating.rated_matches,
             month_change=month_changes.get(rating.game_type, 0),
             city_position=city_positions.get(rating.game_type),
-            trend=fetch_recent_trend(user.id, rating.game_type) if rating.rated_matches else [],
+            trend=trends.get(rating.game_type, []),
         )
         for rating in list_ratings(user.id)
     ]

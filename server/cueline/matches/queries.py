@@ -163,12 +163,14 @@ def select_recent_opponent_ids() -> Select[UUID]:
     matches = select_player_matches(
         player_id, Match.status.in_(played_statuses), newest_count=RECENT_MATCH_COUNT
     )
+    opponent_id = matches.c.opponent_id
+    # A join could scan all users.
+    status = select(User.status).where(User.id == opponent_id).scalar_subquery()
     return (
-        select(User.id)
-        .join(matches, matches.c.opponent_id == User.id)
-        .where(User.status == UserStatus.ACTIVE, User.id.not_in(select_hidden_user_ids(player_id)))
-        .group_by(User.id)
-        .order_by(func.max(matches.c.played_at).desc(), User.id)
+        select(opponent_id)
+        .where(status == UserStatus.ACTIVE, opponent_id.not_in(select_hidden_user_ids(player_id)))
+        .group_by(opponent_id)
+        .order_by(func.max(matches.c.played_at).desc(), opponent_id)
         .limit(bindparam("limit"))
     )
 

@@ -66,7 +66,9 @@ def load_cases(moderator: User, keys: Sequence[tuple[CaseKind, UUID]]) -> list[C
         for case in LOADER_BY_KIND[kind](kind, case_ids)
     }
     cases = [case_by_key[key] for key in keys if key in case_by_key]
-    users = load_users({party_id for case in cases for party_id in case.party_ids})
+    users = {player.id: player for case in cases if case.match for player in case.match.players}
+    if missing_ids := {party_id for case in cases for party_id in case.party_ids} - users.keys():
+        users |= load_users(missing_ids)
     for case in cases:
         case.parties = [users[party_id] for party_id in case.party_ids]
         reporter_ids = [report.reporter_id for report in case.reports]
@@ -100,11 +102,16 @@ def load_match_cases(kind: CaseKind, match_ids: Sequence[UUID]) -> Iterator[Case
             yield Case(kind, match.id, opened_at, is_open, list_match_party_ids(match), match=match)
 
 
-def load_report_cases(kind: CaseKind, report_ids: Sequence[UUID]) -> Iterator[Case]:
+@cache
+def select_reports(kind: CaseKind) -> Select[Report]:
     is_of_kind = (
         Report.trigger.is_(None) if kind is CaseKind.REPORT else Report.trigger.is_not(None)
     )
-    reports = db.session.scalars(select(Report).where(Report.id.in_(report_ids), is_of_kind)).all()
+    return select(Report).where(build_id_condition(Report.id, "ids"), is_of_kind)
+
+
+def load_report_cases(kind: CaseKind, report_ids: Sequence[UUID]) -> Iterator[Case]:
+    reports = db.session.scalars(select_reports(kind), {"ids": report_ids}).all()
     target_ids = [report.target_id for report in reports]
     matches = load_matches(
         [report.target_id for report in reports if report.target_type is ReportTargetType.MATCH]
@@ -123,17 +130,22 @@ def load_report_cases(kind: CaseKind, report_ids: Sequence[UUID]) -> Iterator[Ca
         yield case
 
 
-def load_open_player_reports(target_ids: Sequence[UUID]) -> dict[UUID, list[Report]]:
-    reports_by_target = defaultdict(list)
-    for report in db.session.scalars(
+@cache
+def select_open_player_reports() -> Select[Report]:
+    return (
         select(Report)
         .where(
-            Report.target_id.in_(target_ids),
+            build_id_condition(Report.target_id, "target_ids"),
             Report.status == ReportStatus.OPEN,
             Report.trigger.is_(None),
         )
         .order_by(Report.created_at, Report.id)
-    ):
+    )
+
+
+def load_open_player_reports(target_ids: Sequence[UUID]) -> dict[UUID, list[Report]]:
+    reports_by_target = defaultdict(list)
+    for report in db.session.scalars(select_open_player_reports(), {"target_ids": target_ids}):
         reports_by_target[report.target_id].append(report)
     return reports_by_target
 

@@ -19,7 +19,7 @@ from sqlalchemy.orm import Bundle, QueryableAttribute, aliased
 
 from cueline.accounts.models import User, UserStatus
 from cueline.clubs.models import Club
-from cueline.core.database import db
+from cueline.core.database import build_lookup_condition, db, inline_constant
 from cueline.core.pagination import PageQuery
 from cueline.leagues.models import LeagueGroup
 from cueline.matches.models import Match, MatchStatus
@@ -58,7 +58,7 @@ def build_first_report_condition() -> ColumnElement[bool]:
     older = aliased(Report)
     return ~exists().where(
         older.target_id == Report.target_id,
-        older.status == ReportStatus.OPEN,
+        older.status == inline_constant(ReportStatus.OPEN),
         older.trigger.is_(None),
         tuple_(older.created_at, older.id) < tuple_(Report.created_at, Report.id),
     )
@@ -66,12 +66,15 @@ def build_first_report_condition() -> ColumnElement[bool]:
 
 @cache
 def select_open_cases() -> Subquery:
-    is_open_report = Report.status == ReportStatus.OPEN
+    is_open_report = Report.status == inline_constant(ReportStatus.OPEN)
     suspended_ids = select(User.id).where(User.is_under_suspension)
-    is_inactive = User.status != UserStatus.ACTIVE
+    is_inactive = User.status != inline_constant(UserStatus.ACTIVE)
     return union_all(
         select_case_keys(
-            CaseKind.DISPUTE, Match.id, Match.disputed_at, Match.status == MatchStatus.DISPUTED
+            CaseKind.DISPUTE,
+            Match.id,
+            Match.disputed_at,
+            Match.status == inline_constant(MatchStatus.DISPUTED),
         ),
         select_case_keys(
             CaseKind.REPORT,
@@ -92,8 +95,9 @@ def select_open_cases() -> Subquery:
             CaseKind.HELD_MATCH,
             Match.id,
             Match.reported_at,
-            Match.status == MatchStatus.PENDING_CONFIRMATION,
-            Match.player_a_id.in_(suspended_ids) | Match.player_b_id.in_(suspended_ids),
+            Match.status == inline_constant(MatchStatus.PENDING_CONFIRMATION),
+            build_lookup_condition(Match.player_a_id, suspended_ids)
+            | build_lookup_condition(Match.player_b_id, suspended_ids),
         ),
         select_case_keys(CaseKind.CLUB, Club.id, Club.created_at, ~Club.approved),
         select_case_keys(

@@ -103,12 +103,15 @@ def build_pair_result_query() -> PageQuery[Match]:
 def load_player_record(moderator: User, player: User) -> PlayerRecord:
     parameters = {"player_id": player.id}
     count_by_action = dict(db.session.execute(select_action_counts(), parameters).all())
+    history: Sequence[AuditEntry] = []
+    if count_by_action:
+        history = build_action_query().fetch(None, HISTORY_ENTRY_COUNT, parameters).items
     return PlayerRecord(
         player=player,
         warning_count=count_by_action.get(ModerationAction.WARN, 0),
         upheld_dispute_count=count_by_action.get(ModerationAction.UPHOLD_DISPUTE, 0),
         dismissed_dispute_count=count_by_action.get(ModerationAction.DISMISS_DISPUTE, 0),
-        history=build_action_query().fetch(None, HISTORY_ENTRY_COUNT, parameters).items,
+        history=history,
         penalties=list_penalties(player.id),
         actions=[] if player.id == moderator.id else list_player_actions(player),
     )

@@ -43,32 +43,32 @@ class PlayerCard:
 
 
 @cache
-def build_card_columns() -> Bundle[Any]:
-    """Return the values of a card as the bound `viewer_id` sees it.
+def select_cards() -> Select[Any]:
+    """Select the values of each user's card as the bound `viewer_id` sees it.
 
     Unlike joins, PostgreSQL evaluates these subqueries only for the rows within the limit.
     """
-    city_name = select(City.name).where(City.id == User.city_id)
     ratings = select(
         func.json_object_agg(
             Rating.game_type, array([Rating.value, Rating.rated_matches]), type_=JSON
         )
     ).where(Rating.user_id == User.id)
     is_followed = exists().where(Follow.follower_id == VIEWER_ID, Follow.followee_id == User.id)
-    return Bundle(
+    card = Bundle[Any](
         "card",
         User.id,
         User.display_name,
         User.photo_key,
         User.reputation,
-        city_name.correlate(User).label("city_name"),
+        City.name,
         ratings.correlate(User).label("ratings"),
         is_followed.correlate(User).label("is_followed"),
     )
+    return select(card).join_from(User, User.city)
 
 
 def build_player_card(row: Sequence[Any]) -> PlayerCard:
-    """Convert the values of `build_card_columns`."""
+    """Convert the values of `select_cards`."""
     player_id, name, photo_key, reputation, city_name, values_by_game_type, is_followed = row
     values_by_game_type = values_by_game_type or {}
     ratings = [
@@ -80,7 +80,7 @@ def build_player_card(row: Sequence[Any]) -> PlayerCard:
 
 def select_other_player_cards() -> Select[Any]:
     """Select the active players other than the bound `viewer_id` whom no block hides."""
-    return select(build_card_columns()).where(
+    return select_cards().where(
         User.status == UserStatus.ACTIVE,
         User.id != VIEWER_ID,
         User.id.not_in(select_hidden_user_ids(VIEWER_ID)),
@@ -89,7 +89,7 @@ def select_other_player_cards() -> Select[Any]:
 
 @cache
 def select_cards_by_ids() -> Select[Any]:
-    return select(build_card_columns()).where(build_id_condition(User.id, "player_ids"))
+    return select_cards().where(build_id_condition(User.id, "player_ids"))
 
 
 def fetch_player_cards(viewer: User, player_ids: Sequence[UUID]) -> list[PlayerCard]:

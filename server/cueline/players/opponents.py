@@ -6,7 +6,7 @@ from typing import Any
 from sqlalchemy import ARRAY, CompoundSelect, Select, Uuid, bindparam, func, select, union_all
 
 from cueline.accounts.models import User
-from cueline.core.database import db
+from cueline.core.database import build_lookup_condition, db
 from cueline.leagues import queries as league_queries
 from cueline.matches.queries import list_recent_opponent_ids
 from cueline.players.cards import (
@@ -33,7 +33,7 @@ def select_known_opponents() -> Select[Any]:
     )
     return (
         select_other_player_cards()
-        .where(User.id.in_(candidate_ids))
+        .where(build_lookup_condition(User.id, candidate_ids))
         .order_by(func.array_position(recent_ids, User.id).nulls_last(), User.search_name, User.id)
         .limit(MAX_KNOWN_OPPONENT_COUNT)
     )

@@ -20,7 +20,7 @@ from cueline.players.visibility import get_visible_player
 from cueline.ratings.service import list_ratings
 from cueline.rules.elo import calculate_expected_score
 from cueline.rules.game_types import GameType
-from cueline.stats.trend import fetch_recent_trend
+from cueline.stats.trend import fetch_recent_trends
 
 RECENT_MATCH_COUNT = 5
 
@@ -58,6 +58,7 @@ class PlayerProfile(PlayerCard):
 def get_player_profile(viewer: User, player_id: UUID) -> PlayerProfile:
     player = get_visible_player(viewer, player_id)
     (card,) = fetch_player_cards(viewer, [player.id])
+    trends = fetch_recent_trends(player.id)
     position_by_game_type = get_city_positions(player)
     matchup_by_game_type = {} if player.id == viewer.id else load_matchups(viewer, card)
     games = [
@@ -66,7 +67,7 @@ def get_player_profile(viewer: User, player_id: UUID) -> PlayerProfile:
             rating=rating.value,
             rated_matches=rating.rated_matches,
             city_position=position_by_game_type.get(rating.game_type),
-            trend=fetch_recent_trend(player.id, rating.game_type) if rating.rated_matches else [],
+            trend=trends.get(rating.game_type, []),
             matchup=matchup_by_game_type.get(rating.game_type),
         )
         for rating in card.ratings

@@ -10,7 +10,7 @@ from sqlalchemy import ColumnElement, Select, bindparam, delete, func, select, u
 from sqlalchemy.dialects.postgresql import insert
 
 from cueline.accounts.models import User
-from cueline.core.database import db
+from cueline.core.database import db, inline_constant
 from cueline.ratings.models import ReputationEntry, ReputationReason
 
 POINTS_BY_REASON = {
@@ -95,7 +95,7 @@ def select_penalties() -> Select[ReputationEntry]:
         select(ReputationEntry)
         .where(
             ReputationEntry.user_id == bindparam("user_id"),
-            ReputationEntry.reason.in_(PENALTY_REASONS),
+            ReputationEntry.reason.in_([inline_constant(reason) for reason in PENALTY_REASONS]),
         )
         .order_by(ReputationEntry.created_at.desc(), ReputationEntry.id.desc())
         .limit(LISTED_PENALTY_COUNT)

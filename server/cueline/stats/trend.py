@@ -4,12 +4,13 @@ from bisect import bisect_left
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from functools import cache
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, bindparam, func, select
+from sqlalchemy import Select, bindparam, func, select, union_all
 
 from cueline.core.clock import get_current_time
-from cueline.core.database import db
+from cueline.core.database import db, inline_constant
 from cueline.matches.models import Match
 from cueline.matches.queries import select_player_matches
 from cueline.rules.downsampling import select_sample_indexes
@@ -58,29 +59,41 @@ def build_trend(match_times: list[int], ratings: list[int]) -> Trend:
     return Trend([TrendPoint(convert_to_time(times[index]), ratings[index]) for index in indexes])
 
 
-@cache
-def select_recent_ratings() -> Select[int, int]:
+def select_recent_ratings(game_type: GameType) -> Select[*tuple[Any, ...]]:
     match = select_player_matches(
         bindparam("user_id"),
         Match.rated.expression,
-        Match.game_type == bindparam("game_type"),
+        Match.game_type == inline_constant(game_type),
         newest_count=RECENT_MATCH_COUNT,
         sort_keys=[Match.confirmation_sequence],
     ).c
     return (
-        select(match.rating_before, match.rating_delta)
+        select(
+            match.game_type, match.rating_before, match.rating_delta, match.confirmation_sequence
+        )
         .order_by(match.confirmation_sequence.desc())
         .limit(RECENT_MATCH_COUNT)
     )
 
 
-def fetch_recent_trend(user_id: UUID, game_type: GameType) -> list[int]:
-    """Return the ratings before and after the latest rated matches, oldest first."""
-    parameters = {"user_id": user_id, "game_type": game_type}
-    rows = db.session.execute(select_recent_ratings(), parameters).all()
-    if not rows:
-        return []
-    return [rows[-1].rating_before, *(before + delta for before, delta in reversed(rows))]
+@cache
+def select_all_recent_ratings() -> Select[GameType, int, int]:
+    match = union_all(*map(select_recent_ratings, GameType)).subquery().c
+    return select(match.game_type, match.rating_before, match.rating_delta).order_by(
+        match.confirmation_sequence
+    )
+
+
+def fetch_recent_trends(user_id: UUID) -> dict[GameType, list[int]]:
+    """Return the ratings before and after the latest rated matches, oldest first.
+
+    A game type without any is omitted.
+    """
+    trends: dict[GameType, list[int]] = {}
+    rows = db.session.execute(select_all_recent_ratings(), {"user_id": user_id})
+    for game_type, rating_before, rating_delta in rows:
+        trends.setdefault(game_type, [rating_before]).append(rating_before + rating_delta)
+    return trends
 
 
 @cache
