@@ -55,7 +55,7 @@ def lock_row_for_result(tournament_match_id: UUID, organizer: User) -> Tournamen
 def check_decidable(row: TournamentMatch, organizer: User) -> None:
     require_organizer(row.tournament, organizer)
     require_status(row.tournament, TournamentStatus.LIVE)
-    if len(row.entries) < 2:
+    if row.entry_a_id is None or row.entry_b_id is None:
         raise RefusalError(errors.MATCH_NOT_READY)
 
 

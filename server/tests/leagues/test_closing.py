@@ -11,6 +11,7 @@ from cueline.core.database import db
 from cueline.league_management.tasks import close_due_seasons
 from cueline.leagues.models import Season, SeasonEntry, SeasonStatus
 from tests.concurrency import send_concurrently
+from tests.database import record_queries
 from tests.leagues.factories import (
     close_season,
     create_league,
@@ -207,3 +208,17 @@ def test_concurrent_joiner_is_entered_in_the_next_season(client, group, season, 
     send_concurrently(client, requests)
 
     assert user in list_entrants(get_season(group, number=2))
+
+
+def test_query_count_of_a_close_does_not_grow_with_the_table(client):
+    def count_queries(entrant_count):
+        group = create_running_league(entrant_count, 0)
+        path, headers = (
+            f"/seasons/{get_season(group).id}/close",
+            client.create_headers(group.organizer),
+        )
+        with record_queries() as statements:
+            assert client.post(path, headers=headers).status_code == 200
+        return len(statements)
+
+    assert count_queries(4) == count_queries(12)
