@@ -12,11 +12,11 @@ from cueline.notifications.service import NotificationTemplate, notify_user
 
 WIN = LocalizedText(
     en="{game}: you won {frames_won}–{frames_lost} against {{actor}}.",
-    ru="{game}: ваша победа {frames_won}:{frames_lost}, соперник — {{actor}}.",
+    ru="{game}: ваша победа {frames_won}–{frames_lost}, соперник — {{actor}}.",
 )
 LOSS = LocalizedText(
     en="{game}: you lost {frames_won}–{frames_lost} to {{actor}}.",
-    ru="{game}: ваше поражение {frames_won}:{frames_lost}, соперник — {{actor}}.",
+    ru="{game}: ваше поражение {frames_won}–{frames_lost}, соперник — {{actor}}.",
 )
 RATING_EFFECT = LocalizedText(
     en="Your rating is now {rating} ({delta:+d}).", ru="Ваш рейтинг: {rating} ({delta:+d})."

@@ -102,7 +102,7 @@ def test_email_uses_the_language_of_the_recipient(run_jobs_after, services, user
 
     run_jobs_after(hours=24)
 
-    assert "Пул: ваше поражение 3:5" in services.mail_sender.messages[0].body
+    assert "Пул: ваше поражение 3–5" in services.mail_sender.messages[0].body
 
 
 def test_email_names_a_deleted_reporter_in_that_language(
