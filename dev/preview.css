@@ -9,6 +9,11 @@ body {
   overflow: hidden;
 }
 
+/* A browser scrolls a hidden overflow to a focused field, which lifts a sheet that is still opening. */
+[role='dialog'] [style*='overflow: hidden'] {
+  overflow: clip !important;
+}
+
 #panel {
   display: none;
   box-sizing: border-box;

@@ -1,4 +1,4 @@
-/** Usage: npm run screenshots -- [title pattern] [--variants light,dark,narrow,large-text,ru,axe] */
+/** Usage: npm run screenshots -- [title pattern] [--variants light,dark,narrow,large-text,ru,ru-large-text,axe] */
 const {spawnSync} = require('node:child_process');
 const {parseArgs} = require('node:util');
 

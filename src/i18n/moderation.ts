@@ -1,11 +1,11 @@
 import type {CaseSummary, Match} from '@/data/api';
 
-import {formatScore} from './numbers';
+import {formatInlineScore} from './numbers';
 import {translateMessage} from './translate';
 
 /** "Mira Holt 5–3 Tom Reyes". */
 export function formatMatchResult(match: Match): string {
-  const score = formatScore(match.framesA ?? 0, match.framesB ?? 0);
+  const score = formatInlineScore(match.framesA ?? 0, match.framesB ?? 0);
   return `${match.playerA.displayName} ${score} ${match.playerB.displayName}`;
 }
 

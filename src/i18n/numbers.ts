@@ -25,6 +25,14 @@ export function formatScore(firstCount: number, secondCount: number): string {
   return `${firstCount}–${secondCount}`;
 }
 
+/** A score inside a sentence. The word joiner prevents a line break after the dash. */
+export function formatInlineScore(
+  firstCount: number,
+  secondCount: number,
+): string {
+  return `${firstCount}–\u2060${secondCount}`;
+}
+
 /** "71%" for a `ratio` of 0.71. */
 export function formatPercent(ratio: number): string {
   return `${Math.round(ratio * 100)}%`;

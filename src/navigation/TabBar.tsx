@@ -27,11 +27,15 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
       style={[styles.tabBar, {paddingBottom: insets.bottom}]}>
       {TABS.map(({name, icon}) => {
         const tone = name === activeName ? 'link' : 'mutedText';
+        const label = translateMessage(`tabs.${name}`);
         return (
           <Touchable
             key={name}
             role="tab"
             aria-selected={name === activeName}
+            // The label's size is limited, so iOS shows it enlarged on a long press.
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={label}
             onPress={() => navigation.navigate(name)}
             style={styles.tab}>
             {name === activeName && <View style={styles.activeMarker} />}
@@ -41,7 +45,7 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
               tone={tone}
               numberOfLines={1}
               maxFontSizeMultiplier={1.2}>
-              {translateMessage(`tabs.${name}`)}
+              {label}
             </Text>
           </Touchable>
         );

@@ -6,6 +6,7 @@ export {getCardSurface, getGlowSurface} from './surfaces';
 export {ThemeProvider, useTheme, type ThemePreference} from './ThemeProvider';
 export {
   FIXED_WIDTH_FONT_SCALE,
+  MAXIMUM_FONT_SCALES,
   fonts,
   typography,
   type TextVariant,

@@ -21,7 +21,15 @@ export const typography = {
   score: {fontFamily: fonts.black, fontSize: 88, lineHeight: 102},
 } satisfies Record<string, TextStyle>;
 
-/** Limits the system's text size where the width is fixed: headers, tabs and side-by-side names. */
+/** Limits the system's text size where the width is fixed: the bars of a screen and side-by-side names. */
 export const FIXED_WIDTH_FONT_SCALE = 1.4;
 
 export type TextVariant = keyof typeof typography;
+
+/** Text that is already large grows less, as it does in the system's own styles. */
+export const MAXIMUM_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  title: 1.7,
+  display: 1.4,
+  hero: 1.2,
+  score: 1,
+};

@@ -173,7 +173,7 @@ test('12 entrants, 2 of them guests, play to the end on 3 tables', async ({
     await expect(getNextStep(page)).toContainText('12 of 13 are here');
     await pressButton(getNextStep(page), 'Remove');
     await expect(getSheet(page)).toContainText('Player K');
-    await submitSheet(page, 'Remove the absent');
+    await submitSheet(page, 'Remove absent players');
   });
 
   await test.step('draw, start and call the first matches', async () => {

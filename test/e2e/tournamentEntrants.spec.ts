@@ -106,11 +106,11 @@ test('removing the absent is offered once a player has checked in, not for a gue
   });
   const page = await openApp(organizer, `${path}/console`);
   await expect(getButton(page, /^Ann/)).toBeVisible();
-  await expect(getButton(page, 'Remove the absent')).toBeHidden();
+  await expect(getButton(page, 'Remove absent players')).toBeHidden();
 
   await page.getByRole('checkbox', {name: players[0].displayName}).click();
 
-  await expect(getButton(page, 'Remove the absent')).toBeVisible();
+  await expect(getButton(page, 'Remove absent players')).toBeVisible();
 });
 
 test('an entrant who is brought back is no longer marked withdrawn', async ({

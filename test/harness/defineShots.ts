@@ -42,7 +42,7 @@ export interface Shot {
 const PHONE = {width: 390, height: 844};
 const SMALL_PHONE = {width: 320, height: 640};
 
-// Variants of one language share a page. `large-text` alters the DOM, so it is the last.
+// Variants of one language share a page. A `fontScale` alters the DOM, so its variant is the last.
 const VARIANTS = [
   {
     name: 'dark',
@@ -67,6 +67,13 @@ const VARIANTS = [
     fontScale: 2,
   },
   {name: 'ru', language: 'ru', colorScheme: 'dark', viewport: PHONE},
+  {
+    name: 'ru-large-text',
+    language: 'ru',
+    colorScheme: 'dark',
+    viewport: PHONE,
+    fontScale: 2,
+  },
 ];
 
 const LANGUAGES = {

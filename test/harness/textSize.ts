@@ -13,7 +13,7 @@ const TEXT_SELECTOR =
 function scaleText(page: Page, fontScale: number) {
   return page.evaluate(
     ({scale, selector}) => {
-      const scaledElements = new WeakSet<Element>();
+      const scaledSizes = new WeakMap<Element, string>();
 
       function getScale(element) {
         const fiberKey = Object.keys(element).find(key =>
@@ -29,24 +29,29 @@ function scaleText(page: Page, fontScale: number) {
         return scale;
       }
 
-      function scaleNewElements() {
+      function scaleChangedElements() {
         const measurements = [
           ...document.querySelectorAll<HTMLElement>(selector),
         ]
-          .filter(element => !scaledElements.has(element))
+          .filter(
+            element => scaledSizes.get(element) !== element.style.fontSize,
+          )
           .map(element => {
             const {fontSize, lineHeight} = getComputedStyle(element);
             return {element, fontSize, lineHeight, factor: getScale(element)};
           });
         for (const {element, fontSize, lineHeight, factor} of measurements) {
           element.style.fontSize = `calc(${fontSize} * ${factor})`;
-          element.style.lineHeight = `calc(${lineHeight} * ${factor})`;
-          scaledElements.add(element);
+          if (!scaledSizes.has(element)) {
+            element.style.lineHeight = `calc(${lineHeight} * ${factor})`;
+          }
+          scaledSizes.set(element, element.style.fontSize);
         }
       }
 
-      scaleNewElements();
-      new MutationObserver(scaleNewElements).observe(document.body, {
+      scaleChangedElements();
+      new MutationObserver(scaleChangedElements).observe(document.body, {
+        attributeFilter: ['style'],
         childList: true,
         subtree: true,
       });

@@ -82,6 +82,24 @@ async function selectMatches({page, messages}) {
   await checkboxes.nth(2).click();
 }
 
+/** Other shots need the seeded cases, so the response is replaced instead of deciding them. */
+async function showEmptyQueue({page}: {page: Page}) {
+  const emptyQueue: ModerationQueue = {
+    items: [],
+    nextCursor: null,
+    counts: [],
+  };
+  await page.route(
+    url => url.pathname === '/moderation/cases',
+    route =>
+      route.fulfill({
+        json: emptyQueue,
+        headers: {'Access-Control-Allow-Origin': '*'},
+      }),
+  );
+  await page.reload();
+}
+
 const queue = {user: 'max', path: '/moderation'};
 const cities = {user: 'max', path: '/moderation/cities'};
 const auditLog = {user: 'max', path: '/moderation/audit-log'};
@@ -90,6 +108,7 @@ const record = {user: 'max', path: getRecordPath};
 defineShots('moderation', {
   queue,
   ...buildStateShots('queue', queue),
+  'queue-empty': {...queue, prepare: showEmptyQueue},
   restricted: {path: '/moderation'},
   dispute: buildCaseShot('dispute'),
   'match-report': buildCaseShot('report'),
@@ -100,7 +119,10 @@ defineShots('moderation', {
   league: buildCaseShot('league'),
   tournament: buildCaseShot('tournament'),
   ...buildStateShots('case', buildCaseShot('dispute')),
-  'case-gone': {user: 'max', path: '/moderation/cases/unknown?kind=club'},
+  'case-gone': {
+    user: 'max',
+    path: `/moderation/cases/${crypto.randomUUID()}?kind=club`,
+  },
   'decision-menu': buildDecisionShot('dispute'),
   'decision-void': buildDecisionShot('report', 'void_match'),
   'decision-void-several': buildDecisionShot('system_report', 'void_match'),

@@ -12,6 +12,8 @@ type BannerTone = 'info' | 'warning' | 'negative' | 'positive';
 interface BannerProps {
   message: string;
   title?: string;
+  /** Truncates `message` after this many lines. */
+  maximumLineCount?: number;
   tone?: BannerTone;
   icon?: IconName;
   action?: Omit<ButtonProps, 'variant' | 'size'>;
@@ -27,6 +29,7 @@ const APPEARANCES: Record<BannerTone, {accent: Tone; icon: IconName}> = {
 export function Banner({
   message,
   title,
+  maximumLineCount,
   tone = 'info',
   icon = APPEARANCES[tone].icon,
   action,
@@ -44,7 +47,9 @@ export function Banner({
       <Icon name={icon} size={20} tone={accent} />
       <View style={styles.texts}>
         {title !== undefined && <Text variant="smallStrong">{title}</Text>}
-        <Text variant="small">{message}</Text>
+        <Text variant="small" numberOfLines={maximumLineCount}>
+          {message}
+        </Text>
         {action && (
           <View style={styles.action}>
             <Button variant="link" size="small" {...action} />

@@ -73,7 +73,7 @@ export function Button({
           <Text
             variant={size === 'small' ? 'smallStrong' : 'bodyStrong'}
             tone={tone}
-            align="center"
+            align={variant === 'link' ? 'left' : 'center'}
             style={styles.label}>
             {label}
           </Text>

@@ -5,6 +5,7 @@ export const useStyles = createStyles(({colors}) => ({
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
     justifyContent: 'center',
+    paddingVertical: spacing.xs,
   },
   chip: {
     flexDirection: 'row',
@@ -13,6 +14,7 @@ export const useStyles = createStyles(({colors}) => ({
     gap: spacing.sm - 2,
     minHeight: 36,
     paddingHorizontal: spacing.md + 2,
+    paddingVertical: spacing.xs,
     borderRadius: radii.button + 2,
     backgroundColor: colors.control,
   },

@@ -2,8 +2,10 @@ import type {ReactNode} from 'react';
 
 import {formatOrdinal, translateMessage} from '@/i18n';
 import type {GameType} from '@/utils/gameTypes';
+import {useIsLargeText} from '@/utils/useIsLargeText';
 
 import {Column} from '../Column';
+import {FittedText} from '../FittedText';
 import {GameBall} from '../GameBall';
 import {Row} from '../Row';
 import {Text} from '../Text';
@@ -25,25 +27,32 @@ export function EventSummary({
   ownPosition,
   trailing,
 }: EventSummaryProps) {
+  const isLargeText = useIsLargeText();
+  const standing = ownPosition !== undefined && (
+    <>
+      <Text variant="small" tone="mutedText">
+        {translateMessage('common.you')}
+      </Text>
+      <Text variant="number" tone="gold">
+        {formatOrdinal(ownPosition)}
+      </Text>
+    </>
+  );
   return (
     <Row>
       <GameBall gameType={gameType} size={40} />
       <Column isFlexible>
-        <Text variant="heading">{title}</Text>
+        <FittedText variant="heading">{title}</FittedText>
         <Text variant="small" tone="mutedText">
           {subtitle}
         </Text>
+        {standing && isLargeText && (
+          <Row gap="sm" align="baseline">
+            {standing}
+          </Row>
+        )}
       </Column>
-      {ownPosition !== undefined && (
-        <Column align="flex-end">
-          <Text variant="small" tone="mutedText">
-            {translateMessage('common.you')}
-          </Text>
-          <Text variant="number" tone="gold">
-            {formatOrdinal(ownPosition)}
-          </Text>
-        </Column>
-      )}
+      {standing && !isLargeText && <Column align="flex-end">{standing}</Column>}
       {trailing}
     </Row>
   );

@@ -3,7 +3,12 @@ import {
   useBottomSheetInternal,
 } from '@gorhom/bottom-sheet';
 import {useState, type ReactNode} from 'react';
-import {TextInput, View, type TextInputProps} from 'react-native';
+import {
+  TextInput,
+  useWindowDimensions,
+  View,
+  type TextInputProps,
+} from 'react-native';
 
 import {useTheme} from '@/theme';
 
@@ -19,6 +24,8 @@ export interface InputBoxProps extends Omit<TextInputProps, 'style'> {
   ref?: (input: Pick<TextInput, 'focus'> | null | undefined) => void;
 }
 
+const MULTILINE_HEIGHT = 104;
+
 export function InputBox({
   label,
   icon,
@@ -30,6 +37,8 @@ export function InputBox({
 }: InputBoxProps) {
   const styles = useStyles();
   const {colors, isDark} = useTheme();
+  const {fontScale} = useWindowDimensions();
+  const multilineHeight = {minHeight: MULTILINE_HEIGHT * fontScale};
   const [isFocused, setIsFocused] = useState(false);
   // A sheet moves above the keyboard only for its own input component.
   const Input = useBottomSheetInternal(true) ? BottomSheetTextInput : TextInput;
@@ -54,7 +63,10 @@ export function InputBox({
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, props.multiline && styles.multilineInput]}
+        style={[
+          styles.input,
+          props.multiline && [styles.multilineInput, multilineHeight],
+        ]}
         {...props}
       />
       {trailing}

@@ -3,6 +3,7 @@ import {createStyles, radii, sizes, spacing, typography} from '@/theme';
 export const useStyles = createStyles(({colors}) => ({
   field: {gap: spacing.sm - 2},
   flexible: {flex: 1},
+  selectedValue: {flex: 1, paddingVertical: spacing.sm},
   box: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -27,6 +28,6 @@ export const useStyles = createStyles(({colors}) => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  multilineInput: {minHeight: 104, textAlignVertical: 'top'},
+  multilineInput: {textAlignVertical: 'top'},
   clearButton: {marginRight: -spacing.md},
 }));

@@ -4,10 +4,11 @@ import {View} from 'react-native';
 
 import {translateMessage} from '@/i18n';
 import {FIXED_WIDTH_FONT_SCALE} from '@/theme';
+import {useIsLargeText} from '@/utils/useIsLargeText';
 import {useIsNarrow} from '@/utils/useIsNarrow';
 
+import {FittedText} from '../FittedText';
 import {Icon} from '../Icon';
-import {Text} from '../Text';
 import {Touchable} from '../Touchable';
 import {useStyles} from './styles';
 
@@ -23,7 +24,10 @@ const MAXIMUM_HEADING_LENGTH = 21;
 export function Header({title, actions, onBack}: HeaderProps) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const isCompact = useIsNarrow() || title.length > MAXIMUM_HEADING_LENGTH;
+  const isNarrow = useIsNarrow();
+  const isLargeText = useIsLargeText();
+  const isCompact =
+    (isNarrow && !isLargeText) || title.length > MAXIMUM_HEADING_LENGTH;
   return (
     <View style={styles.bar}>
       <Touchable
@@ -33,15 +37,14 @@ export function Header({title, actions, onBack}: HeaderProps) {
         <View style={styles.backFrame} />
         <Icon name="chevron-left" size={24} />
       </Touchable>
-      <Text
+      <FittedText
         role="heading"
         variant={isCompact ? 'bodyStrong' : 'heading'}
         align="center"
-        numberOfLines={2}
         maxFontSizeMultiplier={FIXED_WIDTH_FONT_SCALE}
         style={styles.title}>
         {title}
-      </Text>
+      </FittedText>
       <View style={styles.actions}>{actions}</View>
     </View>
   );

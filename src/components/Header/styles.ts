@@ -35,7 +35,7 @@ export const useStyles = createStyles(({colors}) => ({
     borderColor: colors.highlightBorder,
     transform: [{skewX: '-16deg'}],
   },
-  title: {flex: 1},
+  title: {flex: 1, paddingVertical: spacing.xs},
   actions: {
     flexDirection: 'row',
     justifyContent: 'flex-end',

@@ -15,6 +15,10 @@ interface IconProps {
   color?: string;
 }
 
+/** An icon up to this size sits in a line of text, and grows with it. */
+const MAXIMUM_INLINE_SIZE = 20;
+const MAXIMUM_INLINE_SCALE = 1.3;
+
 /** Decorative: the control or text beside it carries the label. */
 export function Icon({name, size = 22, tone = 'text', color}: IconProps) {
   const {colors} = useTheme();
@@ -23,6 +27,8 @@ export function Icon({name, size = 22, tone = 'text', color}: IconProps) {
       aria-hidden
       name={name}
       size={size}
+      allowFontScaling={size <= MAXIMUM_INLINE_SIZE}
+      maxFontSizeMultiplier={MAXIMUM_INLINE_SCALE}
       color={color ?? colors[tone]}
     />
   );

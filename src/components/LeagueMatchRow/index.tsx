@@ -5,6 +5,7 @@ import type {Match, PlayerSummary} from '@/data/api';
 import {formatDateTime, translateMessage} from '@/i18n';
 
 import {Avatar} from '../Avatar';
+import {FittedText} from '../FittedText';
 import {Row} from '../Row';
 import {Tag} from '../Tag';
 import {Text} from '../Text';
@@ -37,12 +38,12 @@ function PlayerLine({player, frames, winnerId}: PlayerLineProps) {
   return (
     <Row gap="sm">
       <Avatar player={player} size={26} />
-      <Text
+      <FittedText
         variant={isLoser ? 'body' : 'bodyStrong'}
         tone={tone}
         style={styles.name}>
         {player.displayName}
-      </Text>
+      </FittedText>
       <Text variant="heading" tone={tone}>
         {frames}
       </Text>

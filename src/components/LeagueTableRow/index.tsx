@@ -4,9 +4,11 @@ import {View} from 'react-native';
 import type {TableRow} from '@/data/api';
 import {formatOrdinal, translateMessage} from '@/i18n';
 import {useTheme} from '@/theme';
+import {useIsLargeText} from '@/utils/useIsLargeText';
 
 import {Avatar} from '../Avatar';
 import {Column} from '../Column';
+import {FittedText} from '../FittedText';
 import {Icon} from '../Icon';
 import {Text} from '../Text';
 import {Touchable} from '../Touchable';
@@ -32,6 +34,7 @@ export function LeagueTableRow({
 }: LeagueTableRowProps) {
   const styles = useStyles();
   const {colors} = useTheme();
+  const isLargeText = useIsLargeText();
   const {player, points, rating} = row;
   const change = isZoneShown && row.movement !== 'stayed' ? row.movement : null;
   const zone = change && CHANGE_APPEARANCES[change];
@@ -63,15 +66,13 @@ export function LeagueTableRow({
           <Text variant="bodyStrong">{row.position}</Text>
           {zone && <Icon name={zone.icon} tone={zone.tone} size={13} />}
         </View>
-        <Avatar player={player} size={34} />
+        {!isLargeText && <Avatar player={player} size={34} />}
         <Column isFlexible>
-          <Text variant="bodyStrong" numberOfLines={2}>
-            {player.displayName}
-          </Text>
+          <FittedText variant="bodyStrong">{player.displayName}</FittedText>
           <Text variant="small" tone="mutedText">
             {rating}
             {row.playedCount > 0 &&
-              ` · ${translateMessage('leagues.table.record', record)}`}
+              `${isLargeText ? '\n' : ' · '}${translateMessage('leagues.table.record', record)}`}
           </Text>
         </Column>
         <View style={styles.points}>

@@ -2,7 +2,9 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
 import type {Tone} from '@/theme';
+import {useIsLargeText} from '@/utils/useIsLargeText';
 
+import {FittedText} from '../FittedText';
 import {Icon, type IconName} from '../Icon';
 import {Text} from '../Text';
 import {Touchable, type AvailabilityProps} from '../Touchable';
@@ -40,44 +42,58 @@ export function ListRow({
   ...availability
 }: ListRowProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const contentStyle = [styles.content, isLargeText && styles.wideContent];
   const hasChevron = onPress !== undefined && trailing === undefined && !action;
   const content = (
     <>
       {leading}
       {icon && <Icon name={icon} tone={tone ?? 'mutedText'} />}
-      <View style={styles.texts}>
-        <Text variant="bodyStrong" tone={tone}>
-          {title}
-        </Text>
-        {Boolean(subtitle) && (
-          <Text variant="small" tone="mutedText">
-            {subtitle}
+      <View style={[styles.body, isLargeText && styles.wrapping]}>
+        <View style={[styles.texts, isLargeText && styles.wideTexts]}>
+          <FittedText variant="bodyStrong" tone={tone}>
+            {title}
+          </FittedText>
+          {Boolean(subtitle) && (
+            <Text variant="small" tone="mutedText">
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {value !== undefined && (
+          <Text
+            tone="mutedText"
+            align={isLargeText ? 'left' : 'right'}
+            style={!isLargeText && styles.value}>
+            {value}
           </Text>
         )}
+        {trailing}
       </View>
-      {value !== undefined && (
-        <Text tone="mutedText" align="right" style={styles.value}>
-          {value}
-        </Text>
-      )}
-      {trailing}
       {hasChevron && <Icon name="chevron-right" tone="mutedText" />}
     </>
   );
   return (
-    <View style={[styles.row, isHighlighted && styles.highlighted]}>
+    <View
+      style={[
+        styles.row,
+        isLargeText && styles.wrapping,
+        isHighlighted && styles.highlighted,
+      ]}>
       {onPress ? (
         <Touchable
           {...availability}
           aria-label={accessibilityLabel}
           onPress={() => onPress()}
-          style={styles.content}>
+          style={contentStyle}>
           {content}
         </Touchable>
       ) : (
-        <View style={styles.content}>{content}</View>
+        <View style={contentStyle}>{content}</View>
       )}
-      {action}
+      {Boolean(action) && (
+        <View style={isLargeText && styles.wideAction}>{action}</View>
+      )}
     </View>
   );
 }

@@ -15,6 +15,8 @@ interface MatchStatusLineProps extends Pick<
   match: TournamentMatch;
   /** Shown at the end of the line. */
   detail: string;
+  /** Moves a detail that does not fit to a second line. */
+  isWrapping?: boolean;
 }
 
 const STATUS_TONES: Partial<Record<TournamentMatchStatus, Tone>> = {
@@ -28,25 +30,25 @@ const STATUS_TONES: Partial<Record<TournamentMatchStatus, Tone>> = {
 export function MatchStatusLine({
   match,
   detail,
+  isWrapping = false,
   ...textProps
 }: MatchStatusLineProps) {
   const styles = useStyles();
   return (
-    <View style={styles.line}>
+    <View style={[styles.line, isWrapping && styles.wrappingLine]}>
       {isMatchInProgress(match) && <View style={styles.dot} />}
       <Text
         {...textProps}
         variant="caption"
         tone={STATUS_TONES[match.status] ?? 'mutedText'}
-        style={styles.status}>
+        style={isWrapping ? styles.wrappingStatus : styles.status}>
         {formatMatchStatus(match)}
       </Text>
       <Text
         {...textProps}
         variant="caption"
         tone="mutedText"
-        align="right"
-        style={styles.detail}>
+        style={!isWrapping && styles.detail}>
         {detail}
       </Text>
     </View>

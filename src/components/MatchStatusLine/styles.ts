@@ -1,7 +1,7 @@
 import {createStyles, radii, spacing} from '@/theme';
 
 export const useStyles = createStyles(({colors}) => ({
-  line: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
+  line: {flexDirection: 'row', alignItems: 'center', columnGap: spacing.xs},
   dot: {
     width: 6,
     height: 6,
@@ -10,4 +10,6 @@ export const useStyles = createStyles(({colors}) => ({
   },
   status: {flex: 1},
   detail: {maxWidth: '55%'},
+  wrappingLine: {flexWrap: 'wrap'},
+  wrappingStatus: {flexGrow: 1, paddingRight: spacing.sm},
 }));

@@ -1,11 +1,9 @@
 import type {HeadToHead} from '@/data/api';
 import {formatPercent, formatScore, translateMessage} from '@/i18n';
-import {FIXED_WIDTH_FONT_SCALE} from '@/theme';
 
 import {Card} from '../Card';
-import {Column} from '../Column';
+import {FigurePair} from '../FigurePair';
 import {ProgressBar} from '../ProgressBar';
-import {Row} from '../Row';
 import {Text} from '../Text';
 
 interface MatchupCardProps {
@@ -25,31 +23,22 @@ export function MatchupCard({
   const chanceLabel = translateMessage('players.matchup.chance');
   return (
     <Card>
-      <Row align="flex-end">
-        <Column accessible isFlexible>
-          <Text
-            variant="small"
-            tone="mutedText"
-            maxFontSizeMultiplier={FIXED_WIDTH_FONT_SCALE}>
-            {chanceLabel}
-          </Text>
-          <Text variant="number">{formatPercent(winProbability)}</Text>
-        </Column>
-        <Column accessible align="flex-end">
-          <Text
-            variant="small"
-            tone="mutedText"
-            align="right"
-            maxFontSizeMultiplier={FIXED_WIDTH_FONT_SCALE}>
-            {translateMessage('players.matchup.headToHead')}
-          </Text>
-          <Text
-            variant="number"
-            tone={wins + losses > 0 ? 'text' : 'mutedText'}>
-            {formatScore(wins, losses)}
-          </Text>
-        </Column>
-      </Row>
+      <FigurePair
+        start={{
+          label: chanceLabel,
+          value: <Text variant="number">{formatPercent(winProbability)}</Text>,
+        }}
+        end={{
+          label: translateMessage('players.matchup.headToHead'),
+          value: (
+            <Text
+              variant="number"
+              tone={wins + losses > 0 ? 'text' : 'mutedText'}>
+              {formatScore(wins, losses)}
+            </Text>
+          ),
+        }}
+      />
       <ProgressBar
         label={chanceLabel}
         value={Math.round(winProbability * 100)}

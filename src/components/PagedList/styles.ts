@@ -3,9 +3,9 @@ import {createStyles, radii, spacing} from '@/theme';
 export const useStyles = createStyles(({colors}) => ({
   // Cancels the padding of `Screen`, so that glows and the scroll bar reach its edges.
   container: {flex: 1, marginHorizontal: -spacing.lg, marginTop: -spacing.sm},
-  content: {paddingHorizontal: spacing.lg, paddingTop: spacing.sm},
+  content: {flexGrow: 1, paddingHorizontal: spacing.lg, paddingTop: spacing.sm},
   header: {gap: spacing.md, paddingBottom: spacing.md},
-  empty: {gap: spacing.md},
+  empty: {flexGrow: 1, gap: spacing.md},
   footer: {gap: spacing.md, paddingVertical: spacing.md},
   cardCell: {paddingBottom: spacing.md},
   groupedCell: {

@@ -6,6 +6,7 @@ import {Avatar} from '../Avatar';
 import {Card} from '../Card';
 import {Column} from '../Column';
 import {Divider} from '../Divider';
+import {FittedText} from '../FittedText';
 import {Icon} from '../Icon';
 import {Row} from '../Row';
 import {Tag} from '../Tag';
@@ -46,7 +47,7 @@ export function PlayerRecordCard({record, ...card}: PlayerRecordCardProps) {
       <Row>
         <Avatar player={player} size={48} />
         <Column isFlexible>
-          <Text variant="heading">{player.displayName}</Text>
+          <FittedText variant="heading">{player.displayName}</FittedText>
           <Row gap="sm" isWrapping>
             <Text variant="small" tone="mutedText">
               {translateMessage('moderation.record.joined', {

@@ -1,9 +1,9 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
+import {FittedText} from '../FittedText';
 import {Icon} from '../Icon';
 import {getMedalColor} from '../PlaceBadge';
-import {Text} from '../Text';
 import {Touchable} from '../Touchable';
 import {useStyles} from './styles';
 
@@ -35,13 +35,13 @@ export function PodiumPlayer({
       <View style={[styles.avatarRing, {borderColor: getMedalColor(position)}]}>
         {avatar}
       </View>
-      <Text
+      <FittedText
         variant="smallStrong"
         align="center"
         numberOfLines={2}
         style={styles.name}>
         {name}
-      </Text>
+      </FittedText>
       {children}
     </Touchable>
   );

@@ -3,6 +3,7 @@ import {translateMessage} from '@/i18n';
 import {getMatchSides} from '@/utils/matchSides';
 
 import {Card} from '../Card';
+import {FittedText} from '../FittedText';
 import {RatingDelta} from '../RatingDelta';
 import {Row} from '../Row';
 import {Text} from '../Text';
@@ -31,11 +32,11 @@ export function ProjectionCard({match, playerId}: ProjectionCardProps) {
       {getMatchSides(match, playerId).map(({key, player}) => (
         <Row key={key}>
           <Column isFlexible>
-            <Text variant="bodyStrong">
+            <FittedText variant="bodyStrong">
               {player.id === playerId
                 ? translateMessage('common.you')
                 : player.displayName}
-            </Text>
+            </FittedText>
           </Column>
           <RatingDelta
             variant="heading"

@@ -25,7 +25,7 @@ export function ResultActions({matchId, response, size}: ResultActionsProps) {
   }
 
   return (
-    <Row gap="sm">
+    <Row isWrapping gap="sm">
       <Button
         isFlexible
         requiresWriteAccess

@@ -3,9 +3,9 @@ import type {Tone} from '@/theme';
 import type {GameType} from '@/utils/gameTypes';
 
 import type {AvatarPlayer} from '../Avatar';
-import {Column} from '../Column';
 import {PlayerRow} from '../PlayerRow';
 import {RatingDelta} from '../RatingDelta';
+import {ScoreSummary} from '../ScoreSummary';
 import {Text} from '../Text';
 
 export interface ResultRowProps {
@@ -54,10 +54,9 @@ export function ResultRow({
     </>
   );
   const score = hasScore ? (
-    <Column align="flex-end">
-      <Text variant="heading" tone={isConfirmed ? 'text' : 'mutedText'}>
-        {formatScore(framesWon, framesLost)}
-      </Text>
+    <ScoreSummary
+      score={formatScore(framesWon, framesLost)}
+      tone={isConfirmed ? 'text' : 'mutedText'}>
       {isConfirmed && ratingDelta !== null && (
         <RatingDelta value={ratingDelta} />
       )}
@@ -66,7 +65,7 @@ export function ResultRow({
           {translateMessage('matches.unrated')}
         </Text>
       )}
-    </Column>
+    </ScoreSummary>
   ) : undefined;
 
   return (

@@ -3,7 +3,14 @@ import {translateMessage} from '@/i18n';
 import {useAppStatus} from '../AppStatus';
 import {Banner} from '../Banner';
 
-export function SuspensionBanner() {
+interface SuspensionBannerProps {
+  /** True when it does not scroll away, so that a long reason would leave no room for the content. */
+  isPinned?: boolean;
+}
+
+const PINNED_LINE_COUNT = 2;
+
+export function SuspensionBanner({isPinned = false}: SuspensionBannerProps) {
   const {isReadOnly, suspensionReason: reason} = useAppStatus();
   if (!isReadOnly) {
     return null;
@@ -11,6 +18,7 @@ export function SuspensionBanner() {
   return (
     <Banner
       tone="negative"
+      maximumLineCount={isPinned ? PINNED_LINE_COUNT : undefined}
       icon="lock-outline"
       title={translateMessage('common.suspended.title')}
       message={

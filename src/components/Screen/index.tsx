@@ -69,7 +69,7 @@ export function Screen({
           </ScrollView>
         ) : (
           <View style={[styles.content, styles.fixedContent]}>
-            <SuspensionBanner />
+            <SuspensionBanner isPinned />
             {children}
           </View>
         )}

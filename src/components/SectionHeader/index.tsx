@@ -1,7 +1,9 @@
 import {View} from 'react-native';
 
+import {useIsLargeText} from '@/utils/useIsLargeText';
+
 import {Button, type ButtonProps} from '../Button';
-import {Text} from '../Text';
+import {FittedText} from '../FittedText';
 import {useStyles} from './styles';
 
 interface SectionHeaderProps {
@@ -11,12 +13,13 @@ interface SectionHeaderProps {
 
 export function SectionHeader({title, action}: SectionHeaderProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.header}>
-      <View style={styles.title}>
-        <Text variant="heading" role="heading" aria-level={2}>
+      <View style={[styles.title, isLargeText && styles.wideTitle]}>
+        <FittedText variant="heading" role="heading" aria-level={2}>
           {title}
-        </Text>
+        </FittedText>
         <View style={styles.underline} />
       </View>
       {action && <Button variant="link" size="small" {...action} />}

@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
 import {FIXED_WIDTH_FONT_SCALE} from '@/theme';
+import {useIsLargeText} from '@/utils/useIsLargeText';
 
 import {Text} from '../Text';
 import {Touchable, type AvailabilityProps} from '../Touchable';
@@ -12,6 +13,8 @@ interface SegmentedControlProps<Value> extends AvailabilityProps {
   options: readonly {value: Value; label: string; leading?: ReactNode}[];
   value: Value;
   onChange: (value: Value) => void;
+  /** True when it is a screen's bottom tab bar, whose text size is limited. */
+  isBar?: boolean;
 }
 
 export function SegmentedControl<Value extends string | number>({
@@ -19,9 +22,13 @@ export function SegmentedControl<Value extends string | number>({
   options,
   value,
   onChange,
+  isBar = false,
   ...availability
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  // Four labels of large text form two even rows instead of three and one.
+  const isGrid = isLargeText && !isBar && options.length === 4;
   return (
     <View role="tablist" aria-label={label} style={styles.track}>
       {options.map(option => {
@@ -33,12 +40,14 @@ export function SegmentedControl<Value extends string | number>({
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}>
+            style={[styles.target, isGrid && styles.gridTarget]}>
             <View style={[styles.segment, isSelected && styles.selected]}>
-              {option.leading}
+              {!isLargeText && option.leading}
               <Text
                 variant="smallStrong"
-                maxFontSizeMultiplier={FIXED_WIDTH_FONT_SCALE}
+                maxFontSizeMultiplier={
+                  isBar ? FIXED_WIDTH_FONT_SCALE : undefined
+                }
                 tone={isSelected ? 'onPrimary' : 'mutedText'}>
                 {option.label}
               </Text>

@@ -15,6 +15,7 @@ export const useStyles = createStyles(({colors}) => ({
     minHeight: sizes.touchTarget,
     paddingVertical: SEGMENT_INSET,
   },
+  gridTarget: {minWidth: '45%'},
   segment: {
     flexGrow: 1,
     flexDirection: 'row',
@@ -22,6 +23,7 @@ export const useStyles = createStyles(({colors}) => ({
     justifyContent: 'center',
     gap: spacing.sm - 2,
     paddingHorizontal: spacing.sm - 2,
+    paddingVertical: spacing.xs,
     borderRadius: radii.button - 1,
   },
   selected: {backgroundColor: colors.primary},

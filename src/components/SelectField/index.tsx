@@ -32,7 +32,7 @@ export function SelectField({
         onPress={() => onPress()}
         style={[styles.box, Boolean(error) && styles.invalidBox]}>
         {icon && <Icon name={icon} size={20} tone="mutedText" />}
-        <Text tone={value ? 'text' : 'mutedText'} style={styles.flexible}>
+        <Text tone={value ? 'text' : 'mutedText'} style={styles.selectedValue}>
           {text}
         </Text>
         <Icon name="chevron-down" tone="mutedText" />

@@ -8,6 +8,7 @@ import {translateMessage} from '@/i18n';
 import {resumeLatestToast} from '@/services/toasts';
 import {spacing} from '@/theme';
 
+import {FittedText} from '../FittedText';
 import {IconButton} from '../IconButton';
 import {Text} from '../Text';
 import {ToastHost} from '../ToastHost';
@@ -77,9 +78,9 @@ function OpenSheet({
                 {paddingBottom: insets.bottom + spacing.lg},
               ]}>
               <View style={styles.header}>
-                <Text role="heading" variant="title" style={styles.title}>
+                <FittedText role="heading" variant="title" style={styles.title}>
                   {title}
-                </Text>
+                </FittedText>
                 <IconButton
                   icon="close"
                   tone="mutedText"

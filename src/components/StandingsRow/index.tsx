@@ -7,9 +7,11 @@ import {
   formatSignedNumber,
   translateMessage,
 } from '@/i18n';
+import {useIsLargeText} from '@/utils/useIsLargeText';
 
 import {Column} from '../Column';
 import {EntrantAvatar} from '../EntrantAvatar';
+import {FittedText} from '../FittedText';
 import {Text} from '../Text';
 import {Touchable} from '../Touchable';
 import {useStyles} from './styles';
@@ -34,6 +36,7 @@ function formatNote({entrant, tieBreak, wins, losses}: RoundRobinRow) {
 /** One entrant of a round-robin table. */
 export function StandingsRow({row, isOwn = false, onPress}: StandingsRowProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const {entrant, position, wins} = row;
   const note = formatNote(row);
   const record = translateMessage('brackets.standings.record', {
@@ -55,9 +58,9 @@ export function StandingsRow({row, isOwn = false, onPress}: StandingsRowProps) {
       <Text variant="bodyStrong" align="center" style={styles.position}>
         {position}
       </Text>
-      <EntrantAvatar entrant={entrant} size={34} />
+      {!isLargeText && <EntrantAvatar entrant={entrant} size={34} />}
       <Column isFlexible>
-        <Text variant="bodyStrong">{entrant.displayName}</Text>
+        <FittedText variant="bodyStrong">{entrant.displayName}</FittedText>
         <Text variant="small" tone="mutedText">
           {record}
         </Text>

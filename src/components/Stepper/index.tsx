@@ -5,6 +5,7 @@ import {translateMessage} from '@/i18n';
 import {Column} from '../Column';
 import type {FieldProps} from '../Field';
 import {FieldError} from '../Field/FieldError';
+import {FittedText} from '../FittedText';
 import {IconButton} from '../IconButton';
 import {Row} from '../Row';
 import {Text} from '../Text';
@@ -35,7 +36,7 @@ export function Stepper({
     <Column gap="xs">
       <Row>
         <Column isFlexible>
-          <Text variant="bodyStrong">{label}</Text>
+          <FittedText variant="bodyStrong">{label}</FittedText>
           {hint !== undefined && (
             <Text variant="small" tone="mutedText">
               {hint}

@@ -1,9 +1,18 @@
+import {Children, type ReactNode} from 'react';
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
 } from 'react-native';
 
-import {typography, useTheme, type TextVariant, type Tone} from '@/theme';
+import {
+  MAXIMUM_FONT_SCALES,
+  typography,
+  useTheme,
+  type TextVariant,
+  type Tone,
+} from '@/theme';
+
+import {bindWords} from './bindWords';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -11,31 +20,32 @@ export interface TextProps extends NativeTextProps {
   align?: 'left' | 'center' | 'right';
 }
 
-// Text that is already large grows less, as it does in the system's own styles.
-const MAXIMUM_SCALES: Partial<Record<TextVariant, number>> = {
-  title: 1.7,
-  display: 1.4,
-  hero: 1.2,
-  score: 1,
-};
+function bindChildren(children: ReactNode): ReactNode {
+  if (Array.isArray(children)) {
+    return Children.map(children, bindChildren);
+  }
+  return typeof children === 'string' ? bindWords(children) : children;
+}
 
 export function Text({
   variant = 'body',
   tone = 'text',
   align,
   style,
+  children,
   ...props
 }: TextProps) {
   const {colors} = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAXIMUM_SCALES[variant]}
+      maxFontSizeMultiplier={MAXIMUM_FONT_SCALES[variant]}
       style={[
         typography[variant],
         {color: colors[tone], textAlign: align},
         style,
       ]}
-      {...props}
-    />
+      {...props}>
+      {bindChildren(children)}
+    </NativeText>
   );
 }

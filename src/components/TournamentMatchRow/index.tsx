@@ -4,10 +4,11 @@ import {View} from 'react-native';
 import type {TournamentMatch} from '@/data/api';
 import {translateMessage} from '@/i18n';
 import {describeMatch, formatSideName} from '@/i18n/brackets';
-import {FIXED_WIDTH_FONT_SCALE} from '@/theme';
 import {getScoredSides, hasEntrant, type ScoredSide} from '@/utils/brackets';
+import {useIsLargeText} from '@/utils/useIsLargeText';
 
 import {EntrantAvatar} from '../EntrantAvatar';
+import {FittedText} from '../FittedText';
 import {Icon} from '../Icon';
 import {MatchStatusLine} from '../MatchStatusLine';
 import {Row} from '../Row';
@@ -31,20 +32,16 @@ function SideLine({side, frameCount, outcome}: ScoredSide) {
   return (
     <Row gap="sm">
       <EntrantAvatar entrant={side.entrant} size={26} />
-      <Text
+      <FittedText
         variant={isMuted ? 'body' : 'bodyStrong'}
         tone={tone}
-        numberOfLines={2}
-        maxFontSizeMultiplier={FIXED_WIDTH_FONT_SCALE}
-        style={styles.name}>
+
+        style={styles.flexible}>
         {formatSideName(side)}
-      </Text>
+      </FittedText>
       {outcome === 'won' && <Icon name="check" size={16} tone="positive" />}
       {frameCount !== null && (
-        <Text
-          variant="heading"
-          tone={tone}
-          maxFontSizeMultiplier={FIXED_WIDTH_FONT_SCALE}>
+        <Text variant="heading" tone={tone}>
           {frameCount}
         </Text>
       )}
@@ -60,13 +57,15 @@ export function TournamentMatchRow({
   action,
 }: TournamentMatchRowProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const contentStyle = [styles.content, !isLargeText && styles.flexible];
   const [sideA, sideB] = getScoredSides(match);
   const matchName = translateMessage('brackets.match', {number: match.number});
   const content = (
     <>
       <MatchStatusLine
+        isWrapping
         match={match}
-        maxFontSizeMultiplier={FIXED_WIDTH_FONT_SCALE}
         detail={roundName ? `${roundName} · ${matchName}` : matchName}
       />
       <SideLine {...sideA} />
@@ -74,18 +73,24 @@ export function TournamentMatchRow({
     </>
   );
   return (
-    <View style={[styles.row, hasEntrant(match, ownEntryId) && styles.ownRow]}>
+    <View
+      style={[
+        isLargeText ? styles.column : styles.row,
+        hasEntrant(match, ownEntryId) && styles.ownRow,
+      ]}>
       {onPress ? (
         <Touchable
           aria-label={describeMatch(match)}
           onPress={() => onPress(match)}
-          style={styles.content}>
+          style={contentStyle}>
           {content}
         </Touchable>
       ) : (
-        <View style={styles.content}>{content}</View>
+        <View style={contentStyle}>{content}</View>
       )}
-      {action}
+      {Boolean(action) && (
+        <View style={isLargeText && styles.stackedAction}>{action}</View>
+      )}
     </View>
   );
 }

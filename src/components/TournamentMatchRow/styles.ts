@@ -7,7 +7,9 @@ export const useStyles = createStyles(({colors}) => ({
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
   },
+  column: {paddingHorizontal: spacing.lg},
+  stackedAction: {paddingBottom: spacing.md},
   ownRow: {backgroundColor: colors.selectedRow},
-  content: {flex: 1, gap: spacing.sm - 2, paddingVertical: spacing.md},
-  name: {flex: 1},
+  content: {gap: spacing.sm - 2, paddingVertical: spacing.md},
+  flexible: {flex: 1},
 }));

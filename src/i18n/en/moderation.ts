@@ -58,7 +58,7 @@ export const moderation = {
     reportsToClose: 'Also close these reports',
     matchesToVoid: 'Matches to void',
     voidMore: 'Void more of their matches',
-    newOrganizer: 'Search for the new organizer',
+    newOrganizer: 'New organizer',
   },
   record: {
     title: 'Moderation record',
@@ -110,7 +110,7 @@ export const moderation = {
     countryError: 'Use two letters, like GB.',
     timeZone: 'Time zone',
     timeZoneHint: 'For example Europe/London. Seasons end by this clock.',
-    mergeTarget: 'Search for the city to keep',
+    mergeTarget: 'City to keep',
     mergeSummary:
       '{{source}} becomes part of {{target}}. This can’t be undone.',
   },

@@ -113,7 +113,7 @@ export const tournamentConsole = {
     success: 'Guest added',
   },
   absent: {
-    action: 'Remove the absent',
+    action: 'Remove absent players',
     title: {
       one: 'Remove {{count}} absent entrant?',
       other: 'Remove {{count}} absent entrants?',

@@ -1,7 +1,7 @@
 import {Column} from '@/components/Column';
 import {Text} from '@/components/Text';
 import type {Match} from '@/data/api';
-import {formatRelativeTime, formatScore, translateMessage} from '@/i18n';
+import {formatRelativeTime, formatInlineScore, translateMessage} from '@/i18n';
 import {getMatchSides} from '@/utils/matchSides';
 
 export function ResultClaim({
@@ -21,7 +21,7 @@ export function ResultClaim({
           `confirmResult.claims.${reporter}.${own.isWinner ? 'won' : 'lost'}`,
           {
             name: opponent.player.displayName,
-            score: formatScore(own.frames ?? 0, opponent.frames ?? 0),
+            score: formatInlineScore(own.frames ?? 0, opponent.frames ?? 0),
           },
         )}
       </Text>

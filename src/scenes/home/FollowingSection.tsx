@@ -1,9 +1,8 @@
-import {Column} from '@/components/Column';
 import {ListGroup} from '@/components/ListGroup';
 import {PlayerRow} from '@/components/PlayerRow';
 import {RatingDelta} from '@/components/RatingDelta';
+import {ScoreSummary} from '@/components/ScoreSummary';
 import {SectionHeader} from '@/components/SectionHeader';
-import {Text} from '@/components/Text';
 import type {FollowedResult} from '@/data/api';
 import {formatDay, formatScore, translateMessage} from '@/i18n';
 import {getMatchSides} from '@/utils/matchSides';
@@ -27,14 +26,12 @@ function FollowedResultRow({
       player={player}
       subtitle={`${outcome}\n${joinDetails(translateMessage(`gameTypes.${match.gameType}`), formatDay(match.playedAt))}`}
       trailing={
-        <Column align="flex-end">
-          <Text variant="heading">
-            {formatScore(followed.frames ?? 0, opponent.frames ?? 0)}
-          </Text>
+        <ScoreSummary
+          score={formatScore(followed.frames ?? 0, opponent.frames ?? 0)}>
           {followed.ratingDelta !== null && (
             <RatingDelta value={followed.ratingDelta} />
           )}
-        </Column>
+        </ScoreSummary>
       }
       onPress={onPress}
     />

@@ -5,12 +5,11 @@ import {Column} from '@/components/Column';
 import {IconButton} from '@/components/IconButton';
 import {Text} from '@/components/Text';
 import {translateMessage} from '@/i18n';
+import {FIXED_WIDTH_FONT_SCALE} from '@/theme';
 import {getFirstName} from '@/utils/names';
 
 import {useStyles} from './styles';
 import type {HomeViewModel} from './useHomeViewModel';
-
-const MAXIMUM_TEXT_SCALE = 1.4;
 
 function getDayPeriod(hour: number): 'morning' | 'afternoon' | 'evening' {
   if (hour >= 5 && hour < 12) {
@@ -28,7 +27,7 @@ export function GreetingHeader({account, query, openInbox}: HomeViewModel) {
         <Text
           variant="small"
           tone="mutedText"
-          maxFontSizeMultiplier={MAXIMUM_TEXT_SCALE}>
+          maxFontSizeMultiplier={FIXED_WIDTH_FONT_SCALE}>
           {translateMessage(
             `home.greeting.${getDayPeriod(new Date().getHours())}`,
           )}
@@ -37,7 +36,9 @@ export function GreetingHeader({account, query, openInbox}: HomeViewModel) {
           role="heading"
           variant="title"
           numberOfLines={1}
-          maxFontSizeMultiplier={MAXIMUM_TEXT_SCALE}>
+          adjustsFontSizeToFit
+          minimumFontScale={0.6}
+          maxFontSizeMultiplier={FIXED_WIDTH_FONT_SCALE}>
           {getFirstName(account.displayName)}
         </Text>
       </Column>

@@ -70,7 +70,7 @@ export function WaitingSection({
           title={describeInvite(invite)}
           subtitle={describeProposal(invite)}
           onPress={() => openInvite(invite.id)}>
-          <Row gap="sm">
+          <Row isWrapping gap="sm">
             <Button
               isFlexible
               requiresWriteAccess

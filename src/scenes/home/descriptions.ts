@@ -2,7 +2,7 @@ import type {Invite, Match} from '@/data/api';
 import {
   formatDateTime,
   formatRelativeTime,
-  formatScore,
+  formatInlineScore,
   translateMessage,
 } from '@/i18n';
 import {getMatchSides} from '@/utils/matchSides';
@@ -22,7 +22,7 @@ export function describeReport(match: Match, accountId: string): string {
     `home.waiting.${source}${own.isWinner ? 'Win' : 'Loss'}`,
     {
       name: opponent.player.displayName,
-      score: formatScore(own.frames ?? 0, opponent.frames ?? 0),
+      score: formatInlineScore(own.frames ?? 0, opponent.frames ?? 0),
     },
   );
 }

@@ -1,6 +1,7 @@
 import {Avatar} from '@/components/Avatar';
 import {Card} from '@/components/Card';
 import {Column} from '@/components/Column';
+import {FittedText} from '@/components/FittedText';
 import {GameBall} from '@/components/GameBall';
 import {Row} from '@/components/Row';
 import {Text} from '@/components/Text';
@@ -30,7 +31,9 @@ export function OpponentCard({subject, gameType}: OpponentCardProps) {
       <Row>
         <Avatar player={subject.opponent} size={52} />
         <Column isFlexible>
-          <Text variant="heading">{subject.opponent.displayName}</Text>
+          <FittedText variant="heading">
+            {subject.opponent.displayName}
+          </FittedText>
           <Text variant="small" tone="mutedText">
             {isChallenge
               ? (league?.name ?? translateMessage('invites.leagueChallenge'))

@@ -50,7 +50,7 @@ export function ScoreboardScreen({
   const isLevel = ownFrames === opponentFrames;
 
   const footer = (
-    <Row gap="sm" align="stretch">
+    <Row isWrapping gap="sm" align="stretch">
       <Button
         isFlexible={!isOver}
         size="large"

@@ -43,7 +43,7 @@ export function MatchActions({
     const params = {...pairing, scheduledMatchId: match.id};
     return (
       <Column gap="xs">
-        <Row gap="sm" align="stretch">
+        <Row isWrapping gap="sm" align="stretch">
           <Button
             isFlexible
             requiresWriteAccess

@@ -1,6 +1,7 @@
 import {Avatar} from '@/components/Avatar';
 import {Card} from '@/components/Card';
 import {Column} from '@/components/Column';
+import {FittedText} from '@/components/FittedText';
 import {GameBall} from '@/components/GameBall';
 import {Icon, type IconName} from '@/components/Icon';
 import {Row} from '@/components/Row';
@@ -71,7 +72,9 @@ export function CaseCard({summary, onPress}: CaseCardProps) {
       <Row>
         <CasePicture {...summary} />
         <Column isFlexible>
-          <Text variant="bodyStrong">{formatCaseSubject(summary)}</Text>
+          <FittedText variant="bodyStrong">
+            {formatCaseSubject(summary)}
+          </FittedText>
           {excerpt !== undefined && (
             <Text variant="small" tone="mutedText" numberOfLines={2}>
               {excerpt}

@@ -19,7 +19,7 @@ export function ModerationQueueScene(props: SceneProps<'ModerationQueue'>) {
   const {kind, setKind} = viewModel;
   const header = (
     <>
-      <Row gap="sm" align="stretch">
+      <Row isWrapping gap="sm" align="stretch">
         <Button
           isFlexible
           variant="outline"

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {ScrollView} from 'react-native';
+import {ScrollView, useWindowDimensions} from 'react-native';
 
 import {AchievementBadge} from '@/components/AchievementBadge';
 import {Column} from '@/components/Column';
@@ -12,12 +12,16 @@ import {formatLongDate, translateMessage} from '@/i18n';
 
 import {useStyles} from './styles';
 
+const TILE_WIDTH = 78;
+
 export function AchievementSection({
   achievements,
 }: {
   achievements: EarnedAchievement[];
 }) {
   const styles = useStyles();
+  const {fontScale} = useWindowDimensions();
+  const tileWidth = {width: TILE_WIDTH * Math.max(fontScale, 1)};
   const [selected, setSelected] = useState<EarnedAchievement | null>(null);
   if (achievements.length === 0) {
     return null;
@@ -34,7 +38,7 @@ export function AchievementSection({
           <Touchable
             key={achievement.code}
             onPress={() => setSelected(achievement)}
-            style={styles.achievement}>
+            style={[styles.achievement, tileWidth]}>
             <AchievementBadge code={achievement.code} size={64} />
             <Text variant="caption" align="center">
               {achievement.title}

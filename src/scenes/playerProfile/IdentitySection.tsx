@@ -1,33 +1,31 @@
 import {Avatar} from '@/components/Avatar';
 import {Banner} from '@/components/Banner';
 import {Column} from '@/components/Column';
-import {FittedName} from '@/components/FittedName';
+import {FittedText} from '@/components/FittedText';
 import {ListGroup} from '@/components/ListGroup';
 import {ListRow} from '@/components/ListRow';
 import {Row} from '@/components/Row';
 import {Tag} from '@/components/Tag';
 import {Text} from '@/components/Text';
 import {formatDateTime, formatMonthAndYear, translateMessage} from '@/i18n';
+import {useIsLargeText} from '@/utils/useIsLargeText';
 
 import {useStyles} from './styles';
 import type {ProfileSectionProps} from './usePlayerProfileViewModel';
 
 export function IdentitySection({player, viewModel}: ProfileSectionProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const {openInvites} = viewModel;
   return (
     <>
-      <Row gap="lg" style={styles.identity}>
+      <Row isWrapping gap="lg" style={styles.identity}>
         <Avatar player={player} size={80} />
-        <Column isFlexible gap="xs">
+        <Column isFlexible gap="xs" style={isLargeText && styles.fullWidth}>
           <Column>
-            <FittedName
-              role="heading"
-              aria-level={2}
-              variant="title"
-              numberOfLines={3}
-              name={player.displayName}
-            />
+            <FittedText role="heading" aria-level={2} variant="title">
+              {player.displayName}
+            </FittedText>
             <Text variant="small" tone="mutedText">
               {translateMessage('players.profile.joined', {
                 city: player.cityName,

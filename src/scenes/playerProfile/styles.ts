@@ -2,6 +2,7 @@ import {createStyles, spacing} from '@/theme';
 
 export const useStyles = createStyles(() => ({
   identity: {paddingVertical: spacing.xs},
+  fullWidth: {minWidth: '100%'},
   ratingSummary: {maxWidth: '100%'},
   trend: {flexGrow: 1, flexBasis: 96},
   carousel: {flexGrow: 0, marginHorizontal: -spacing.lg},
@@ -9,7 +10,5 @@ export const useStyles = createStyles(() => ({
   achievement: {
     alignItems: 'center',
     gap: spacing.xs,
-    minWidth: 72,
-    maxWidth: 128,
   },
 }));

@@ -1,8 +1,7 @@
 import {Banner} from '@/components/Banner';
 import {Card} from '@/components/Card';
-import {Column} from '@/components/Column';
+import {FigurePair} from '@/components/FigurePair';
 import {RatingDelta} from '@/components/RatingDelta';
-import {Row} from '@/components/Row';
 import {CardSkeleton} from '@/components/Skeleton';
 import {Text} from '@/components/Text';
 import {UnratedNotice} from '@/components/UnratedNotice';
@@ -41,41 +40,33 @@ export function StakesCard({
   const lossDelta = stakes.player.lossDelta ?? 0;
   const delta = framesWon > framesLost ? winDelta : lossDelta;
   const isLevel = framesWon === framesLost;
+  const label = isLevel
+    ? translateMessage('recordMatch.stakes.atStake')
+    : translateMessage('recordMatch.stakes.ifConfirmed', {
+        name: getFirstName(opponent.displayName),
+      });
+  const change = isLevel ? (
+    <>
+      <RatingDelta variant="heading" value={winDelta} />
+      {' / '}
+      <RatingDelta variant="heading" value={lossDelta} />
+    </>
+  ) : (
+    <>
+      {`${rating} → ${rating + delta} `}
+      <RatingDelta variant="heading" value={delta} />
+    </>
+  );
+  const {wins, losses} = stakes.headToHead;
   return (
     <Card>
-      <Row align="flex-end">
-        <Column isFlexible>
-          <Text variant="small" tone="mutedText">
-            {isLevel
-              ? translateMessage('recordMatch.stakes.atStake')
-              : translateMessage('recordMatch.stakes.ifConfirmed', {
-                  name: getFirstName(opponent.displayName),
-                })}
-          </Text>
-          <Text variant="heading">
-            {isLevel ? (
-              <>
-                <RatingDelta variant="heading" value={winDelta} />
-                {' / '}
-                <RatingDelta variant="heading" value={lossDelta} />
-              </>
-            ) : (
-              <>
-                {`${rating} → ${rating + delta} `}
-                <RatingDelta variant="heading" value={delta} />
-              </>
-            )}
-          </Text>
-        </Column>
-        <Column align="flex-end">
-          <Text variant="small" tone="mutedText">
-            {translateMessage('recordMatch.stakes.headToHead')}
-          </Text>
-          <Text variant="heading">
-            {formatScore(stakes.headToHead.wins, stakes.headToHead.losses)}
-          </Text>
-        </Column>
-      </Row>
+      <FigurePair
+        start={{label, value: <Text variant="heading">{change}</Text>}}
+        end={{
+          label: translateMessage('recordMatch.stakes.headToHead'),
+          value: <Text variant="heading">{formatScore(wins, losses)}</Text>,
+        }}
+      />
     </Card>
   );
 }

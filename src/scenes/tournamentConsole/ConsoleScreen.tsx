@@ -64,6 +64,7 @@ export function ConsoleScreen({tournament, query}: ConsoleScreenProps) {
       }
       footer={
         <SegmentedControl
+          isBar
           label={translateMessage('tournamentConsole.title')}
           options={viewModel.tabs.map(value => ({
             value,

@@ -1,4 +1,4 @@
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 
 import {Button} from '@/components/Button';
 import {Card} from '@/components/Card';
@@ -7,19 +7,21 @@ import {Icon} from '@/components/Icon';
 import {Text} from '@/components/Text';
 import {useShareEvent} from '@/data/useShareEvent';
 import {translateMessage} from '@/i18n';
+import {useIsLargeText} from '@/utils/useIsLargeText';
+import {useIsNarrow} from '@/utils/useIsNarrow';
 
 import {describeStep} from './describeStep';
 import {selectNextStep} from './nextStep';
 import {useStyles} from './styles';
 import type {ConsoleProps} from './useTournamentConsoleViewModel';
 
-const MINIMUM_WIDTH_FOR_ICON = 360;
 /** The card does not scroll, so larger text would leave no room for the tab. */
 const MAXIMUM_FONT_SCALE = 1.4;
 
 export function NextStepCard({viewModel}: ConsoleProps) {
   const styles = useStyles();
-  const hasIcon = useWindowDimensions().width >= MINIMUM_WIDTH_FOR_ICON;
+  const isNarrow = useIsNarrow();
+  const isLargeText = useIsLargeText();
   const {tournament, scheduleQuery} = viewModel;
   const shareTournament = useShareEvent('tournaments');
   const step = selectNextStep(tournament, scheduleQuery.currentData);
@@ -33,7 +35,7 @@ export function NextStepCard({viewModel}: ConsoleProps) {
       role="region"
       aria-label={translateMessage('tournamentConsole.steps.label')}>
       <Card isGlowing style={styles.stepCard}>
-        {hasIcon && <Icon name={icon} size={26} tone="gold" />}
+        {!isNarrow && <Icon name={icon} size={26} tone="gold" />}
         <Column isFlexible aria-live="polite" style={styles.stepTexts}>
           <Text variant="bodyStrong" maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}>
             {translateMessage(
@@ -52,6 +54,7 @@ export function NextStepCard({viewModel}: ConsoleProps) {
         <View style={styles.stepAction}>
           <Button
             requiresWriteAccess
+            size={isLargeText ? 'small' : 'regular'}
             label={translateMessage(
               `tournamentConsole.steps.${step.name}.action`,
             )}

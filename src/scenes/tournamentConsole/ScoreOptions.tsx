@@ -1,10 +1,12 @@
 import {Column} from '@/components/Column';
 import {EntrantAvatar} from '@/components/EntrantAvatar';
+import {FittedText} from '@/components/FittedText';
 import {Row} from '@/components/Row';
 import {Text} from '@/components/Text';
 import {Touchable} from '@/components/Touchable';
 import type {TournamentMatch} from '@/data/api';
 import {formatScore} from '@/i18n';
+import {useIsLargeText} from '@/utils/useIsLargeText';
 
 import {
   describeDecision,
@@ -22,6 +24,7 @@ interface ScoreOptionsProps {
 }
 
 const MAXIMUM_COLUMN_COUNT = 5;
+const LARGE_TEXT_COLUMN_COUNT = 3;
 
 /** Every score by which each entrant can win the race, so that one tap sets winner and frames. */
 export function ScoreOptions({
@@ -31,7 +34,10 @@ export function ScoreOptions({
   onChange,
 }: ScoreOptionsProps) {
   const styles = useStyles();
-  const rowCount = Math.ceil(raceTo / MAXIMUM_COLUMN_COUNT);
+  const isLargeText = useIsLargeText();
+  const rowCount = Math.ceil(
+    raceTo / (isLargeText ? LARGE_TEXT_COLUMN_COUNT : MAXIMUM_COLUMN_COUNT),
+  );
   const columnCount = Math.ceil(raceTo / rowCount);
   // With the gaps, one more option of this width does not fit in a row.
   const optionWidth = {minWidth: `${100 / (columnCount + 1)}%`} as const;
@@ -65,9 +71,9 @@ export function ScoreOptions({
     <Column key={entrant.id} gap="sm">
       <Row gap="sm">
         <EntrantAvatar entrant={entrant} size={30} />
-        <Text variant="bodyStrong" style={styles.flexibleText}>
+        <FittedText variant="bodyStrong" style={styles.flexibleText}>
           {entrant.displayName}
-        </Text>
+        </FittedText>
       </Row>
       <Row
         isWrapping

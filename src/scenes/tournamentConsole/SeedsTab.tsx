@@ -76,7 +76,7 @@ export function SeedsTab({viewModel}: ConsoleProps) {
 
   const header = (
     <>
-      <Row gap="sm" align="stretch">
+      <Row isWrapping gap="sm" align="stretch">
         {METHODS.map(method => (
           <Button
             isFlexible

@@ -1,5 +1,5 @@
 import type {Tournament, TournamentEntry, TournamentMatch} from '@/data/api';
-import {formatScore, translateMessage} from '@/i18n';
+import {formatInlineScore, translateMessage} from '@/i18n';
 import {formatSideName} from '@/i18n/brackets';
 
 /** "Mira Holt vs Joe Marsh". */
@@ -12,7 +12,7 @@ export function formatPairing({sideA, sideB}: TournamentMatch): string {
 
 /** "Mira Holt 5–3 Joe Marsh", with the reported score. */
 export function formatReport(match: TournamentMatch): string {
-  const score = formatScore(
+  const score = formatInlineScore(
     match.provisionalFramesA ?? 0,
     match.provisionalFramesB ?? 0,
   );

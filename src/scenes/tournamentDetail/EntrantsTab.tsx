@@ -36,7 +36,9 @@ export function EntrantsTab(props: TournamentSectionProps) {
                 label={translateMessage('tournamentDetail.checkIn.done')}
               />
             )}
-            <Text variant="bodyStrong">{entry.rating}</Text>
+            {entry.rating !== null && (
+              <Text variant="bodyStrong">{entry.rating}</Text>
+            )}
           </Row>
         }
         onPress={viewModel.getProfileOpener(entry)}

@@ -3,6 +3,7 @@ import {Column} from '@/components/Column';
 import {Divider} from '@/components/Divider';
 import {EntrantAvatar} from '@/components/EntrantAvatar';
 import {EventSummary} from '@/components/EventSummary';
+import {FittedText} from '@/components/FittedText';
 import {Icon} from '@/components/Icon';
 import {ProgressBar} from '@/components/ProgressBar';
 import {Row} from '@/components/Row';
@@ -81,7 +82,7 @@ function Champion({entrant}: {entrant: Entrant}) {
           <Text variant="caption" tone="gold">
             {translateMessage('tournaments.champion')}
           </Text>
-          <Text variant="bodyStrong">{entrant.displayName}</Text>
+          <FittedText variant="bodyStrong">{entrant.displayName}</FittedText>
         </Column>
         <Icon name="trophy" tone="gold" />
       </Row>
