@@ -39,7 +39,7 @@ def request_code(email: str) -> dict[str, float]:
         send_sign_in_code.delay(str(request_id))
     except BrokerError as error:
         raise RefusalError(SERVICE_UNAVAILABLE) from error
-    return {"expires_in_seconds": sign_in.CODE_LIFETIME.total_seconds()}
+    return {"expires_in_seconds": int(sign_in.CODE_LIFETIME.total_seconds())}
 
 
 @blueprint.post("/verify")

@@ -2,6 +2,7 @@
 
 import re
 import unicodedata
+from collections.abc import Callable
 from datetime import UTC, datetime
 from functools import cached_property
 from types import SimpleNamespace
@@ -9,7 +10,7 @@ from typing import Any
 
 from marshmallow import EXCLUDE, Schema, ValidationError, fields, validate
 
-from cueline.core.dumping import FieldDumper, build_field_dumper
+from cueline.core.dumping import DumpedField, build_dumper
 from cueline.core.localization import LocalizedText, get_request_language, localize_text
 
 EARLIEST_TIME = datetime(2000, 1, 1, tzinfo=UTC)
@@ -56,18 +57,21 @@ class ResponseSchema(RequestSchema):
         """Dump as marshmallow does, but without hooks, and fail on a missing attribute."""
         if self.many if many is None else many:
             return [self.dump(item, many=False) for item in obj]
-        source = SimpleNamespace(**obj) if isinstance(obj, dict) else obj
-        return {
-            key: None if (value := get_value(source)) is None else convert(value)
-            for key, get_value, convert in self._field_dumpers
-        }
+        return self._dump_object(SimpleNamespace(**obj) if isinstance(obj, dict) else obj)
 
     @cached_property
-    def _field_dumpers(self) -> list[FieldDumper]:
-        return [
-            build_field_dumper(name, field, self.get_attribute_path(field.attribute or name))
-            for name, field in self.dump_fields.items()
-        ]
+    def _dump_object(self) -> Callable[[Any], dict[str, Any]]:
+        return build_dumper(
+            [
+                DumpedField(
+                    field.data_key or name,
+                    name,
+                    self.get_attribute_path(field.attribute or name),
+                    field,
+                )
+                for name, field in self.dump_fields.items()
+            ]
+        )
 
 
 class Text(fields.String):

@@ -18,6 +18,7 @@ from cueline.matches.queries import (
     select_loaded_matches,
     select_player_matches,
 )
+from cueline.matches.records import MatchRecord
 from cueline.notifications.inbox import count_unread_notifications
 from cueline.players.follows import FollowedResult, list_followed_results
 from cueline.players.rankings import get_city_positions
@@ -46,10 +47,10 @@ class Home:
     ratings: list[HomeRating]
     has_played: bool
     unread_count: int
-    matches_to_confirm: Sequence[Match]
-    matches_awaiting_opponent: Sequence[Match]
+    matches_to_confirm: Sequence[MatchRecord]
+    matches_awaiting_opponent: Sequence[MatchRecord]
     invites: Sequence[Invite]
-    upcoming_matches: Sequence[Match]
+    upcoming_matches: Sequence[MatchRecord]
     tournament_matches: list[PlayableMatch]
     followed_results: list[FollowedResult]
 
@@ -96,7 +97,7 @@ def select_played_match_id() -> Select[UUID]:
 
 
 @cache
-def select_open_matches() -> Select[Match]:
+def select_open_matches() -> Select[MatchRecord]:
     """Select the earliest matches to confirm, awaiting the opponent, and scheduled."""
     is_pending = Match.status == MatchStatus.PENDING_CONFIRMATION
     section_conditions = (

@@ -1,6 +1,7 @@
+from dataclasses import dataclass
 from datetime import datetime, timedelta
 from enum import StrEnum
-from typing import Any
+from typing import Any, Generic, TypeVar
 from uuid import UUID, uuid4
 
 from sqlalchemy import (
@@ -16,6 +17,7 @@ from sqlalchemy import (
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from cueline.accounts.models import User
+from cueline.accounts.summaries import PlayerSummary
 from cueline.clubs.models import Club
 from cueline.core.clock import get_current_time
 from cueline.core.database import Base
@@ -52,7 +54,98 @@ def create_partial_index(name: str, condition: str, *columns: str) -> Index:
     return Index(f"ix_matches_{name}", *columns, postgresql_where=text(condition))
 
 
-class Match(Base):
+@dataclass(slots=True)
+class MatchPlayer(PlayerSummary):
+    """A player of a `MatchRecord`."""
+
+    is_under_suspension: bool
+
+
+Player = TypeVar("Player", bound=User | MatchPlayer)
+
+
+class MatchProperties(Generic[Player]):
+    """The values derived from a match's columns. A `Match` and a `MatchRecord` share them."""
+
+    status: MatchStatus
+    player_a_id: UUID
+    player_b_id: UUID
+    player_a: Player
+    player_b: Player
+    frames_a: int | None
+    frames_b: int | None
+    rating_before_a: int | None
+    rating_before_b: int | None
+    rating_delta_a: int | None
+    rating_delta_b: int | None
+    reported_at: datetime | None
+    released_at: datetime | None
+
+    @property
+    def player_ids(self) -> tuple[UUID, UUID]:
+        return self.player_a_id, self.player_b_id
+
+    @property
+    def players(self) -> tuple[Player, Player]:
+        return self.player_a, self.player_b
+
+    @property
+    def winner_id(self) -> UUID | None:
+        if self.frames_a is None or self.frames_b is None:
+            return None
+        return self.player_a_id if self.frames_a > self.frames_b else self.player_b_id
+
+    @property
+    def loser_id(self) -> UUID | None:
+        return None if self.winner_id is None else self.get_opponent_id(self.winner_id)
+
+    @property
+    def is_won_by_a(self) -> bool:
+        return self.winner_id == self.player_a_id
+
+    @property
+    def rating_after_a(self) -> int | None:
+        return add_delta(self.rating_before_a, self.rating_delta_a)
+
+    @property
+    def rating_after_b(self) -> int | None:
+        return add_delta(self.rating_before_b, self.rating_delta_b)
+
+    @property
+    def is_pending(self) -> bool:
+        return self.status is MatchStatus.PENDING_CONFIRMATION
+
+    @property
+    def is_under_review(self) -> bool:
+        """Whether a moderator has to decide this pending match, because a player is suspended."""
+        return self.is_pending and any(player.is_under_suspension for player in self.players)
+
+    @property
+    def auto_confirms_at(self) -> datetime | None:
+        if not self.is_pending or self.is_under_review or self.reported_at is None:
+            return None
+        return max(self.reported_at, self.released_at or self.reported_at) + AUTO_CONFIRMATION_DELAY
+
+    def get_opponent_id(self, player_id: UUID) -> UUID:
+        return self.player_b_id if player_id == self.player_a_id else self.player_a_id
+
+    def get_opponent(self, player_id: UUID) -> Player:
+        return self.player_b if player_id == self.player_a_id else self.player_a
+
+
+class HistorySnapshot(Base):
+    """A player's `History` as of some confirmation; see `matches.history`."""
+
+    __tablename__ = "history_snapshots"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
+    match_count: Mapped[int]
+    """0 marks an invalid snapshot, because deleting hundreds would slow a replay down."""
+    history: Mapped[dict[str, Any]] = mapped_column(JSON)
+    """JSON, because PostgreSQL returns that as stored but converts JSONB value by value."""
+
+
+class Match(MatchProperties[User], Base):
     __tablename__ = "matches"
     # No index holds a rating column and pages keep free space, so a replay updates rows in place.
     __table_args__ = (
@@ -151,69 +244,6 @@ class Match(Base):
     player_a: Mapped[User] = relationship(foreign_keys=[player_a_id])
     player_b: Mapped[User] = relationship(foreign_keys=[player_b_id])
     club: Mapped[Club | None] = relationship()
-
-    @property
-    def player_ids(self) -> tuple[UUID, UUID]:
-        return self.player_a_id, self.player_b_id
-
-    @property
-    def players(self) -> tuple[User, User]:
-        return self.player_a, self.player_b
-
-    @property
-    def winner_id(self) -> UUID | None:
-        if self.frames_a is None or self.frames_b is None:
-            return None
-        return self.player_a_id if self.frames_a > self.frames_b else self.player_b_id
-
-    @property
-    def loser_id(self) -> UUID | None:
-        return None if self.winner_id is None else self.get_opponent_id(self.winner_id)
-
-    @property
-    def is_won_by_a(self) -> bool:
-        return self.winner_id == self.player_a_id
-
-    @property
-    def rating_after_a(self) -> int | None:
-        return add_delta(self.rating_before_a, self.rating_delta_a)
-
-    @property
-    def rating_after_b(self) -> int | None:
-        return add_delta(self.rating_before_b, self.rating_delta_b)
-
-    @property
-    def is_pending(self) -> bool:
-        return self.status is MatchStatus.PENDING_CONFIRMATION
-
-    @property
-    def is_under_review(self) -> bool:
-        """Whether a moderator has to decide this pending match, because a player is suspended."""
-        return self.is_pending and any(player.is_under_suspension for player in self.players)
-
-    @property
-    def auto_confirms_at(self) -> datetime | None:
-        if not self.is_pending or self.is_under_review or self.reported_at is None:
-            return None
-        return max(self.reported_at, self.released_at or self.reported_at) + AUTO_CONFIRMATION_DELAY
-
-    def get_opponent_id(self, player_id: UUID) -> UUID:
-        return self.player_b_id if player_id == self.player_a_id else self.player_a_id
-
-    def get_opponent(self, player_id: UUID) -> User:
-        return self.player_b if player_id == self.player_a_id else self.player_a
-
-
-class HistorySnapshot(Base):
-    """A player's `History` as of some confirmation; see `matches.history`."""
-
-    __tablename__ = "history_snapshots"
-
-    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
-    match_count: Mapped[int]
-    """0 marks an invalid snapshot, because deleting hundreds would slow a replay down."""
-    history: Mapped[dict[str, Any]] = mapped_column(JSON)
-    """JSON, because PostgreSQL returns that as stored but converts JSONB value by value."""
 
 
 def add_delta(rating: int | None, delta: int | None) -> int | None:

@@ -25,6 +25,7 @@ from cueline.accounts.models import User, UserStatus
 from cueline.core.database import IdOrParameter, db
 from cueline.core.pagination import ROW_LIMIT, Page, PageQuery
 from cueline.matches.models import Match, MatchStatus
+from cueline.matches.records import MatchRecord, select_match_records
 from cueline.rules.game_types import GameType
 
 HISTORY_SORT_KEYS = (Match.played_at, Match.id)
@@ -93,16 +94,16 @@ def select_player_matches(
     return union_all(*statements).subquery()
 
 
-def select_loaded_matches(*id_statements: Select[UUID]) -> Select[Match]:
-    """Select the matches of all `id_statements`, with everything that `MatchSchema` reads."""
+def select_loaded_matches(*id_statements: Select[UUID]) -> Select[MatchRecord]:
+    """Select the matches of all `id_statements`."""
     match_ids = union_all(*(statement.correlate(None) for statement in id_statements))
-    return select(Match).where(Match.id.in_(match_ids)).options(*MATCH_LOAD_OPTIONS)
+    return select_match_records().where(Match.id.in_(match_ids))
 
 
-def build_history_query(*conditions: ColumnElement[bool]) -> PageQuery[Match]:
+def build_history_query(*conditions: ColumnElement[bool]) -> PageQuery[MatchRecord]:
     """List the matches of the bound `player_id` that meet `conditions`, newest first."""
 
-    def select_matches(*cursor_conditions: ColumnElement[bool]) -> Select[Match]:
+    def select_matches(*cursor_conditions: ColumnElement[bool]) -> Select[MatchRecord]:
         return select_loaded_matches(
             *(
                 select(Match.id)
@@ -118,7 +119,7 @@ def build_history_query(*conditions: ColumnElement[bool]) -> PageQuery[Match]:
 
 def fetch_player_matches(
     player_id: UUID, *conditions: ColumnElement[bool], cursor: str | None, limit: int
-) -> Page[Match]:
+) -> Page[MatchRecord]:
     """Fetch a page of the player's matches that meet `conditions`, newest first."""
     return build_history_query(*conditions).fetch(cursor, limit, {"player_id": player_id})
 

@@ -17,6 +17,7 @@ from cueline.matches.queries import (
     build_pair_condition,
     get_head_to_head,
 )
+from cueline.matches.records import MatchRecord
 from cueline.moderation.audit import build_audit_query
 from cueline.moderation.cases import Case
 from cueline.moderation.decisions import list_case_actions
@@ -50,7 +51,7 @@ class PlayerRecord:
 @dataclass(frozen=True)
 class PlayerReview:
     record: PlayerRecord
-    items: Sequence[Match]
+    items: Sequence[MatchRecord]
     next_cursor: str | None
 
 
@@ -59,7 +60,7 @@ class CaseDetail:
     summary: Case
     actions: list[ModerationAction]
     records: list[PlayerRecord]
-    matches: Sequence[Match]
+    matches: Sequence[MatchRecord]
     head_to_head: HeadToHead | None
 
 
@@ -90,12 +91,12 @@ def build_notice_query() -> PageQuery[AuditEntry]:
 
 
 @cache
-def build_result_query() -> PageQuery[Match]:
+def build_result_query() -> PageQuery[MatchRecord]:
     return build_history_query(HAS_RESULT)
 
 
 @cache
-def build_pair_result_query() -> PageQuery[Match]:
+def build_pair_result_query() -> PageQuery[MatchRecord]:
     is_of_pair = build_pair_condition(bindparam("player_id"), bindparam("opponent_id"))
     return build_history_query(HAS_RESULT, is_of_pair)
 
@@ -127,7 +128,7 @@ def load_player_review(
 
 def load_case_detail(moderator: User, case: Case) -> CaseDetail:
     """Add each party's record, and the matches of the pair or of the only party."""
-    matches: Sequence[Match] = []
+    matches: Sequence[MatchRecord] = []
     head_to_head = None
     if case.kind not in KINDS_WITHOUT_MATCHES:
         player_id, *other_ids = case.party_ids

@@ -14,8 +14,9 @@ from cueline.core.errors import Refusal, RefusalError
 from cueline.core.localization import LocalizedText
 from cueline.core.realtime import publish_change
 from cueline.core.transaction import Transaction
-from cueline.matches.models import Match, MatchStatus
+from cueline.matches.models import Match, MatchPlayer, MatchStatus
 from cueline.matches.queries import NEWEST_FIRST, select_loaded_matches
+from cueline.matches.records import MatchRecord
 from cueline.notifications.models import Notification, NotificationCategory
 from cueline.notifications.service import NotificationTemplate, notify_user
 from cueline.players.models import Follow
@@ -49,9 +50,9 @@ NEW_FOLLOWER = NotificationTemplate(
 
 @dataclass(frozen=True)
 class FollowedResult:
-    player: User
+    player: MatchPlayer
     """The followed player; the winner if the viewer follows both."""
-    match: Match
+    match: MatchRecord
 
 
 @cache
@@ -121,7 +122,7 @@ def count_followers(player_id: UUID) -> int:
 
 
 @cache
-def select_followed_results() -> Select[Match]:
+def select_followed_results() -> Select[MatchRecord]:
     viewer_id = bindparam("viewer_id", type_=Uuid)
     sides = (Match.player_a_id, Match.player_b_id)
     id_statements = (
@@ -156,6 +157,6 @@ def list_followed_results(viewer: User, limit: int) -> list[FollowedResult]:
     return [FollowedResult(get_followed_player(match, followee_ids), match) for match in matches]
 
 
-def get_followed_player(match: Match, followee_ids: list[UUID]) -> User:
+def get_followed_player(match: MatchRecord, followee_ids: list[UUID]) -> MatchPlayer:
     winner, loser = match.players if match.is_won_by_a else match.players[::-1]
     return winner if winner.id in followee_ids else loser

@@ -13,6 +13,7 @@ from cueline.achievements.service import list_earned_achievements
 from cueline.core.pagination import PageQuery
 from cueline.matches.models import Match, MatchStatus
 from cueline.matches.queries import HeadToHead, build_history_query, get_head_to_head_by_game_type
+from cueline.matches.records import MatchRecord
 from cueline.players.cards import VIEWER_ID, PlayerCard, fetch_player_cards
 from cueline.players.follows import count_followers
 from cueline.players.rankings import get_city_positions
@@ -52,7 +53,7 @@ class PlayerProfile(PlayerCard):
     follower_count: int
     games: Sequence[GameProfile]
     achievements: Sequence[UserAchievement]
-    recent_matches: Sequence[Match]
+    recent_matches: Sequence[MatchRecord]
 
 
 def get_player_profile(viewer: User, player_id: UUID) -> PlayerProfile:
@@ -84,7 +85,7 @@ def get_player_profile(viewer: User, player_id: UUID) -> PlayerProfile:
 
 
 @cache
-def build_recent_match_query() -> PageQuery[Match]:
+def build_recent_match_query() -> PageQuery[MatchRecord]:
     hidden_ids = select_hidden_user_ids(VIEWER_ID)
     return build_history_query(
         Match.status == MatchStatus.CONFIRMED,
@@ -93,7 +94,7 @@ def build_recent_match_query() -> PageQuery[Match]:
     )
 
 
-def list_recent_matches(viewer: User, player: User) -> Sequence[Match]:
+def list_recent_matches(viewer: User, player: User) -> Sequence[MatchRecord]:
     """Return the player's newest confirmed matches against opponents whom no block hides."""
     parameters = {"viewer_id": viewer.id, "player_id": player.id}
     return build_recent_match_query().fetch(None, RECENT_MATCH_COUNT, parameters).items

@@ -8,6 +8,7 @@ from cueline.core.pagination import Page, build_page_schema
 from cueline.core.transaction import open_transaction
 from cueline.matches import queries
 from cueline.matches.models import Match, MatchStatus
+from cueline.matches.records import MatchRecord
 from cueline.matches.schemas import MatchSchema
 from cueline.matches.visibility import get_visible_match
 from cueline.results import reporting, responses, schemas
@@ -23,7 +24,7 @@ blueprint = Blueprint("matches", __name__, url_prefix="/matches")
 @blueprint.response(200, build_page_schema(MatchSchema))
 def list_matches(
     game_type: GameType | None, status: MatchStatus | None, cursor: str | None, limit: int
-) -> Page[Match]:
+) -> Page[MatchRecord]:
     """List the caller's matches, newest first. Cancelled ones appear only under their status."""
     conditions = [Match.status == status if status else Match.status != MatchStatus.CANCELLED]
     if game_type is not None:

@@ -2,8 +2,11 @@ import pytest
 from marshmallow import Schema
 
 from cueline.accounts.schemas import AccountSchema
+from cueline.core.database import db
 from cueline.home.schemas import HomeSchema
 from cueline.home.service import build_home
+from cueline.matches.models import Match
+from cueline.matches.records import select_match_records
 from cueline.matches.schemas import MatchSchema
 from tests.results.factories import create_confirmed_match, create_pending_match
 
@@ -19,6 +22,13 @@ def test_dump_of_lists_equals_that_of_marshmallow(user, opponent):
     home = build_home(user)
 
     assert HomeSchema().dump(home) == Schema.dump(HomeSchema(), home)
+
+
+def test_dump_of_a_record_equals_that_of_its_model(user, opponent):
+    matches = [create_confirmed_match(user, opponent), create_pending_match(user, opponent)]
+    records = db.session.scalars(select_match_records().order_by(Match.created_at))
+
+    assert MatchSchema(many=True).dump(records) == MatchSchema(many=True).dump(matches)
 
 
 def test_missing_attribute_fails_the_dump():
