@@ -17,7 +17,8 @@ from cueline.core.services import get_services
 from cueline.invites.models import Invite
 from cueline.leagues.models import League, LeagueGroup, Season, SeasonEntry
 from cueline.matches.models import Match
-from cueline.matches.queries import HISTORY_SORT_KEYS, MATCH_LOAD_OPTIONS, build_player_condition
+from cueline.matches.queries import HISTORY_SORT_KEYS, build_player_condition
+from cueline.matches.records import select_match_records
 from cueline.matches.schemas import MatchSchema
 from cueline.moderation.models import AuditEntry
 from cueline.moderation.notifications import TITLE_BY_ACTION
@@ -115,8 +116,8 @@ def export_photo(user: User) -> str | None:
 
 
 def export_matches(user: User) -> Any:
-    statement = select(Match).where(build_player_condition(user.id)).order_by(*HISTORY_SORT_KEYS)
-    return MatchSchema(many=True).dump(db.session.scalars(statement.options(*MATCH_LOAD_OPTIONS)))
+    statement = select_match_records().where(build_player_condition(user.id))
+    return MatchSchema(many=True).dump(db.session.scalars(statement.order_by(*HISTORY_SORT_KEYS)))
 
 
 def export_players(id_column: InstrumentedAttribute[Any], condition: ColumnElement[bool]) -> Any:
