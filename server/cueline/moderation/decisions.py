@@ -204,6 +204,14 @@ def decide_event(
         new_organizer_id=organizer.id if organizer else None,
         subject_name=event.name,
     )
+    notify_user(
+        transaction,
+        get_row(User, event.organizer_id),
+        notifications.EVENT_REASSIGNED if is_reassigned else notifications.EVENT_CANCELLED,
+        "inbox",
+        event=event.name,
+        reason=context.reason,
+    )
     if isinstance(event, LeagueGroup):
         if organizer is None:
             cancel_league(transaction, event.id)

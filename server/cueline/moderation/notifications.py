@@ -63,6 +63,16 @@ CLUB_REJECTED = NotificationTemplate(
     LocalizedText(en="{club} was not added", ru="Клуб «{club}» не добавлен"),
     REASON_BODY,
 )
+EVENT_REASSIGNED = NotificationTemplate(
+    NotificationCategory.ACCOUNT,
+    LocalizedText(en="{event} has a new organizer", ru="«{event}»: назначен новый организатор"),
+    REASON_BODY,
+)
+EVENT_CANCELLED = NotificationTemplate(
+    NotificationCategory.ACCOUNT,
+    LocalizedText(en="A moderator cancelled {event}", ru="«{event}»: отменено модератором"),
+    REASON_BODY,
+)
 
 
 def notify_player(context: ActionContext, action: ModerationAction, player: User) -> None:

@@ -44,6 +44,19 @@ def test_cancelled_event_leaves_the_queue(moderation, kind, event):
     assert moderation.list_cases() == []
 
 
+@pytest.mark.parametrize(
+    ("action", "expected_title"),
+    [("reassign_event", "{} has a new organizer"), ("cancel_event", "A moderator cancelled {}")],
+)
+def test_suspended_organizer_is_notified_of_the_decision(
+    client, moderation, kind, event, user, opponent, action, expected_title
+):
+    moderation.decide_case(kind, event.id, action, playerId=opponent.id)
+
+    notifications = client.get("/notifications", user=user).json["items"]
+    assert expected_title.format(event.name) in [item["title"] for item in notifications]
+
+
 def test_event_cannot_go_to_a_suspended_player(moderation, kind, event, user):
     moderation.decide_case(kind, event.id, "reassign_event", playerId=create_suspended_user().id)
 
