@@ -3,7 +3,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfig} from 'react-native-toast-message';
 
 import {dismissToast, type ToastType} from '@/services/toasts';
-import {spacing, type Tone} from '@/theme';
+import {sizes, spacing, type Tone} from '@/theme';
 
 import {Icon, type IconName} from '../Icon';
 import {Text} from '../Text';
@@ -21,7 +21,10 @@ const APPEARANCES: Record<ToastType, {name: IconName; tone: Tone}> = {
   info: {name: 'information', tone: 'gold'},
 };
 
-/** It covers the header, so a tap dismisses it. */
+/** Below the header, so that Back and the header's actions stay reachable. */
+const TOP_OFFSET = spacing.sm + sizes.header + spacing.sm;
+
+/** It covers content, so a tap dismisses it. */
 function ToastCard({type, text1, isVisible}: ToastCardProps) {
   const styles = useStyles();
   if (!text1) {
@@ -48,5 +51,5 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + spacing.sm} />;
+  return <Toast config={TOAST_CONFIG} topOffset={insets.top + TOP_OFFSET} />;
 }
