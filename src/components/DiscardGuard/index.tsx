@@ -5,9 +5,7 @@ import {
 } from '@react-navigation/native';
 import {useState} from 'react';
 
-import {translateMessage} from '@/i18n';
-
-import {ConfirmSheet} from '../ConfirmSheet';
+import {DiscardSheet} from '../DiscardSheet';
 
 /** Asks before the screen is left while `isActive`, by any back gesture or button. */
 export function DiscardGuard({isActive}: {isActive: boolean}) {
@@ -25,14 +23,9 @@ export function DiscardGuard({isActive}: {isActive: boolean}) {
   }
 
   return (
-    <ConfirmSheet
-      isDestructive
+    <DiscardSheet
       isVisible={blockedAction !== null}
-      title={translateMessage('common.discard.title')}
-      message={translateMessage('common.discard.message')}
-      confirmLabel={translateMessage('common.discard.confirm')}
-      cancelLabel={translateMessage('common.discard.cancel')}
-      onConfirm={discardChanges}
+      onDiscard={discardChanges}
       onClose={() => setBlockedAction(null)}
     />
   );

@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {translateMessage} from '@/i18n';
 
 import {Button} from '../Button';
+import {DiscardSheet} from '../DiscardSheet';
 import {Sheet, type SheetProps} from '../Sheet';
 import {TextField} from '../TextField';
 
@@ -27,11 +28,13 @@ function OpenReasonSheet({
   isLoading = false,
   isDisabled = false,
   isDismissible = true,
+  onClose,
   children,
   ...sheet
 }: ReasonSheetProps) {
   const [text, setText] = useState('');
   const [hasSubmitted, setHasSubmitted] = useState(false);
+  const [isDiscardAsked, setIsDiscardAsked] = useState(false);
   const reason = text.trim();
   const isTooShort = Array.from(reason).length < minimumLength;
 
@@ -42,8 +45,20 @@ function OpenReasonSheet({
     }
   }
 
+  if (isDiscardAsked) {
+    return (
+      <DiscardSheet
+        isVisible
+        onDiscard={onClose}
+        onClose={() => setIsDiscardAsked(false)}
+      />
+    );
+  }
   return (
-    <Sheet {...sheet} isDismissible={isDismissible && reason === ''}>
+    <Sheet
+      {...sheet}
+      isDismissible={isDismissible && reason === ''}
+      onClose={reason === '' ? onClose : () => setIsDiscardAsked(true)}>
       {children}
       <TextField
         multiline
