@@ -1,6 +1,6 @@
 import {useState} from 'react';
 
-import {normalizeSearchText} from '@/utils/searchText';
+import {matchesSearchText} from '@/utils/searchText';
 import {useDebouncedValue} from '@/utils/useDebouncedValue';
 
 import type {Club} from '../api';
@@ -24,12 +24,9 @@ export function useClubPicker(): ClubPicker {
   const cityClubs = usePageItems(cityQuery);
   const foundClubs = usePageItems(searchQuery);
 
-  const searchKey = normalizeSearchText(searchText);
   const clubs =
     (query === searchText.trim() ? foundClubs : undefined) ??
-    cityClubs?.filter(club =>
-      normalizeSearchText(club.name).includes(searchKey),
-    );
+    cityClubs?.filter(club => matchesSearchText(club.name, searchText));
   return {
     searchText,
     setSearchText,

@@ -1,7 +1,7 @@
 import {skipToken} from '@reduxjs/toolkit/query';
 import {useState} from 'react';
 
-import {normalizeSearchText} from '@/utils/searchText';
+import {matchesSearchText} from '@/utils/searchText';
 import {useDebouncedValue} from '@/utils/useDebouncedValue';
 
 import {
@@ -43,9 +43,8 @@ export function useOpponentPicker(): OpponentPicker {
   const search = useSearchPlayersQuery(
     isOpen && !isOffline ? {query, limit: 2 * MAX_SECTION_LENGTH} : skipToken,
   );
-  const searchKey = normalizeSearchText(searchText);
   const knownResults = (useListKnownOpponentsQuery().data?.items ?? []).filter(
-    ({displayName}) => normalizeSearchText(displayName).includes(searchKey),
+    ({displayName}) => matchesSearchText(displayName, searchText),
   );
   const otherResults = (
     isTyping ? [] : (search.currentData?.items ?? [])

@@ -7,7 +7,7 @@ import {Sheet} from '@/components/Sheet';
 import {Text} from '@/components/Text';
 import type {TableRow} from '@/data/api';
 import {formatOrdinal, translateMessage} from '@/i18n';
-import {normalizeSearchText} from '@/utils/searchText';
+import {matchesSearchText} from '@/utils/searchText';
 
 interface EntrantSheetProps {
   rows: readonly TableRow[];
@@ -21,9 +21,7 @@ const MAXIMUM_ROW_COUNT = 20;
 export function EntrantSheet({rows, onPick, onClose}: EntrantSheetProps) {
   const [searchText, setSearchText] = useState('');
   const matchingRows = rows.filter(({player}) =>
-    normalizeSearchText(player.displayName).includes(
-      normalizeSearchText(searchText),
-    ),
+    matchesSearchText(player.displayName, searchText),
   );
   return (
     <Sheet

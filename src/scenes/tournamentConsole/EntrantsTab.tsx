@@ -9,7 +9,7 @@ import {SectionHeader} from '@/components/SectionHeader';
 import {SwitchRow} from '@/components/SwitchRow';
 import type {Tournament, TournamentEntry} from '@/data/api';
 import {translateMessage} from '@/i18n';
-import {normalizeSearchText} from '@/utils/searchText';
+import {matchesSearchText} from '@/utils/searchText';
 
 import {CheckInToggle} from './CheckInToggle';
 import {EntryRow} from './EntryRow';
@@ -19,13 +19,10 @@ const MAXIMUM_COUNT_WITHOUT_SEARCH = 8;
 
 /** Sorts by final place once there are places, and by name before, as on a list at the door. */
 function selectEntries(entries: TournamentEntry[], searchText: string) {
-  const searchKey = normalizeSearchText(searchText);
   const getSortPlace = ({finalPlace}: TournamentEntry) =>
     finalPlace ?? entries.length + 1;
   return entries
-    .filter(({displayName}) =>
-      normalizeSearchText(displayName).includes(searchKey),
-    )
+    .filter(({displayName}) => matchesSearchText(displayName, searchText))
     .sort(
       (first, second) =>
         getSortPlace(first) - getSortPlace(second) ||
