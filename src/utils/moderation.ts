@@ -21,7 +21,7 @@ export function isCaseAboutPlayers({match, club, event}: CaseSummary): boolean {
 }
 
 /** True if the moderator neither played `match` nor entered its result. */
-export function canModerateMatch(match: Match, moderatorId: string): boolean {
+function canModerateMatch(match: Match, moderatorId: string): boolean {
   return ![match.playerAId, match.playerBId, match.reporterId].includes(
     moderatorId,
   );
@@ -32,6 +32,10 @@ export function canVoidMatch(match: Match, moderatorId: string): boolean {
     VOIDABLE_STATUSES.includes(match.status) &&
     canModerateMatch(match, moderatorId)
   );
+}
+
+export function canRestoreMatch(match: Match, moderatorId: string): boolean {
+  return match.status === 'voided' && canModerateMatch(match, moderatorId);
 }
 
 /** Returns `ids` without `id` if it is present, and with it otherwise. */

@@ -1,12 +1,13 @@
-import {DecisionRow} from '@/components/DecisionRow';
 import {EmptyState} from '@/components/EmptyState';
 import {OptionSheet} from '@/components/OptionSheet';
 import {PagedList} from '@/components/PagedList';
+import {RestoreSheet} from '@/components/RestoreSheet';
 import {Screen} from '@/components/Screen';
 import {SelectField} from '@/components/SelectField';
 import {translateMessage} from '@/i18n';
 import type {SceneProps} from '@/navigation/types';
 
+import {AuditRow} from './AuditRow';
 import {useAuditLogViewModel} from './useAuditLogViewModel';
 
 export function AuditLogScene(props: SceneProps<'AuditLog'>) {
@@ -37,8 +38,9 @@ export function AuditLogScene(props: SceneProps<'AuditLog'>) {
           />
         }
         renderItem={entry => (
-          <DecisionRow
-            decision={entry}
+          <AuditRow
+            entry={entry}
+            onRestore={viewModel.getRestoreHandler(entry)}
             onPress={viewModel.getPressHandler(entry)}
           />
         )}
@@ -51,6 +53,7 @@ export function AuditLogScene(props: SceneProps<'AuditLog'>) {
         onChange={viewModel.setAction}
         onClose={() => viewModel.setIsFilterVisible(false)}
       />
+      <RestoreSheet restoration={viewModel.restoration} />
     </Screen>
   );
 }

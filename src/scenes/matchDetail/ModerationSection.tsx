@@ -4,28 +4,25 @@ import {ListGroup} from '@/components/ListGroup';
 import {ListRow} from '@/components/ListRow';
 import {ModerationSheet} from '@/components/ModerationSheet';
 import {ACTION_TRAITS} from '@/components/ModerationSheet/actions';
+import {RestoreSheet} from '@/components/RestoreSheet';
 import {SectionHeader} from '@/components/SectionHeader';
 import {VoidPreviewSection} from '@/components/VoidPreviewSection';
 import type {CachedMatch} from '@/data/matches/useMatch';
+import {useMatchRestoration} from '@/data/moderation/useMatchRestoration';
 import {useAccount} from '@/data/session/hooks';
 import {translateMessage} from '@/i18n';
-import {canModerateMatch, canVoidMatch} from '@/utils/moderation';
 
-import {useMatchModeration} from './useMatchModeration';
+import {useMatchVoiding} from './useMatchVoiding';
 
 /** Void and restore, for a moderator who has no part in the match. */
 export function ModerationSection({match}: {match: CachedMatch}) {
   const navigation = useNavigation();
   const account = useAccount();
-  const {action, setAction, isVoid, previewQuery, isSubmitting, submitAction} =
-    useMatchModeration(match);
-  const canRestore =
-    match.status === 'voided' && canModerateMatch(match, account.id);
+  const voiding = useMatchVoiding(match);
+  const restoration = useMatchRestoration([match]);
+  const canRestore = restoration.canRestore(match);
 
-  if (
-    account.role !== 'moderator' ||
-    !(canRestore || canVoidMatch(match, account.id))
-  ) {
+  if (account.role !== 'moderator' || !(canRestore || voiding.canVoid)) {
     return null;
   }
   const availableAction = canRestore ? 'restore_match' : 'void_match';
@@ -55,19 +52,22 @@ export function ModerationSection({match}: {match: CachedMatch}) {
           subtitle={translateMessage(
             `moderationActions.${availableAction}.effect`,
           )}
-          onPress={() => setAction(availableAction)}
+          onPress={() =>
+            canRestore ? restoration.open(match) : voiding.setIsOpen(true)
+          }
         />
       </ListGroup>
-      {action && (
+      {voiding.isOpen && (
         <ModerationSheet
-          action={action}
-          isDisabled={isVoid && previewQuery.currentData === undefined}
-          isLoading={isSubmitting}
-          onSubmit={submitAction}
-          onClose={() => setAction(undefined)}>
-          {isVoid && <VoidPreviewSection query={previewQuery} />}
+          action="void_match"
+          isDisabled={voiding.previewQuery.currentData === undefined}
+          isLoading={voiding.isSubmitting}
+          onSubmit={voiding.submit}
+          onClose={() => voiding.setIsOpen(false)}>
+          <VoidPreviewSection query={voiding.previewQuery} />
         </ModerationSheet>
       )}
+      <RestoreSheet restoration={restoration} />
     </>
   );
 }

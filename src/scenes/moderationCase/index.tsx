@@ -4,6 +4,8 @@ import {Button} from '@/components/Button';
 import {EmptyState} from '@/components/EmptyState';
 import {buildSheetActions} from '@/components/ModerationSheet/actions';
 import {QueryBoundary} from '@/components/QueryBoundary';
+import {RestoreButton} from '@/components/RestoreButton';
+import {RestoreSheet} from '@/components/RestoreSheet';
 import {Screen} from '@/components/Screen';
 import {CardSkeleton, ListSkeleton} from '@/components/Skeleton';
 import type {CaseSummary} from '@/data/api';
@@ -19,7 +21,10 @@ import {
 import {DecisionSheet} from './DecisionSheet';
 import {StatementSection} from './StatementSection';
 import {SubjectSection} from './SubjectSection';
-import {useModerationCaseViewModel} from './useModerationCaseViewModel';
+import {
+  type CaseSectionProps,
+  useModerationCaseViewModel,
+} from './useModerationCaseViewModel';
 
 function CaseNotice({summary}: {summary: CaseSummary}) {
   if (!summary.isOpen) {
@@ -44,6 +49,28 @@ function CaseNotice({summary}: {summary: CaseSummary}) {
   );
 }
 
+function renderFooter({detail, viewModel}: CaseSectionProps) {
+  const {match} = detail.summary;
+  const {restoration} = viewModel;
+  if (detail.actions.length > 0) {
+    return (
+      <Button
+        requiresWriteAccess
+        variant="gradient"
+        icon="gavel"
+        label={translateMessage('moderation.case.decide')}
+        onPress={() => viewModel.setIsMenuVisible(true)}
+      />
+    );
+  }
+  return (
+    match &&
+    restoration.canRestore(match) && (
+      <RestoreButton size="large" onPress={() => restoration.open(match)} />
+    )
+  );
+}
+
 export function ModerationCaseScene(props: SceneProps<'ModerationCase'>) {
   const viewModel = useModerationCaseViewModel(props);
   const {query, title, action} = viewModel;
@@ -63,15 +90,8 @@ export function ModerationCaseScene(props: SceneProps<'ModerationCase'>) {
     );
   }
 
-  const footer = Boolean(query.currentData?.actions.length) && (
-    <Button
-      requiresWriteAccess
-      variant="gradient"
-      icon="gavel"
-      label={translateMessage('moderation.case.decide')}
-      onPress={() => viewModel.setIsMenuVisible(true)}
-    />
-  );
+  const footer =
+    query.currentData && renderFooter({detail: query.currentData, viewModel});
   const skeleton = (
     <>
       <CardSkeleton height={260} />
@@ -104,6 +124,7 @@ export function ModerationCaseScene(props: SceneProps<'ModerationCase'>) {
                 action={action}
               />
             )}
+            <RestoreSheet restoration={viewModel.restoration} />
           </>
         )}
       </QueryBoundary>

@@ -8,6 +8,7 @@ import {
   useDecideModerationCaseMutation,
   useGetModerationCaseQuery,
 } from '@/data/api';
+import {useMatchRestoration} from '@/data/moderation/useMatchRestoration';
 import {useSubmit} from '@/data/useSubmit';
 import {translateMessage} from '@/i18n';
 import type {SceneProps} from '@/navigation/types';
@@ -21,18 +22,17 @@ export function useModerationCaseViewModel({
   const query = useGetModerationCaseQuery({caseId, kind});
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const [action, setAction] = useState<ModerationAction>();
+  const summary = query.currentData?.summary;
+  // Another moderator may decide the case while the sheet is open.
+  if (action && summary?.isOpen === false) {
+    setAction(undefined);
+  }
   const decision = useSubmit(useDecideModerationCaseMutation(), {
     successMessage:
       action && translateMessage(`moderationActions.${action}.done`),
     onSuccess() {
       setAction(undefined);
       navigation.goBack();
-    },
-    onError({code}) {
-      if (code === 'case_closed') {
-        setAction(undefined);
-      }
-      return false;
     },
   });
 
@@ -44,13 +44,15 @@ export function useModerationCaseViewModel({
     setIsMenuVisible,
     action,
     setAction,
+    restoration: useMatchRestoration([summary?.match]),
     isDeciding: decision.isSubmitting,
     decideCase: (request: Omit<DecisionRequest, 'kind'>) =>
       decision.submit({caseId, decisionRequest: {...request, kind}}),
     openQueue: () => navigation.popTo('ModerationQueue'),
     openRecord: (playerId: string) =>
-      navigation.push('ModerationRecord', {playerId}),
-    openMatch: (matchId: string) => navigation.push('MatchDetail', {matchId}),
+      navigation.navigate('ModerationRecord', {playerId}),
+    openMatch: (matchId: string) =>
+      navigation.navigate('MatchDetail', {matchId}),
   };
 }
 
