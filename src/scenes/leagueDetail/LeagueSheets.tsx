@@ -27,7 +27,7 @@ function listMenuActions({league, viewModel}: LeagueSectionProps) {
     icon: 'share-variant',
     onPress: () => viewModel.shareLeague({id: league.id, name: group.name}),
   });
-  if (ownSeason) {
+  if (viewModel.canLeave) {
     actions.push({
       label: translateMessage('leagues.leave.action'),
       icon: 'exit-to-app',

@@ -27,6 +27,12 @@ export function useLeagueDetailViewModel({
   const query = useGetLeagueQuery({leagueId, seasonNumber});
   const [tab, setTab] = useState<LeagueTab>('table');
   const [sheet, setSheet] = useState<'menu' | 'leave' | null>(null);
+  const canLeave = Boolean(
+    query.data?.ownSeason && !query.data.group.isCancelled,
+  );
+  if (sheet === 'leave' && !canLeave) {
+    setSheet(null);
+  }
   useRealtimeRoom(`league:${leagueId}`, query.refetch);
 
   function showSeason(season: Season) {
@@ -35,6 +41,13 @@ export function useLeagueDetailViewModel({
       seasonNumber: season.number,
     });
     setTab('table');
+  }
+
+  function openPastSeason({number}: Season) {
+    // Unlike `navigate`, `push` would open the screen twice on a double tap.
+    if (navigation.isFocused()) {
+      navigation.push('LeagueDetail', {leagueId, seasonNumber: number});
+    }
   }
 
   const join = useSubmit(useJoinLeagueMutation(), {
@@ -63,11 +76,11 @@ export function useLeagueDetailViewModel({
       navigation.setParams({leagueId: divisionLeagueId}),
     joinLeague: () => join.submit({leagueId}),
     isJoining: join.isSubmitting,
+    canLeave,
     leaveLeague: () => leave.submit({leagueId}),
     isLeaving: leave.isSubmitting,
     shareLeague: useShareEvent('leagues'),
-    openPastSeason: (season: Season) =>
-      navigation.push('LeagueDetail', {leagueId, seasonNumber: season.number}),
+    openPastSeason,
     openPlayer: (playerId: string) =>
       navigation.navigate('PlayerProfile', {playerId}),
     openMatch: (matchId: string) =>

@@ -18,6 +18,11 @@ const REPORTABLE_STATUSES = ['pending_confirmation', 'confirmed'] as const;
 
 export type Cancellation = 'withdraw' | 'cancel';
 
+const CANCELLABLE_STATUSES: Record<Cancellation, MatchDetail['status']> = {
+  withdraw: 'pending_confirmation',
+  cancel: 'scheduled',
+};
+
 export function useMatchDetailViewModel({
   navigation,
   route,
@@ -27,6 +32,13 @@ export function useMatchDetailViewModel({
   const query = useMatch(matchId);
   const updateMatch = useMatchUpdate();
   const [cancellation, setCancellation] = useState<Cancellation>();
+  // The opponent may answer or record the match while the sheet is open.
+  if (
+    cancellation &&
+    query.currentData?.status !== CANCELLABLE_STATUSES[cancellation]
+  ) {
+    setCancellation(undefined);
+  }
 
   function onSuccess(match: MatchDetail): void {
     updateMatch(match);

@@ -69,15 +69,13 @@ function Facts({tournament, viewModel}: TournamentSectionProps) {
 
 export function InfoTab(props: TournamentSectionProps) {
   const {tournament, viewModel} = props;
-  const {id, name, status, description, myEntry, myNextMatch} = tournament;
+  const {id, name, status, description} = tournament;
   const {query} = viewModel;
   const isStale = useIsStale(query);
   const publicLink = usePublicLink(
     {eventType: 'tournament', eventId: id},
     name,
   );
-  const canWithdraw =
-    status === 'registration' ? myEntry !== null : myNextMatch !== null;
   return (
     <ScrollingTab onRefresh={query.refetch}>
       {isStale && <SyncLabel syncedAt={query.fulfilledTimeStamp} />}
@@ -91,7 +89,7 @@ export function InfoTab(props: TournamentSectionProps) {
         </Card>
       )}
       <Facts {...props} />
-      {canWithdraw && (
+      {viewModel.entry.canWithdraw && (
         <Button
           requiresWriteAccess
           variant="danger"

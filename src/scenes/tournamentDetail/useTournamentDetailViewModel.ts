@@ -46,7 +46,7 @@ export function useTournamentDetailViewModel({
   }
 
   const openPlayer = closeSheetBefore((playerId: string) =>
-    navigation.push('PlayerProfile', {playerId}),
+    navigation.navigate('PlayerProfile', {playerId}),
   );
 
   function buildMatchParams({id, playerAId, playerBId}: TournamentMatch) {
@@ -67,7 +67,7 @@ export function useTournamentDetailViewModel({
     tabs,
     tab: tabs.find(tab => tab === chosenTab) ?? tabs[0] ?? 'info',
     setTab,
-    entry: useEntryActions(tournamentId, query.refetch),
+    entry: useEntryActions(tournamentId, tournament, query.refetch),
     selectedMatchId,
     selectMatch,
     closeMatchSheet: () => setSelectedMatchId(undefined),
@@ -77,12 +77,14 @@ export function useTournamentDetailViewModel({
     /** Returns undefined for a guest or a deleted player, who have no profile. */
     getProfileOpener: ({player}: Pick<Entrant, 'player'>) =>
       player && !player.isDeleted ? () => openPlayer(player.id) : undefined,
-    openClub: (clubId: string) => navigation.push('ClubDetail', {clubId}),
+    openClub: (clubId: string) => navigation.navigate('ClubDetail', {clubId}),
     openConsole: () => navigation.navigate('TournamentConsole', {tournamentId}),
     openMatch: closeSheetBefore((matchId: string) =>
-      navigation.push('MatchDetail', {matchId}),
+      navigation.navigate('MatchDetail', {matchId}),
     ),
-    openHistory: closeSheetBefore<void>(() => navigation.push('MatchHistory')),
+    openHistory: closeSheetBefore<void>(() =>
+      navigation.navigate('MatchHistory'),
+    ),
     openLiveScore: closeSheetBefore((match: TournamentMatch) =>
       navigation.navigate('LiveScore', {
         ...buildMatchParams(match),
