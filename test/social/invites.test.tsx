@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 
 import {invalidateTags} from '@/data/api/tags';
 import {
@@ -180,6 +180,40 @@ describe('form', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(
       /Change the time or the club/,
     );
+  });
+
+  test('a double tap opens one form', async () => {
+    await app.open('/invites/invite-1');
+    const counterButton = screen.getByRole('button', {name: 'Counter'});
+    await app.runAction(() => {
+      fireEvent.press(counterButton);
+      fireEvent.press(counterButton);
+    });
+
+    await app.pressControl('Back');
+
+    expect(app.route.name).toBe('InviteDetail');
+  });
+
+  describe('when the countered invite is cancelled', () => {
+    beforeEach(async () => {
+      await app.open('/invites/invite-1');
+      await app.pressControl('Counter');
+      app.serve('GET /invites/invite-1', createInvite({status: 'cancelled'}));
+      await app.refetchQueries();
+    });
+
+    test('the counter-offer cannot be sent', () => {
+      expect(
+        screen.getByRole('button', {name: 'Send counter-offer'}),
+      ).toBeDisabled();
+    });
+
+    test('the form leads back to the invite', async () => {
+      await app.pressControl('Back to the invite');
+
+      expect(screen.getByText('This invite was cancelled')).toBeOnTheScreen();
+    });
   });
 
   test('a challenge uses the season and needs no visible profile', async () => {

@@ -21,6 +21,8 @@ export const invites = {
       'They can accept, decline or suggest another time. Unanswered invites expire after 7 days.',
     alreadyOpen: 'You two already have an open invite for this game.',
     viewOpen: 'View that invite',
+    noLongerOpen: 'This invite is no longer open, so it can’t be countered.',
+    backToInvite: 'Back to the invite',
     unavailableTitle: 'You can’t invite this player',
     unavailableMessage: 'The season may have ended, or the link is incomplete.',
   },

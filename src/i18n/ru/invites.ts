@@ -25,6 +25,9 @@ export const invites: Translation<typeof source> = {
     alreadyOpen:
       'У вас с этим игроком уже есть открытое приглашение на эту игру.',
     viewOpen: 'Открыть приглашение',
+    noLongerOpen:
+      'Это приглашение уже закрыто, предложить свой вариант нельзя.',
+    backToInvite: 'Вернуться к приглашению',
     unavailableTitle: 'Этого игрока нельзя пригласить',
     unavailableMessage: 'Возможно, сезон завершён или ссылка неполная.',
   },

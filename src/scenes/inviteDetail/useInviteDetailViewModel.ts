@@ -56,21 +56,25 @@ export function useInviteDetailViewModel(
     isClosing: decline.isSubmitting || cancel.isSubmitting,
     closeInvite: () => (isRecipient ? decline : cancel).submit({inviteId}),
     openCounterForm: () =>
-      navigation.push('InviteForm', {...pairing, counteredInviteId: inviteId}),
+      navigation.navigate('InviteForm', {
+        ...pairing,
+        counteredInviteId: inviteId,
+      }),
     openInviteForm: () =>
       navigation.replace('InviteForm', {...pairing, leagueSeasonId}),
     openRecordMatch: (scheduledMatchId: string) =>
-      navigation.push('RecordMatch', {
+      navigation.navigate('RecordMatch', {
         ...pairing,
         leagueSeasonId,
         scheduledMatchId,
       }),
     openInvite: (otherInviteId: string) =>
       navigation.setParams({inviteId: otherInviteId}),
-    openMatch: (matchId: string) => navigation.push('MatchDetail', {matchId}),
-    openClub: (clubId: string) => navigation.push('ClubDetail', {clubId}),
+    openMatch: (matchId: string) =>
+      navigation.navigate('MatchDetail', {matchId}),
+    openClub: (clubId: string) => navigation.navigate('ClubDetail', {clubId}),
     openProfile: () =>
-      navigation.push('PlayerProfile', {playerId: opponent.id}),
+      navigation.navigate('PlayerProfile', {playerId: opponent.id}),
   };
 }
 

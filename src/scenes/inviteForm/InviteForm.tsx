@@ -32,7 +32,7 @@ export function InviteForm({
 }: InviteFormProps & LabelProps) {
   const viewModel = useInviteFormViewModel(props);
   const {subject} = props;
-  const {gameType, stakes, conflictingInviteId} = viewModel;
+  const {gameType, stakes, conflictingInviteId, closedInviteId} = viewModel;
   const currentTime = new Date();
   const footer = (
     <Button
@@ -40,7 +40,7 @@ export function InviteForm({
       variant="gradient"
       label={submitLabel}
       isLoading={viewModel.isSubmitting}
-      isDisabled={conflictingInviteId !== undefined}
+      isDisabled={(conflictingInviteId ?? closedInviteId) !== undefined}
       onPress={viewModel.sendInvite}
     />
   );
@@ -51,6 +51,16 @@ export function InviteForm({
         <GameTypeSelector value={gameType} onChange={viewModel.setGameType} />
       )}
       <OpponentCard subject={subject} gameType={gameType} />
+      {closedInviteId && (
+        <Banner
+          tone="warning"
+          message={translateMessage('invites.form.noLongerOpen')}
+          action={{
+            label: translateMessage('invites.form.backToInvite'),
+            onPress: () => viewModel.returnToInvite(closedInviteId),
+          }}
+        />
+      )}
       {conflictingInviteId && (
         <Banner
           tone="warning"

@@ -119,6 +119,10 @@ export function useInviteFormViewModel({
       invite.gameType === gameType &&
       [invite.fromId, invite.toId].includes(opponent.id),
   );
+  const closedInviteId =
+    counteredInvite?.status === 'open' || isSubmitting
+      ? undefined
+      : counteredInvite?.id;
 
   return {
     ...proposal,
@@ -131,10 +135,14 @@ export function useInviteFormViewModel({
     setGameType,
     error: hasSubmitted ? validateProposal(proposal, subject) : undefined,
     conflictingInviteId: isSubmitting ? undefined : conflictingInvite?.id,
-    hasUnsentChanges: proposal !== initialProposal && !isSubmitting,
+    closedInviteId,
+    hasUnsentChanges:
+      proposal !== initialProposal && !isSubmitting && !closedInviteId,
     isSubmitting,
     sendInvite,
+    returnToInvite: (inviteId: string) =>
+      navigation.popTo('InviteDetail', {inviteId}),
     openInvite: (inviteId: string) =>
-      navigation.push('InviteDetail', {inviteId}),
+      navigation.navigate('InviteDetail', {inviteId}),
   };
 }

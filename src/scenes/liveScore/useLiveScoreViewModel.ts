@@ -43,7 +43,7 @@ export function useLiveScoreViewModel({
       navigation.goBack();
       dispatch(scoreboardFinished());
     } else {
-      navigation.push('RecordMatch', {isFromLiveScore: true});
+      navigation.navigate('RecordMatch', {isFromLiveScore: true});
     }
   }
 

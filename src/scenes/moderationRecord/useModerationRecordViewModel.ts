@@ -90,8 +90,9 @@ export function useModerationRecordViewModel({
         selection.stop();
       },
     }),
-    openProfile: () => navigation.push('PlayerProfile', {playerId}),
-    openMatch: (matchId: string) => navigation.push('MatchDetail', {matchId}),
+    openProfile: () => navigation.navigate('PlayerProfile', {playerId}),
+    openMatch: (matchId: string) =>
+      navigation.navigate('MatchDetail', {matchId}),
   };
 }
 

@@ -68,15 +68,17 @@ export function usePlayerProfileViewModel({
     isBlocking: block.isSubmitting,
     blockPlayer: () => block.submit({playerId}),
     openInviteForm: () =>
-      navigation.push('InviteForm', {opponentId: playerId, gameType}),
+      navigation.navigate('InviteForm', {opponentId: playerId, gameType}),
     openRecordMatch: () =>
-      navigation.push('RecordMatch', {opponentId: playerId, gameType}),
-    openModerationRecord: () => navigation.push('ModerationRecord', {playerId}),
+      navigation.navigate('RecordMatch', {opponentId: playerId, gameType}),
+    openModerationRecord: () =>
+      navigation.navigate('ModerationRecord', {playerId}),
     openInvite: (inviteId: string) =>
-      navigation.push('InviteDetail', {inviteId}),
-    openMatch: (matchId: string) => navigation.push('MatchDetail', {matchId}),
+      navigation.navigate('InviteDetail', {inviteId}),
+    openMatch: (matchId: string) =>
+      navigation.navigate('MatchDetail', {matchId}),
     openTournament: (tournamentId: string) =>
-      navigation.push('TournamentDetail', {tournamentId}),
+      navigation.navigate('TournamentDetail', {tournamentId}),
   };
 }
 

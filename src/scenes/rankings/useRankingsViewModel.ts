@@ -37,7 +37,7 @@ export function useRankingsViewModel({
     scope,
     setScope,
     openProfile: (playerId: string) =>
-      navigation.push('PlayerProfile', {playerId}),
+      navigation.navigate('PlayerProfile', {playerId}),
     openRecordMatch: () => navigation.navigate('RecordMatch', {gameType}),
   };
 }

@@ -120,7 +120,7 @@ export function useRecordMatchViewModel({
     const duplicateMatchId = getDuplicateMatchId(duplicateRefusal);
     setDuplicateRefusal(undefined);
     if (duplicateMatchId) {
-      navigation.push('MatchDetail', {matchId: duplicateMatchId});
+      navigation.navigate('MatchDetail', {matchId: duplicateMatchId});
     }
   }
 

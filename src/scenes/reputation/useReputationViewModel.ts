@@ -4,6 +4,7 @@ import type {SceneProps} from '@/navigation/types';
 export function useReputationViewModel({navigation}: SceneProps<'Reputation'>) {
   return {
     query: useGetReputationQuery(),
-    openMatch: (matchId: string) => navigation.push('MatchDetail', {matchId}),
+    openMatch: (matchId: string) =>
+      navigation.navigate('MatchDetail', {matchId}),
   };
 }
