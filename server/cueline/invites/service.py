@@ -25,7 +25,7 @@ from cueline.invites.schemas import InviteSchema
 from cueline.leagues.challenges import (
     check_challenge_range,
     check_challenge_terms,
-    lock_challenge_table,
+    lock_challenge_positions,
 )
 from cueline.leagues.models import Season
 from cueline.matches.scheduling import schedule_match
@@ -52,9 +52,9 @@ def create_invite(
     if recipient_id == sender.id:
         raise RefusalError(errors.SELF_INVITE)
     if league_season_id is not None:
-        table = lock_challenge_table(league_season_id, sender.id, recipient_id)
-        check_challenge_range(table, sender.id, recipient_id)
-        check_challenge_terms(table.season, game_type, proposal.proposed_at)
+        positions = lock_challenge_positions(league_season_id, sender.id, recipient_id)
+        check_challenge_range(positions, sender.id, recipient_id)
+        check_challenge_terms(positions.season, game_type, proposal.proposed_at)
     lock_users([sender.id, recipient_id])
     recipient = get_visible_user(recipient_id)
     check_players(sender, recipient, league_season_id)

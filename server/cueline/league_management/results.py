@@ -18,7 +18,7 @@ from cueline.league_management.console import (
 from cueline.leagues import errors
 from cueline.leagues.locks import check_organizer
 from cueline.leagues.models import Season
-from cueline.leagues.standings import build_table
+from cueline.leagues.positions import load_positions
 from cueline.matches.models import UNRESOLVED_STATUSES, Match, MatchStatus
 from cueline.results.entries import (
     ResultEntry,
@@ -60,7 +60,7 @@ def enter_league_result(
         return stored_match
     if not season.is_running:
         raise RefusalError(errors.SEASON_NOT_RUNNING)
-    if not build_table(season).are_entrants(result.player_a_id, result.player_b_id):
+    if not load_positions(season).are_entrants(result.player_a_id, result.player_b_id):
         raise RefusalError(errors.NOT_ENTRANTS)
     entry = build_entry(season, result)
     check_entry(entry, lock_users(entry.player_ids))

@@ -10,8 +10,8 @@ from cueline.core.database import build_id_condition, db, get_row
 from cueline.core.transaction import Transaction
 from cueline.leagues.changes import publish_group_change, publish_table_change
 from cueline.leagues.models import League, LeagueGroup, Season, SeasonEntry
+from cueline.leagues.positions import load_positions
 from cueline.leagues.queries import select_current_entries
-from cueline.leagues.standings import build_table
 from cueline.matches.models import UNRESOLVED_STATUSES, ConfirmationMethod, Match, MatchStatus
 from cueline.matches.queries import build_pair_condition, select_player_matches
 from cueline.rules.eligibility import PAIR_WINDOW, exceeds_pair_limit
@@ -33,10 +33,10 @@ def find_friendly_reason(
     time_zone = season.group.city.time_zone
     if not is_within_season(played_at, season.start_date, season.end_date, time_zone):
         return FriendlyReason.OUTSIDE_SEASON
-    table = build_table(season)
-    if not table.are_entrants(*player_ids):
+    positions = load_positions(season)
+    if not positions.are_entrants(*player_ids):
         return FriendlyReason.NOT_ENTRANTS
-    if not is_challenge and not table.is_pair_in_range(*player_ids):
+    if not is_challenge and not positions.is_pair_in_range(*player_ids):
         return FriendlyReason.OUT_OF_RANGE
     return FriendlyReason.POINTS_LIMIT if exceeds_points_limit(player_ids, played_at) else None
 

@@ -74,12 +74,6 @@ class SeasonTable:
             row for row in self.rows if is_within_challenge_range(own_row.position, row.position)
         ]
 
-    def are_entrants(self, *user_ids: UUID) -> bool:
-        return all(self.find_row(user_id) is not None for user_id in user_ids)
-
-    def is_pair_in_range(self, user_id: UUID, opponent_id: UUID) -> bool:
-        return any(row.user.id == opponent_id for row in self.list_rows_in_range(user_id))
-
 
 def build_table(season: Season) -> SeasonTable:
     return build_tables([season])[0]

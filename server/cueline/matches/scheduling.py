@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, Select, select
 
 from cueline.core.clock import get_current_time
 from cueline.core.database import db
@@ -78,13 +78,17 @@ def cancel_match_for_player(transaction: Transaction, match: Match, player_id: U
 
 def lock_scheduled_matches(*conditions: ColumnElement[bool]) -> Sequence[Match]:
     """Lock and reload the scheduled matches that meet `conditions`."""
-    return db.session.scalars(
+    return db.session.scalars(select_scheduled_matches_for_update(*conditions)).all()
+
+
+def select_scheduled_matches_for_update(*conditions: ColumnElement[bool]) -> Select[Match]:
+    return (
         select(Match)
         .where(Match.status == MatchStatus.SCHEDULED, *conditions)
         .order_by(Match.id)
         .with_for_update(key_share=True)
         .execution_options(populate_existing=True)
-    ).all()
+    )
 
 
 def cancel_scheduled_matches(

@@ -1,9 +1,10 @@
 """League rules applied to a new result. The caller has locked the season and both players."""
 
 from dataclasses import replace
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Select, bindparam, select
 
 from cueline.core.database import db
 from cueline.core.errors import RefusalError
@@ -13,7 +14,7 @@ from cueline.leagues.models import Season
 from cueline.leagues.points import find_friendly_reason
 from cueline.matches.models import Match
 from cueline.matches.queries import build_pair_condition
-from cueline.matches.scheduling import lock_scheduled_matches
+from cueline.matches.scheduling import select_scheduled_matches_for_update
 from cueline.results.entries import ResultEntry
 
 
@@ -43,12 +44,23 @@ def apply_league_rules(
 
 def lock_accepted_challenge(entry: ResultEntry) -> Match | None:
     """Return the pair's earliest accepted challenge in the season of `entry`."""
-    matches = lock_scheduled_matches(
-        build_pair_condition(*entry.player_ids), Match.league_season_id == entry.league_season_id
-    )
+    parameters = {
+        "player_id": entry.player_a_id,
+        "opponent_id": entry.player_b_id,
+        "season_id": entry.league_season_id,
+    }
+    matches = db.session.scalars(_select_accepted_challenges(), parameters)
     return min(matches, key=lambda match: match.played_at, default=None)
 
 
 def find_challenge_season_id(match: Match) -> UUID | None:
     """Return the season of the invite that scheduled `match`, which a report may have changed."""
     return db.session.scalar(select(Invite.league_season_id).where(Invite.match_id == match.id))
+
+
+@cache
+def _select_accepted_challenges() -> Select[Match]:
+    return select_scheduled_matches_for_update(
+        build_pair_condition(bindparam("player_id"), bindparam("opponent_id")),
+        Match.league_season_id == bindparam("season_id"),
+    )

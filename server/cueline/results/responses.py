@@ -14,7 +14,7 @@ from cueline.core.errors import FORBIDDEN, RefusalError
 from cueline.core.transaction import Transaction
 from cueline.leagues.models import Season
 from cueline.leagues.points import publish_season_match_change
-from cueline.leagues.standings import build_table
+from cueline.leagues.positions import load_positions
 from cueline.matches.changes import publish_match_change
 from cueline.matches.models import ConfirmationMethod, Match, MatchStatus
 from cueline.matches.scheduling import cancel_match, cancel_match_for_player
@@ -79,7 +79,7 @@ def is_still_playable(match: Match, league_season_id: UUID | None) -> bool:
     if league_season_id is None:
         return not is_pair_blocked(*match.player_ids)
     season = get_row(Season, league_season_id)
-    return season.is_running and build_table(season).are_entrants(*match.player_ids)
+    return season.is_running and load_positions(season).are_entrants(*match.player_ids)
 
 
 def clear_report(match: Match, scheduled_at: datetime, league_season_id: UUID | None) -> None:

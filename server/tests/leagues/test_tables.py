@@ -1,4 +1,6 @@
 from cueline.accounts.cities import CityChoice
+from cueline.leagues.positions import load_positions
+from cueline.leagues.standings import build_table
 from tests.database import count_request_queries
 from tests.factories import create_user
 from tests.leagues.factories import (
@@ -124,3 +126,11 @@ def test_confirmation_publishes_to_the_league_room(client, services, season, pla
     client.post(f"/matches/{match.id}/confirm", user=players[1])
 
     assert any(f"league:{season.league_id}" in event.rooms for event in events)
+
+
+def test_positions_of_checks_equal_those_of_the_table(season, players):
+    create_league_win(season, players[-1], players[0])
+
+    expected_positions = {row.user.id: row.position for row in build_table(season).rows}
+
+    assert load_positions(season).position_by_user_id == expected_positions
