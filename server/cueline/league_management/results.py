@@ -37,6 +37,8 @@ from cueline.results.locks import lock_match
 from cueline.results.organizer import approve_result
 from cueline.results.reporting import find_stored_match
 
+IS_UNRESOLVED = Match.status.in_(UNRESOLVED_STATUSES)
+
 
 @dataclass(frozen=True, kw_only=True)
 class LeagueResult:
@@ -66,7 +68,7 @@ def enter_league_result(
     check_entry(entry, lock_users(entry.player_ids))
     entry, scheduled_match = apply_league_rules(entry, season, None)
     if not result.is_separate_match:
-        check_no_duplicate(organizer, entry, Match.status.in_(UNRESOLVED_STATUSES))
+        check_no_duplicate(organizer, entry, IS_UNRESOLVED)
     check_not_blocked(entry)
     check_pending_limit(organizer, entry)
     match = store_entry(entry, organizer, scheduled_match)

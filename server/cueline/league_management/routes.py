@@ -13,7 +13,7 @@ from cueline.leagues import details, entries, listing, schemas
 from cueline.leagues.changes import LEAGUE_TAG
 from cueline.leagues.locks import lock_active_group
 from cueline.leagues.models import League, Season
-from cueline.matches.models import Match
+from cueline.matches.records import MatchRecord
 from cueline.matches.schemas import MatchSchema
 from cueline.rules.game_types import GameType
 
@@ -58,7 +58,7 @@ def list_past_seasons(league_id: UUID, cursor: str | None, limit: int) -> Page[d
 @blueprint.get("/seasons/<uuid:season_id>/matches")
 @blueprint.query(PageQuerySchema)
 @blueprint.response(200, build_page_schema(MatchSchema))
-def list_season_matches(season_id: UUID, cursor: str | None, limit: int) -> Page[Match]:
+def list_season_matches(season_id: UUID, cursor: str | None, limit: int) -> Page[MatchRecord]:
     """List a season's confirmed results and the caller's undecided matches, newest first."""
     return details.fetch_season_matches(
         get_row(Season, season_id), get_current_user(), cursor, limit

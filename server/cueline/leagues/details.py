@@ -21,7 +21,8 @@ from cueline.leagues.queries import (
 )
 from cueline.leagues.standings import SeasonTable, build_table
 from cueline.matches.models import UNRESOLVED_STATUSES, Match, MatchStatus
-from cueline.matches.queries import HISTORY_SORT_KEYS, MATCH_LOAD_OPTIONS, build_player_condition
+from cueline.matches.queries import HISTORY_SORT_KEYS, build_player_condition
+from cueline.matches.records import MatchRecord, select_match_records
 
 
 @dataclass(frozen=True)
@@ -85,7 +86,7 @@ def list_viewable_divisions(league: League, season: Season) -> list[League]:
 
 def fetch_season_matches(
     season: Season, viewer: User, cursor: str | None, limit: int
-) -> Page[Match]:
+) -> Page[MatchRecord]:
     """Fetch the season's confirmed results and the viewer's undecided matches, newest first."""
     parameters = {"season_id": season.id, "viewer_id": viewer.id}
     return _build_season_match_query().fetch(cursor, limit, parameters)
@@ -140,13 +141,11 @@ def _select_viewable_divisions() -> Select[League]:
 
 
 @cache
-def _build_season_match_query() -> PageQuery[Match]:
+def _build_season_match_query() -> PageQuery[MatchRecord]:
     is_undecided = Match.status.in_([MatchStatus.SCHEDULED, *UNRESOLVED_STATUSES])
     is_own = build_player_condition(bindparam("viewer_id"))
     is_visible = or_(Match.status == MatchStatus.CONFIRMED, and_(is_undecided, is_own))
-    statement = (
-        select(Match)
-        .where(Match.league_season_id == bindparam("season_id"), is_visible)
-        .options(*MATCH_LOAD_OPTIONS)
+    statement = select_match_records().where(
+        Match.league_season_id == bindparam("season_id"), is_visible
     )
     return PageQuery(statement.where, HISTORY_SORT_KEYS, descending=True)

@@ -43,23 +43,40 @@ def check_not_blocked(entry: ResultEntry) -> None:
         raise RefusalError(errors.OPPONENT_UNAVAILABLE)
 
 
-def check_no_duplicate(
-    reporter: User, entry: ResultEntry, *conditions: ColumnElement[bool]
-) -> None:
-    """Refuse if someone else reported a nearby match of the pair that meets `conditions`."""
-    played_at = entry.played_at
-    duplicate_id = db.session.scalar(
+@cache
+def select_duplicate_id(*conditions: ColumnElement[bool]) -> Select[UUID]:
+    played_at = bindparam("played_at", type_=Match.played_at.type)
+    return (
         select(Match.id)
         .where(
-            build_pair_condition(*entry.player_ids),
-            Match.played_at.between(played_at - DUPLICATE_WINDOW, played_at + DUPLICATE_WINDOW),
-            Match.game_type == entry.game_type,
-            Match.reporter_id != reporter.id,
+            build_pair_condition(bindparam("player_a_id"), bindparam("player_b_id")),
+            Match.played_at.between(bindparam("earliest_time"), bindparam("latest_time")),
+            Match.game_type == bindparam("game_type"),
+            Match.reporter_id != bindparam("reporter_id"),
             *conditions,
         )
         .order_by(func.abs(func.extract("epoch", Match.played_at - played_at)))
         .limit(1)
     )
+
+
+def check_no_duplicate(
+    reporter: User, entry: ResultEntry, *conditions: ColumnElement[bool]
+) -> None:
+    """Refuse if someone else reported a nearby match of the pair that meets `conditions`.
+
+    `conditions` are constants, and may bind `reporter_id`.
+    """
+    parameters = {
+        "player_a_id": entry.player_a_id,
+        "player_b_id": entry.player_b_id,
+        "played_at": entry.played_at,
+        "earliest_time": entry.played_at - DUPLICATE_WINDOW,
+        "latest_time": entry.played_at + DUPLICATE_WINDOW,
+        "game_type": entry.game_type,
+        "reporter_id": reporter.id,
+    }
+    duplicate_id = db.session.scalar(select_duplicate_id(*conditions), parameters)
     if duplicate_id is not None:
         raise RefusalError(errors.POSSIBLE_DUPLICATE, {"matchId": duplicate_id})
 

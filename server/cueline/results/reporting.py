@@ -5,7 +5,7 @@ from datetime import datetime
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import Select, and_, bindparam, not_, select, true
+from sqlalchemy import Select, and_, bindparam, select
 
 from cueline.accounts.models import User
 from cueline.accounts.users import lock_users
@@ -33,6 +33,15 @@ from cueline.results.locks import lock_event
 from cueline.rules.game_types import GameType
 from cueline.tournaments.bracket_models import TournamentMatch
 from cueline.tournaments.match_sync import check_report, has_players, sync_bracket
+
+IS_UNCONFIRMED_BY_REPORTER = and_(
+    Match.status.in_([*UNRESOLVED_STATUSES, MatchStatus.CONFIRMED]),
+    ~and_(
+        Match.confirmation_method.is_not_distinct_from(ConfirmationMethod.OPPONENT),
+        Match.confirmer_id == bindparam("reporter_id"),
+    ),
+)
+IS_OUTSIDE_BRACKET = Match.tournament_match_id.is_(None)
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -153,15 +162,6 @@ def lock_scheduled_match(report: ResultReport) -> Match | None:
 
 def check_no_duplicate_report(reporter: User, entry: ResultEntry) -> None:
     """Refuse if someone else reported a nearby match that `reporter` has not confirmed."""
-    is_confirmed_by_reporter = and_(
-        Match.confirmation_method.is_not_distinct_from(ConfirmationMethod.OPPONENT),
-        Match.confirmer_id == reporter.id,
-    )
-    check_no_duplicate(
-        reporter,
-        entry,
-        Match.status.in_([*UNRESOLVED_STATUSES, MatchStatus.CONFIRMED]),
-        not_(is_confirmed_by_reporter),
-        # One pair can meet twice in a bracket, and each of those matches has its own row.
-        Match.tournament_match_id.is_(None) if entry.tournament_match_id else true(),
-    )
+    # One pair can meet twice in a bracket, and each of those matches has its own row.
+    bracket_conditions = [IS_OUTSIDE_BRACKET] if entry.tournament_match_id else []
+    check_no_duplicate(reporter, entry, IS_UNCONFIRMED_BY_REPORTER, *bracket_conditions)
