@@ -6,14 +6,14 @@ import {type ApiError, getErrorMessage, isApiError} from './api/errors';
 
 type MutationTrigger<Arg, Data> = (arg: Arg) => {unwrap(): Promise<Data>};
 
-export interface SubmitOptions<Arg, Data> {
+interface SubmitOptions<Arg, Data> {
   successMessage?: string;
   onSuccess?(data: Data, arg: Arg): unknown;
   /** Returns true if the caller has shown the refusal, which suppresses the toast. */
   onError?(error: ApiError): boolean;
 }
 
-export interface Submission<Arg> {
+interface Submission<Arg> {
   /** Resolves to true on success and never rejects. A call during a running one is ignored. */
   submit(arg: Arg): Promise<boolean>;
   isSubmitting: boolean;

@@ -79,7 +79,7 @@ export interface PickedPhoto {
   file: Blob | {uri: string; name: string; type: string};
 }
 
-export type PhotoResult =
+type PhotoResult =
   | {status: 'picked'; photo: PickedPhoto}
   | {status: 'cancelled'}
   | {status: 'denied'}

@@ -2,7 +2,7 @@ import {AxiosError, type InternalAxiosRequestConfig} from 'axios';
 
 import {createHttpClient} from '@/data/api/httpClient';
 
-export interface FakeRequest {
+interface FakeRequest {
   /** Method and path, such as `POST /matches`. */
   route: string;
   accountId?: string;

@@ -13,7 +13,7 @@ import {
   type EmblemPart,
 } from './emblemParts';
 
-export interface BadgeDesign {
+interface BadgeDesign {
   outline: string;
   rim: Material;
   emblem: EmblemPart[];

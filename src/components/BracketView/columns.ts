@@ -8,13 +8,13 @@ export type Section = (typeof SECTIONS)[number];
 /** The matches of one round, from the top. */
 export type MatchColumn = TournamentMatch[];
 
-export interface MatchLocation {
+interface MatchLocation {
   section: Section;
   columnIndex: number;
   rowIndex: number;
 }
 
-export type SectionColumns = Record<Section, MatchColumn[]>;
+type SectionColumns = Record<Section, MatchColumn[]>;
 
 function groupByRound(matches: TournamentMatch[], section: Section) {
   const columns: MatchColumn[] = [];

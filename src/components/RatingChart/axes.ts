@@ -8,7 +8,7 @@ const LARGEST_RATING_STEP = 1000;
 const MAXIMUM_RATING_TICK_COUNT = 5;
 const MINIMUM_DAYS_FOR_MONTH_TICKS = 62;
 
-export interface TimeTick {
+interface TimeTick {
   index: number;
   label: string;
 }

@@ -14,7 +14,7 @@ import {TrendShape} from '../Sparkline/TrendShape';
 import {buildRatingTicks, buildTimeTicks} from './axes';
 import {useStyles} from './styles';
 
-export interface RatingPoint {
+interface RatingPoint {
   /** ISO 8601. */
   time: string;
   rating: number;

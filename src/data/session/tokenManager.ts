@@ -6,7 +6,7 @@ import {createNetworkError} from '../api/errors';
 import {type ApiResult, sendRequest} from '../api/httpClient';
 
 /** The tokens of one sign-in. A request keeps its instance, so it is never resent as another account. */
-export interface TokenSession {
+interface TokenSession {
   getAccessToken(): string;
   /** Resolves to the successor of `refusedToken`. Concurrent callers share one refresh request. */
   renewAccessToken(refusedToken: string): Promise<ApiResult<string>>;

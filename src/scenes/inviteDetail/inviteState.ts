@@ -1,7 +1,7 @@
 import type {InviteDetail} from '@/data/api';
 
 /** The situation of an invite from one player's side. Each has its own headline and actions. */
-export type InviteState =
+type InviteState =
   | 'received'
   | 'receivedChallenge'
   | 'receivedCounter'

@@ -1,7 +1,7 @@
 import type {Match} from '@/data/api';
 import {formatRelativeTime, translateMessage} from '@/i18n';
 
-export interface ApprovalNotice {
+interface ApprovalNotice {
   reason: string;
   /** Who decides the result instead. */
   nextStep: string;

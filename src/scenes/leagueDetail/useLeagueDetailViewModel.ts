@@ -16,7 +16,7 @@ import type {SceneProps} from '@/navigation/types';
 
 export type LeagueTab = 'table' | 'matches' | 'pastSeasons';
 
-export type LeagueDetailViewModel = ReturnType<typeof useLeagueDetailViewModel>;
+type LeagueDetailViewModel = ReturnType<typeof useLeagueDetailViewModel>;
 
 export function useLeagueDetailViewModel({
   route,

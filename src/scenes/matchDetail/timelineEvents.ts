@@ -2,7 +2,7 @@ import type {CachedMatch} from '@/data/matches/useMatch';
 import {translateMessage} from '@/i18n';
 import type {Tone} from '@/theme';
 
-export interface TimelineEvent {
+interface TimelineEvent {
   time: string;
   title: string;
   tone: Tone;

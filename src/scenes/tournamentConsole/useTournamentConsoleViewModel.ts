@@ -17,7 +17,7 @@ import {getBracketShape} from '@/utils/brackets';
 
 import {useConsoleCommands} from './useConsoleCommands';
 
-export type ConsoleTab =
+type ConsoleTab =
   'matches' | 'entrants' | 'places' | 'seeds' | 'bracket' | 'setup';
 
 type ConsoleSheet =
