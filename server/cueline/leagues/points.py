@@ -71,7 +71,7 @@ def update_season_points(transaction: Transaction, match: Match) -> None:
     season = get_row(Season, match.league_season_id)
     if season.is_running:
         recount_entries(season, match)
-    publish_season_match_change(transaction, match)
+    publish_group_change(transaction, season.group, match.player_ids)
 
 
 def recount_entries(season: Season, match: Match) -> None:
