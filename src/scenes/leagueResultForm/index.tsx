@@ -4,6 +4,7 @@ import {ConfirmSheet} from '@/components/ConfirmSheet';
 import {DateTimeField} from '@/components/DateTimeField';
 import {DiscardGuard} from '@/components/DiscardGuard';
 import {FieldError} from '@/components/Field/FieldError';
+import {LeagueOrganizerGuard} from '@/components/LeagueOrganizerGuard';
 import {ListGroup} from '@/components/ListGroup';
 import {OfflineBanner} from '@/components/OfflineBanner';
 import {PendingScreen} from '@/components/PendingScreen';
@@ -13,6 +14,7 @@ import {Screen} from '@/components/Screen';
 import {SectionHeader} from '@/components/SectionHeader';
 import {useGetLeagueQuery, type League} from '@/data/api';
 import {schemaLimits} from '@/data/api/generated/limits';
+import {useAccount} from '@/data/session/hooks';
 import {translateMessage} from '@/i18n';
 import {formatSeasonName} from '@/i18n/seasons';
 import type {SceneProps} from '@/navigation/types';
@@ -102,9 +104,12 @@ function ResultEditor({league}: {league: League}) {
 }
 
 export function LeagueResultFormScene({route}: SceneProps<'LeagueResultForm'>) {
+  const account = useAccount();
   const query = useGetLeagueQuery(route.params);
   return query.currentData ? (
-    <ResultEditor league={query.currentData} />
+    <LeagueOrganizerGuard league={query.currentData} accountId={account.id}>
+      <ResultEditor league={query.currentData} />
+    </LeagueOrganizerGuard>
   ) : (
     <PendingScreen
       title={translateMessage('leagueConsole.entry.action')}

@@ -1,6 +1,7 @@
 import {Button} from '@/components/Button';
 import {Column} from '@/components/Column';
 import {DiscardGuard} from '@/components/DiscardGuard';
+import {LeagueOrganizerGuard} from '@/components/LeagueOrganizerGuard';
 import {ListGroup} from '@/components/ListGroup';
 import {OfflineBanner} from '@/components/OfflineBanner';
 import {PendingScreen} from '@/components/PendingScreen';
@@ -10,6 +11,7 @@ import {SectionHeader} from '@/components/SectionHeader';
 import {SwitchRow} from '@/components/SwitchRow';
 import {useGetLeagueQuery, type League} from '@/data/api';
 import {schemaLimits} from '@/data/api/generated/limits';
+import {useAccount} from '@/data/session/hooks';
 import {translateMessage} from '@/i18n';
 import {formatSeasonName} from '@/i18n/seasons';
 import type {SceneProps} from '@/navigation/types';
@@ -63,10 +65,13 @@ function SeasonEditor({league}: {league: League}) {
 }
 
 export function SeasonFormScene({route}: SceneProps<'SeasonForm'>) {
+  const account = useAccount();
   const query = useGetLeagueQuery(route.params);
   const league = query.currentData;
   return league ? (
-    <SeasonEditor league={league} />
+    <LeagueOrganizerGuard league={league} accountId={account.id}>
+      <SeasonEditor league={league} />
+    </LeagueOrganizerGuard>
   ) : (
     <PendingScreen
       title={translateMessage('leagueConsole.settings.action')}
