@@ -72,6 +72,17 @@ test('a level score is not sent', async () => {
   expect(listReports()).toEqual([]);
 });
 
+test('a link cannot make the player their own opponent', async () => {
+  phone.server.handlers['GET /players/mira'] = () => [
+    200,
+    {...TOM, id: 'mira'},
+  ];
+
+  await openForm({opponentId: 'mira'});
+
+  expect(screen.getByText('Choose opponent')).toBeTruthy();
+});
+
 test('a refused match stays in the form, not in the queue', async () => {
   phone.server.handlers['POST /matches'] = () => createRefusal(403, 'blocked');
   await openForm();

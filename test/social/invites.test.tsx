@@ -182,6 +182,14 @@ describe('form', () => {
     );
   });
 
+  test('a link cannot invite the player themselves', async () => {
+    app.serve('GET /players/mira', createProfile('Mira Holt'));
+
+    await app.open('/invites/new?opponentId=mira');
+
+    expect(screen.getByText('You can’t invite this player')).toBeOnTheScreen();
+  });
+
   test('a double tap opens one form', async () => {
     await app.open('/invites/invite-1');
     const counterButton = screen.getByRole('button', {name: 'Counter'});

@@ -80,7 +80,10 @@ export function usePairing(params: PairingParams) {
   const fixture = findFixture(fixtures, link, opponentId);
   const hasFixedOpponent =
     opponentId !== undefined || fixture?.kind !== 'league';
-  const namedOpponent = usePlayerSummary(opponentId);
+  const accountId = useAccount().id;
+  const namedOpponent = usePlayerSummary(
+    opponentId === accountId ? undefined : opponentId,
+  );
   const lastGameType = useLastGameType();
   const pairing: Pairing = {
     opponent:

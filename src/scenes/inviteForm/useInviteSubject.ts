@@ -8,6 +8,7 @@ import {
   useGetPlayerQuery,
   useListOwnLeagueSeasonsQuery,
 } from '@/data/api';
+import {useAccount} from '@/data/session/hooks';
 import type {SceneParamList} from '@/navigation/types';
 import type {GameType} from '@/utils/gameTypes';
 
@@ -34,6 +35,7 @@ export function useInviteSubject({
   leagueSeasonId,
   counteredInviteId,
 }: InviteParams): SubjectResult {
+  const accountId = useAccount().id;
   const inviteQuery = useGetInviteQuery(
     counteredInviteId ? {inviteId: counteredInviteId} : skipToken,
   );
@@ -74,7 +76,7 @@ export function useInviteSubject({
     };
   }
   const opponent = playerQuery.currentData;
-  return opponentId
+  return opponentId && opponentId !== accountId
     ? {query: playerQuery, subject: opponent && {opponent}}
     : {};
 }
