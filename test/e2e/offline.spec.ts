@@ -8,7 +8,7 @@ import {
   waitUntilStored,
 } from './matchSteps';
 
-const SYNC_LABEL = /Offline · last synced/;
+const SYNC_LABEL = 'Offline · last synced';
 
 test('acceptance 10: Stats and History open offline, and a match recorded offline syncs', async ({
   createUser,
