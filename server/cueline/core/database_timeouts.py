@@ -1,5 +1,6 @@
 """Bounds on every wait for PostgreSQL, for the processes that must never hang."""
 
+import time
 from typing import Any
 
 import psycopg
@@ -21,11 +22,12 @@ class BoundedConnection(psycopg.Connection[Any]):
 
     def wait(self, *args: Any, **kwargs: Any) -> Any:
         timeout_seconds = self.statement_timeout_seconds + RESPONSE_MARGIN_SECONDS
+        deadline = time.monotonic() + timeout_seconds
         try:
             return super().wait(*args, **{**kwargs, "timeout": timeout_seconds})
         except psycopg.OperationalError as error:
-            # Every failure but the timeout ends the statement or the connection.
-            if self.info.transaction_status != psycopg.pq.TransactionStatus.ACTIVE:
+            # psycopg has no public exception class for its timeout.
+            if time.monotonic() < deadline:
                 raise
             self.close()
             raise psycopg.OperationalError(

@@ -1,5 +1,6 @@
 import pytest
 from flask import Flask
+from psycopg.errors import QueryCanceled
 from sqlalchemy import func, select, text
 from sqlalchemy.exc import OperationalError
 
@@ -49,3 +50,13 @@ def test_abandoned_transaction_cannot_hold_its_locks(bounded_session):
 
 def test_commands_and_migrations_have_no_timeout(services):
     assert db.session.scalar(text("SHOW statement_timeout")) == "0"
+
+
+def test_cancelled_batch_reports_the_servers_error(bounded_session):
+    # The batch is long enough to be still in progress when its first statement fails.
+    durations = [{"seconds": 30}] * 50_000
+
+    with pytest.raises(OperationalError) as raised:
+        bounded_session.execute(text("SELECT pg_sleep(:seconds)"), durations)
+
+    assert isinstance(raised.value.orig, QueryCanceled)
