@@ -27,7 +27,7 @@ blueprint = Blueprint("auth", __name__, url_prefix="/auth")
 @blueprint.body(schemas.CodeRequestSchema)
 @blueprint.response(200, schemas.CodeDeliverySchema)
 @allow_anonymous
-def request_code(email: str) -> dict[str, float]:
+def request_code(email: str) -> dict[str, int]:
     """E-mail a sign-in code. The answer is the same for known and unknown addresses."""
     with (
         limiter.limit(CODE_LIMIT_PER_IP_ADDRESS, key_func=get_remote_address),

@@ -9,7 +9,7 @@ from cueline.rules.notable_wins import is_giant_kill
 from cueline.rules.replay import RatedMatch, ReplayResult
 
 
-def find_crossing_user_ids(result: ReplayResult) -> set[UUID]:
+def find_user_ids_to_measure(result: ReplayResult) -> set[UUID]:
     """Return the users whose corrected matches reach other targets than the stored ones did.
 
     A replay shifts hundreds of players by a point or two, and measuring them all would cost more
@@ -21,7 +21,10 @@ def find_crossing_user_ids(result: ReplayResult) -> set[UUID]:
 
 
 def find_reached_targets(matches: Sequence[RatedMatch]) -> set[tuple[UUID, Metric, int]]:
-    """Return the rating-based targets that each player reaches in `matches` alone."""
+    """Return the rating-based targets that each player reaches in `matches` alone.
+
+    The player's other matches can be ignored only because a single match reaches each target.
+    """
     peak_ratings: dict[UUID, int] = {}
     giant_kill_counts: Counter[UUID] = Counter()
     for _, id_a, id_b, is_won_by_a, (rating_a, _), (rating_b, _), delta_a, delta_b in matches:

@@ -64,7 +64,7 @@ class PageQuery(Generic[Item]):
     """The statements of a list's pages. A frequent list builds its query once, under `cache`."""
 
     select_items: Callable[..., Select[Item]]
-    """Adds the given conditions to the list's statement. Usually the `where` method of that."""
+    """Returns the list's statement with the given conditions. Usually `statement.where`."""
     sort_keys: Sequence[Any]
     """Non-null and unique together."""
     descending: bool = False

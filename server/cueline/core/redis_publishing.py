@@ -1,4 +1,4 @@
-"""Publishing to a Redis channel that outlasts a short outage."""
+"""Publishing to a Redis channel, with retries during an outage."""
 
 import logging
 import time

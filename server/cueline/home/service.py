@@ -15,7 +15,7 @@ from cueline.matches.models import Match, MatchStatus
 from cueline.matches.queries import (
     HISTORY_SORT_KEYS,
     build_player_condition,
-    select_loaded_matches,
+    select_match_records_by_id,
     select_player_matches,
 )
 from cueline.matches.records import MatchRecord
@@ -105,7 +105,7 @@ def select_open_matches() -> Select[MatchRecord]:
         is_pending & (Match.confirmer_id != bindparam("user_id")),
         Match.status == MatchStatus.SCHEDULED,
     )
-    return select_loaded_matches(
+    return select_match_records_by_id(
         *(
             select(Match.id)
             .where(build_player_condition(bindparam("user_id")), condition)

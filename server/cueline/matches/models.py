@@ -133,18 +133,6 @@ class MatchProperties(Generic[Player]):
         return self.player_b if player_id == self.player_a_id else self.player_a
 
 
-class HistorySnapshot(Base):
-    """A player's `History` as of some confirmation; see `matches.history`."""
-
-    __tablename__ = "history_snapshots"
-
-    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
-    match_count: Mapped[int]
-    """0 marks an invalid snapshot, because deleting hundreds would slow a replay down."""
-    history: Mapped[dict[str, Any]] = mapped_column(JSON)
-    """JSON, because PostgreSQL returns that as stored but converts JSONB value by value."""
-
-
 class Match(MatchProperties[User], Base):
     __tablename__ = "matches"
     # No index holds a rating column and pages keep free space, so a replay updates rows in place.
@@ -244,6 +232,18 @@ class Match(MatchProperties[User], Base):
     player_a: Mapped[User] = relationship(foreign_keys=[player_a_id])
     player_b: Mapped[User] = relationship(foreign_keys=[player_b_id])
     club: Mapped[Club | None] = relationship()
+
+
+class HistorySnapshot(Base):
+    """A player's `History` as of some confirmation; see `matches.history`."""
+
+    __tablename__ = "history_snapshots"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
+    match_count: Mapped[int]
+    """0 marks an invalid snapshot, because deleting hundreds would slow a replay down."""
+    history: Mapped[dict[str, Any]] = mapped_column(JSON)
+    """JSON, because PostgreSQL returns that as stored but converts JSONB value by value."""
 
 
 def add_delta(rating: int | None, delta: int | None) -> int | None:

@@ -94,7 +94,7 @@ def select_player_matches(
     return union_all(*statements).subquery()
 
 
-def select_loaded_matches(*id_statements: Select[UUID]) -> Select[MatchRecord]:
+def select_match_records_by_id(*id_statements: Select[UUID]) -> Select[MatchRecord]:
     """Select the matches of all `id_statements`."""
     match_ids = union_all(*(statement.correlate(None) for statement in id_statements))
     return select_match_records().where(Match.id.in_(match_ids))
@@ -104,7 +104,7 @@ def build_history_query(*conditions: ColumnElement[bool]) -> PageQuery[MatchReco
     """List the matches of the bound `player_id` that meet `conditions`, newest first."""
 
     def select_matches(*cursor_conditions: ColumnElement[bool]) -> Select[MatchRecord]:
-        return select_loaded_matches(
+        return select_match_records_by_id(
             *(
                 select(Match.id)
                 .where(column == bindparam("player_id"), *conditions, *cursor_conditions)

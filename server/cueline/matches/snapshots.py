@@ -1,4 +1,4 @@
-"""Upkeep of the snapshots that `history` reads. A missing one only makes reading slower."""
+"""Renewal, invalidation and verification of the snapshots that `matches.history` reads."""
 
 from collections.abc import Collection, Iterator
 from dataclasses import asdict

@@ -15,7 +15,7 @@ from cueline.core.localization import LocalizedText
 from cueline.core.realtime import publish_change
 from cueline.core.transaction import Transaction
 from cueline.matches.models import Match, MatchPlayer, MatchStatus
-from cueline.matches.queries import NEWEST_FIRST, select_loaded_matches
+from cueline.matches.queries import NEWEST_FIRST, select_match_records_by_id
 from cueline.matches.records import MatchRecord
 from cueline.notifications.models import Notification, NotificationCategory
 from cueline.notifications.service import NotificationTemplate, notify_user
@@ -138,7 +138,9 @@ def select_followed_results() -> Select[MatchRecord]:
         .limit(bindparam("limit"))
         for followee_column, opponent_column in (sides, sides[::-1])
     )
-    return select_loaded_matches(*id_statements).order_by(*NEWEST_FIRST).limit(bindparam("limit"))
+    return (
+        select_match_records_by_id(*id_statements).order_by(*NEWEST_FIRST).limit(bindparam("limit"))
+    )
 
 
 def list_followed_results(viewer: User, limit: int) -> list[FollowedResult]:

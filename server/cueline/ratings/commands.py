@@ -21,4 +21,4 @@ def verify_ratings() -> None:
             difference_count += 1
     if difference_count:
         raise click.ClickException(f"Found differences: {difference_count}")
-    click.echo("All ratings and reputation equal a calculation from scratch.")
+    click.echo("All ratings, reputation and snapshots equal a calculation from scratch.")

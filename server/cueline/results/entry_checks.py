@@ -65,7 +65,7 @@ def check_no_duplicate(
 ) -> None:
     """Refuse if someone else reported a nearby match of the pair that meets `conditions`.
 
-    `conditions` are constants, and may bind `reporter_id`.
+    `conditions` may bind `reporter_id`. They are cache keys, so pass only module constants.
     """
     parameters = {
         "player_a_id": entry.player_a_id,

@@ -24,7 +24,7 @@ from cueline.tournaments.bracket_models import TournamentMatch
 def lock_event(
     league_season_id: UUID | None, tournament_match_id: UUID | None
 ) -> tuple[Season | None, TournamentMatch | None]:
-    """Lock the season or the tournament that a match belongs to, and return its season and row."""
+    """Lock the season or the tournament of a match, and return its season and its bracket row."""
     season = lock_row(Season, league_season_id) if league_season_id else None
     row = lock_parent_tournament(tournament_match_id) if tournament_match_id else None
     return season, row

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 
 from cueline.accounts.users import load_users
-from cueline.achievements.replays import find_crossing_user_ids
+from cueline.achievements.replays import find_user_ids_to_measure
 from cueline.achievements.service import update_achievements
 from cueline.core.clock import get_current_time
 from cueline.core.errors import RefusalError
@@ -89,7 +89,7 @@ def finish_replay(
     player_ids = {player_id for match in matches for player_id in match.player_ids}
     affected_ids = player_ids.union(*(plan.affected_user_ids for plan in plans))
     invalidate_snapshots(affected_ids)
-    measured_ids = player_ids.union(*(find_crossing_user_ids(plan.result) for plan in plans))
+    measured_ids = player_ids.union(*(find_user_ids_to_measure(plan.result) for plan in plans))
     for match in matches:
         sync_bracket(transaction, match)
         update_season_points(transaction, match)

@@ -1,7 +1,7 @@
 """What stats and achievements need of a player's confirmed matches, built one match at a time.
 
-Snapshots store these classes as JSON, so a change to a field or its meaning needs a migration that
-deletes the snapshots.
+Snapshots store these classes as JSON. A change to a field, to `GameType` or to `notable_wins`
+therefore needs a migration that deletes the snapshots.
 """
 
 from bisect import bisect_right
@@ -55,7 +55,7 @@ class GameSummary:
     """The latest rated win over the opponent who had the highest rating at the time."""
     best_win_rating: int = 0
     record_by_opponent_id: dict[str, list[int]] = field(default_factory=dict)
-    """The match count, the sequence number of the latest match, and the win count."""
+    """The match count, the latest match's sequence number and the win count. Rivals sort by it."""
 
     def add_match(self, match: PlayedMatch, played_time: int) -> None:
         self.frame_difference += match.frames_won - match.frames_lost
@@ -70,7 +70,7 @@ class GameSummary:
             self.best_win_sequence, self.best_win_rating = match.sequence, match.opponent_rating
 
 
-class Results(NamedTuple):
+class OutcomeSeries(NamedTuple):
     """Matches in played order. Times are in microseconds, and an outcome of True is a win."""
 
     played_times: list[int]
@@ -105,9 +105,9 @@ class History:
         if match.is_win and match.rating_before is not None and match.opponent_rating is not None:
             self.giant_kill_count += is_giant_kill(match.rating_before, match.opponent_rating)
 
-    def list_results(self, game_type: GameType) -> Results:
+    def get_outcome_series(self, game_type: GameType) -> OutcomeSeries:
         is_included = [other_type == game_type for other_type in self.game_types]
-        return Results(
+        return OutcomeSeries(
             list(compress(self.played_times, is_included)),
             list(compress(self.outcomes, is_included)),
         )

@@ -7,7 +7,7 @@ from itertools import pairwise
 from zoneinfo import ZoneInfo
 
 from cueline.core.clock import get_current_time
-from cueline.rules.history import Results, convert_to_microseconds
+from cueline.rules.history import OutcomeSeries, convert_to_microseconds
 
 MONTH_COUNT = 12
 
@@ -26,13 +26,13 @@ def get_month_start(time_zone: str, month_offset: int = 0) -> datetime:
     return datetime(year, month_index + 1, 1, tzinfo=local_time.tzinfo)
 
 
-def build_month_results(results: Results, time_zone: str) -> list[MonthResult]:
+def build_month_results(series: OutcomeSeries, time_zone: str) -> list[MonthResult]:
     """Count the results in each of the last 12 months, oldest first."""
     boundaries = [get_month_start(time_zone, offset) for offset in range(1 - MONTH_COUNT, 2)]
     boundary_times = map(convert_to_microseconds, boundaries)
-    indexes = [bisect_left(results.played_times, time) for time in boundary_times]
+    indexes = [bisect_left(series.played_times, time) for time in boundary_times]
     months = []
     for month_start, (start, stop) in zip(boundaries, pairwise(indexes), strict=False):
-        win_count = sum(results.outcomes[start:stop])
+        win_count = sum(series.outcomes[start:stop])
         months.append(MonthResult(month_start.date(), win_count, stop - start - win_count))
     return months

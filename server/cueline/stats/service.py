@@ -54,8 +54,9 @@ class Stats:
 
 def calculate_stats(user: User, game_type: GameType) -> Stats:
     history = load_history(user.id)
-    summary, results = history.summary_by_game_type[game_type], history.list_results(game_type)
-    outcomes = results.outcomes
+    summary = history.summary_by_game_type[game_type]
+    series = history.get_outcome_series(game_type)
+    outcomes = series.outcomes
     win_count = sum(outcomes)
     rated_match_count = len(summary.rating_times)
     return Stats(
@@ -73,7 +74,7 @@ def calculate_stats(user: User, game_type: GameType) -> Stats:
         best_streak=calculate_best_win_streak(outcomes),
         form=outcomes[-FORM_MATCH_COUNT:],
         best_win=find_best_win(summary),
-        months=build_month_results(results, user.city.time_zone),
+        months=build_month_results(series, user.city.time_zone),
         rivals=list_rivals(summary),
     )
 
@@ -91,7 +92,7 @@ def select_match_by_sequence() -> Select[Match]:
 
 
 def list_rivals(summary: GameSummary) -> list[Rival]:
-    """Return the most frequent opponents; of equally frequent ones, the most recent first."""
+    """Return the most frequent opponents. The later confirmed match decides a tie."""
     top_records = nlargest(RIVAL_COUNT, summary.record_by_opponent_id.items(), key=itemgetter(1))
     users = load_users([UUID(rival_id) for rival_id, _ in top_records])
     return [

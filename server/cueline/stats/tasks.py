@@ -17,7 +17,7 @@ def renew_history_snapshots() -> None:
 
 
 def renew_history_snapshot(transaction: Transaction, user_id: UUID) -> None:
-    """The locks keep out replays, confirmations and corrections of the player's matches."""
+    """The locks exclude replays, confirmations and corrections of the player's matches."""
     lock_results()
     if not lock_row(User, user_id).is_deleted:
         store_snapshot(user_id, load_history(user_id))

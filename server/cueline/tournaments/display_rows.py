@@ -149,7 +149,10 @@ def attach_sides(rows: Iterable[DisplayRow], tournaments: Iterable[Tournament]) 
 def load_display_rows(
     tournament: Tournament, *conditions: ColumnElement[bool], **parameters: object
 ) -> list[DisplayRow]:
-    """Return rows in order of play. `conditions` are constants that bind `parameters`."""
+    """Return rows in order of play.
+
+    `conditions` bind `parameters`. They are cache keys, so pass only module constants.
+    """
     rows = db.session.scalars(
         _select_tournament_rows(*conditions), {"tournament_id": tournament.id, **parameters}
     )

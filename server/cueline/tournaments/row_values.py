@@ -48,7 +48,10 @@ def load_seeding(tournament: Tournament) -> Seeding:
 def load_row_values(
     tournament: Tournament, *conditions: ColumnElement[bool], **parameters: object
 ) -> dict[int, RowValues]:
-    """Return the values by row number. `conditions` are constants that bind `parameters`."""
+    """Return the values by row number.
+
+    `conditions` bind `parameters`. They are cache keys, so pass only module constants.
+    """
     records = db.session.execute(
         _select_row_values(*conditions), {"tournament_id": tournament.id, **parameters}
     )

@@ -1,6 +1,7 @@
 from uuid import uuid4
 
-from cueline.achievements.replays import find_crossing_user_ids
+from cueline.achievements.definitions import ACHIEVEMENTS, Metric
+from cueline.achievements.replays import find_user_ids_to_measure
 from cueline.rules.elo import RatingState
 from cueline.rules.replay import RatedMatch, ReplayResult
 
@@ -13,7 +14,7 @@ def build_match(winner_rating, loser_rating):
 
 
 def find_user_ids(stored, changed):
-    return find_crossing_user_ids(ReplayResult([changed], [stored]))
+    return find_user_ids_to_measure(ReplayResult([changed], [stored]))
 
 
 def test_shift_that_crosses_no_threshold_needs_no_measurement():
@@ -32,4 +33,11 @@ def test_player_who_still_reaches_the_target_in_another_match_needs_no_measureme
     stored_matches = [build_match(1490, 1200), build_match(1500, 1200)]
     changed_matches = [build_match(1489, 1200), build_match(1499, 1200)]
 
-    assert find_crossing_user_ids(ReplayResult(changed_matches, stored_matches)) == set()
+    assert find_user_ids_to_measure(ReplayResult(changed_matches, stored_matches)) == set()
+
+
+def test_one_match_reaches_every_giant_kill_target():
+    """A higher target would depend on matches that `find_reached_targets` does not read."""
+    targets = {item.target for item in ACHIEVEMENTS if item.metric is Metric.GIANT_KILL_COUNT}
+
+    assert targets == {1}

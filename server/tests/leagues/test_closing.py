@@ -213,10 +213,8 @@ def test_concurrent_joiner_is_entered_in_the_next_season(client, group, season, 
 def test_query_count_of_a_close_does_not_grow_with_the_table(client):
     def count_queries(entrant_count):
         group = create_running_league(entrant_count, 0)
-        path, headers = (
-            f"/seasons/{get_season(group).id}/close",
-            client.create_headers(group.organizer),
-        )
+        path = f"/seasons/{get_season(group).id}/close"
+        headers = client.create_headers(group.organizer)
         with record_queries() as statements:
             assert client.post(path, headers=headers).status_code == 200
         return len(statements)

@@ -57,7 +57,7 @@ def test_late_report_after_a_snapshot_is_in_played_order(user, opponent, get_sta
     assert get_stats()["form"] == [False, True]
 
 
-def test_void_of_other_players_match_reaches_a_snapshot(user, opponent, get_stats):
+def test_void_of_other_players_match_invalidates_a_snapshot(user, opponent, get_stats):
     earlier_match = create_confirmed_match(opponent, create_user())
     create_confirmed_match(opponent, user)
     create_snapshots(user)
@@ -80,7 +80,7 @@ def test_restored_match_counts_although_it_precedes_the_snapshot(user, opponent,
 @pytest.mark.parametrize(
     ("correct_match", "frames_won", "frames_lost"), [(change_frames, 5, 0), (change_winner, 1, 5)]
 )
-def test_correction_reaches_a_snapshot(
+def test_correction_invalidates_a_snapshot(
     user, opponent, get_stats, correct_match, frames_won, frames_lost
 ):
     match = create_confirmed_match(user, opponent)

@@ -122,6 +122,13 @@ def test_rivals_are_ordered_by_match_count(user, opponent, get_stats):
     assert (rival["player"]["id"], rival["wins"], rival["losses"]) == (str(opponent.id), 1, 1)
 
 
+def test_later_confirmation_decides_a_tie_of_rivals(user, opponent, get_stats):
+    create_confirmed_match(user, create_user())
+    create_confirmed_match(user, opponent, played_at=get_current_time() - timedelta(days=1))
+
+    assert get_stats()["rivals"][0]["player"]["id"] == str(opponent.id)
+
+
 @time_machine.travel(datetime(2027, 6, 30, 23, 30, tzinfo=UTC))
 def test_months_follow_the_time_zone_of_the_city(client):
     leeds_player = create_user()
