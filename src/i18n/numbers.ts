@@ -12,12 +12,14 @@ export function formatOrdinal(position: number): string {
   return `${position}${suffix ?? 'th'}`;
 }
 
-/** "+16", "−11" (U+2212) or "0". */
+/** "16" or "−11" (U+2212). */
+export function formatInteger(value: number): string {
+  return value < 0 ? `−${-value}` : `${value}`;
+}
+
+/** "+16", "−11" or "0". */
 export function formatSignedNumber(value: number): string {
-  if (value === 0) {
-    return '0';
-  }
-  return `${value > 0 ? '+' : '−'}${Math.abs(value)}`;
+  return value > 0 ? `+${value}` : formatInteger(value);
 }
 
 /** "5–3". */

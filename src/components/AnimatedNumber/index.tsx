@@ -1,6 +1,8 @@
 import {useEffect, useRef, useState} from 'react';
 import {useReducedMotion} from 'react-native-reanimated';
 
+import {formatInteger} from '@/i18n';
+
 import {Text, type TextProps} from '../Text';
 
 interface AnimatedNumberProps extends Omit<TextProps, 'children'> {
@@ -46,7 +48,7 @@ export function AnimatedNumber({
 
   return (
     <Text variant={variant} {...props}>
-      {isMotionReduced ? value : displayedValue}
+      {formatInteger(isMotionReduced ? value : displayedValue)}
     </Text>
   );
 }

@@ -1,5 +1,5 @@
 import type {PlayerRecord} from '@/data/api';
-import {formatDate, translateMessage} from '@/i18n';
+import {formatDate, formatInteger, translateMessage} from '@/i18n';
 import type {Tone} from '@/theme';
 
 import {Avatar} from '../Avatar';
@@ -34,7 +34,7 @@ function Count({label, value, tone}: CountProps) {
         </Text>
       </Column>
       <Text variant="heading" tone={value === 0 ? 'mutedText' : tone}>
-        {value}
+        {formatInteger(value)}
       </Text>
     </Row>
   );

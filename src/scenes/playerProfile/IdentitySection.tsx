@@ -7,7 +7,12 @@ import {ListRow} from '@/components/ListRow';
 import {Row} from '@/components/Row';
 import {Tag} from '@/components/Tag';
 import {Text} from '@/components/Text';
-import {formatDateTime, formatMonthAndYear, translateMessage} from '@/i18n';
+import {
+  formatDateTime,
+  formatInteger,
+  formatMonthAndYear,
+  translateMessage,
+} from '@/i18n';
 import {useIsLargeText} from '@/utils/useIsLargeText';
 
 import {useStyles} from './styles';
@@ -38,7 +43,7 @@ export function IdentitySection({player, viewModel}: ProfileSectionProps) {
               icon="shield-star-outline"
               tone={player.reputation < 0 ? 'negative' : 'gold'}
               label={translateMessage('players.profile.reputation', {
-                value: player.reputation,
+                value: formatInteger(player.reputation),
               })}
             />
             <Tag

@@ -5,7 +5,7 @@ import {useIsStale} from '@/components/QueryBoundary/queryStatus';
 import {Screen} from '@/components/Screen';
 import {SectionHeader} from '@/components/SectionHeader';
 import {SyncLabel} from '@/components/SyncLabel';
-import {translateMessage} from '@/i18n';
+import {formatInteger, translateMessage} from '@/i18n';
 
 import {AccountCard} from './AccountCard';
 import {useProfileViewModel} from './useProfileViewModel';
@@ -67,7 +67,7 @@ export function ProfileScene() {
         <ListRow
           icon="handshake-outline"
           title={translateMessage('profile.reputation')}
-          value={String(account.reputation)}
+          value={formatInteger(account.reputation)}
           onPress={() => openScene('Reputation')}
         />
       </ListGroup>
