@@ -22,8 +22,11 @@ function scaleText(page: Page, fontScale: number) {
         for (let fiber = element[fiberKey]; fiber; fiber = fiber.return) {
           const {allowFontScaling, maxFontSizeMultiplier} =
             fiber.memoizedProps ?? {};
-          if (allowFontScaling === false || maxFontSizeMultiplier) {
-            return Math.min(scale, maxFontSizeMultiplier ?? 1);
+          if (allowFontScaling === false) {
+            return 1;
+          }
+          if (maxFontSizeMultiplier) {
+            return Math.min(scale, maxFontSizeMultiplier);
           }
         }
         return scale;

@@ -5,6 +5,7 @@ import {formatDateTime, translateMessage} from '@/i18n';
 import {formatMatchResult} from '@/i18n/moderation';
 
 import {Column} from '../Column';
+import {FittedText} from '../FittedText';
 import {Icon} from '../Icon';
 import {ACTION_TRAITS} from '../ModerationSheet/actions';
 import {Quote} from '../Quote';
@@ -48,9 +49,9 @@ export function DecisionRow({decision, onPress}: DecisionRowProps) {
       <Row>
         <Icon name={icon} tone={tone} />
         <Column isFlexible>
-          <Text variant="bodyStrong">
+          <FittedText variant="bodyStrong">
             {translateMessage(`moderationActions.${decision.action}.done`)}
-          </Text>
+          </FittedText>
           {subject !== '' && <Text variant="small">{subject}</Text>}
           <Text variant="small" tone="mutedText">
             {[

@@ -1,5 +1,6 @@
 import {translateMessage} from '@/i18n';
 import {GAME_TYPES, type GameType} from '@/utils/gameTypes';
+import {useIsNarrow} from '@/utils/useIsNarrow';
 
 import {GameBall} from '../GameBall';
 import {SegmentedControl} from '../SegmentedControl';
@@ -11,6 +12,7 @@ interface GameTypeSelectorProps extends AvailabilityProps {
 }
 
 export function GameTypeSelector(props: GameTypeSelectorProps) {
+  const isNarrow = useIsNarrow();
   const options = GAME_TYPES.map(gameType => ({
     value: gameType,
     label: translateMessage(`gameTypes.${gameType}`),
@@ -19,6 +21,7 @@ export function GameTypeSelector(props: GameTypeSelectorProps) {
   return (
     <SegmentedControl
       label={translateMessage('common.game')}
+      hasEqualWidths={!isNarrow}
       options={options}
       {...props}
     />

@@ -62,6 +62,8 @@ export function PagedList<Item>({
   useLayoutEffect(() => {
     itemCount.current = visibleItems?.length ?? 0;
   });
+  // A footer follows an empty list directly; any other empty or error state is centred.
+  const isFooterAttached = visibleItems !== undefined && Boolean(footer);
 
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetching) {
@@ -103,7 +105,7 @@ export function PagedList<Item>({
             </View>
           }
           ListEmptyComponent={
-            <View style={styles.empty}>
+            <View style={[styles.empty, !isFooterAttached && styles.filling]}>
               {visibleItems ? (
                 empty
               ) : (

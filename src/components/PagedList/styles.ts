@@ -5,7 +5,8 @@ export const useStyles = createStyles(({colors}) => ({
   container: {flex: 1, marginHorizontal: -spacing.lg, marginTop: -spacing.sm},
   content: {flexGrow: 1, paddingHorizontal: spacing.lg, paddingTop: spacing.sm},
   header: {gap: spacing.md, paddingBottom: spacing.md},
-  empty: {flexGrow: 1, gap: spacing.md},
+  empty: {gap: spacing.md},
+  filling: {flexGrow: 1},
   footer: {gap: spacing.md, paddingVertical: spacing.md},
   cardCell: {paddingBottom: spacing.md},
   groupedCell: {

@@ -15,6 +15,8 @@ interface SegmentedControlProps<Value> extends AvailabilityProps {
   onChange: (value: Value) => void;
   /** True when it is a screen's bottom tab bar, whose text size is limited. */
   isBar?: boolean;
+  /** For labels that are known to fit an equal share of the width. */
+  hasEqualWidths?: boolean;
 }
 
 export function SegmentedControl<Value extends string | number>({
@@ -23,6 +25,7 @@ export function SegmentedControl<Value extends string | number>({
   value,
   onChange,
   isBar = false,
+  hasEqualWidths = false,
   ...availability
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
@@ -40,7 +43,11 @@ export function SegmentedControl<Value extends string | number>({
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.target, isGrid && styles.gridTarget]}>
+            style={[
+              styles.target,
+              isGrid && styles.gridTarget,
+              hasEqualWidths && styles.equalTarget,
+            ]}>
             <View style={[styles.segment, isSelected && styles.selected]}>
               {!isLargeText && option.leading}
               <Text

@@ -15,6 +15,7 @@ export const useStyles = createStyles(({colors}) => ({
     minHeight: sizes.touchTarget,
     paddingVertical: SEGMENT_INSET,
   },
+  equalTarget: {flexBasis: 0},
   gridTarget: {minWidth: '45%'},
   segment: {
     flexGrow: 1,

@@ -41,7 +41,7 @@ export const matches = {
     message:
       'A moderator will decide. Ratings stay as they are until then, and your opponent can read what you write.',
     label: 'What’s wrong?',
-    placeholder: 'For example: I won 5–4, not 4–5',
+    placeholder: 'For example: I won 5–\u20604, not 4–\u20605',
     submit: 'Send dispute',
   },
   picker: {

@@ -44,7 +44,7 @@ export const matches: Translation<typeof source> = {
     message:
       'Решение примет модератор. До этого рейтинг не изменится. Соперник увидит ваш текст.',
     label: 'Что не так?',
-    placeholder: 'Например: счёт был 5–4 в мою пользу',
+    placeholder: 'Например: счёт был 5–\u20604 в мою пользу',
     submit: 'Отправить',
   },
   picker: {

@@ -66,7 +66,7 @@ export const moderation: Translation<typeof source> = {
     reportsToClose: 'Закрыть и эти жалобы',
     matchesToVoid: 'Какие матчи аннулировать',
     voidMore: 'Аннулировать и другие их матчи',
-    newOrganizer: 'Найти нового организатора',
+    newOrganizer: 'Новый организатор',
   },
   record: {
     title: 'История нарушений',
@@ -128,7 +128,7 @@ export const moderation: Translation<typeof source> = {
     countryError: 'Нужны две латинские буквы, например RU.',
     timeZone: 'Часовой пояс',
     timeZoneHint: 'Например, Europe/Moscow. По нему заканчиваются сезоны.',
-    mergeTarget: 'Найти город, который останется',
+    mergeTarget: 'Какой оставить',
     mergeSummary:
       'Город {{source}} станет частью города {{target}}. Отменить это нельзя.',
   },

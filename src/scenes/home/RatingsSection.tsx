@@ -10,6 +10,7 @@ import {Text} from '@/components/Text';
 import type {HomeRating} from '@/data/api';
 import {translateMessage} from '@/i18n';
 import {selectMainRating} from '@/utils/ratings';
+import {useIsLargeText} from '@/utils/useIsLargeText';
 
 import {useStyles} from './styles';
 import type {HomeSectionProps} from './useHomeViewModel';
@@ -40,6 +41,7 @@ function MainRatingCard({
   onPress,
 }: RatingCardProps & {city: string}) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const {gameType, value, trend, cityPosition} = rating;
   return (
     <Card isGlowing onPress={onPress} style={styles.mainRating}>
@@ -67,7 +69,7 @@ function MainRatingCard({
         <MonthChange rating={rating} />
         {cityPosition !== null && (
           <>
-            {' · '}
+            {isLargeText ? '\n' : ' · '}
             <Text variant="smallStrong" tone="gold">
               {translateMessage('home.cityPosition', {
                 position: cityPosition,

@@ -8,6 +8,7 @@ import {Text} from '@/components/Text';
 import type {Invite} from '@/data/api';
 import {formatDateTime, translateMessage} from '@/i18n';
 import type {GameType} from '@/utils/gameTypes';
+import {useIsLargeText} from '@/utils/useIsLargeText';
 
 import type {InviteSubject} from './useInviteSubject';
 
@@ -26,6 +27,11 @@ interface OpponentCardProps {
 export function OpponentCard({subject, gameType}: OpponentCardProps) {
   const {league, counteredInvite} = subject;
   const isChallenge = Boolean(league ?? counteredInvite?.leagueSeasonId);
+  const isLargeText = useIsLargeText();
+  const gameName = translateMessage(`gameTypes.${gameType}`);
+  const kind = isChallenge
+    ? (league?.name ?? translateMessage('invites.leagueChallenge'))
+    : translateMessage('invites.friendly');
   return (
     <Card isGlowing>
       <Row>
@@ -35,17 +41,17 @@ export function OpponentCard({subject, gameType}: OpponentCardProps) {
             {subject.opponent.displayName}
           </FittedText>
           <Text variant="small" tone="mutedText">
-            {isChallenge
-              ? (league?.name ?? translateMessage('invites.leagueChallenge'))
-              : translateMessage('invites.friendly')}
+            {isLargeText ? `${gameName} · ${kind}` : kind}
           </Text>
         </Column>
-        <Column align="center" gap="xs">
-          <GameBall gameType={gameType} size={30} />
-          <Text variant="caption" tone="mutedText">
-            {translateMessage(`gameTypes.${gameType}`)}
-          </Text>
-        </Column>
+        {!isLargeText && (
+          <Column align="center" gap="xs">
+            <GameBall gameType={gameType} size={30} />
+            <Text variant="caption" tone="mutedText">
+              {gameName}
+            </Text>
+          </Column>
+        )}
       </Row>
       {counteredInvite && (
         <Text variant="small" tone="mutedText">

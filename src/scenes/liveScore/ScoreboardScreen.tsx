@@ -19,6 +19,7 @@ import {
 import {useAccount} from '@/data/session/hooks';
 import {useAppDispatch} from '@/data/store/hooks';
 import {translateMessage} from '@/i18n';
+import {useIsLargeText} from '@/utils/useIsLargeText';
 
 import {MatchStatus} from './MatchStatus';
 import {RulesForm} from './RulesForm';
@@ -47,12 +48,13 @@ export function ScoreboardScreen({
   const isOver = getMatchWinner(scoreboard) !== undefined;
   const ownFrames = countFrames(scoreboard, 'own');
   const opponentFrames = countFrames(scoreboard, 'opponent');
+  const isLargeText = useIsLargeText();
   const isLevel = ownFrames === opponentFrames;
 
   const footer = (
     <Row isWrapping gap="sm" align="stretch">
       <Button
-        isFlexible={!isOver}
+        isFlexible={!isOver || isLargeText}
         size="large"
         variant="outline"
         icon="undo"

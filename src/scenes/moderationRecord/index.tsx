@@ -9,6 +9,7 @@ import {Screen} from '@/components/Screen';
 import type {Match} from '@/data/api';
 import {translateMessage} from '@/i18n';
 import type {SceneProps} from '@/navigation/types';
+import {useIsLargeText} from '@/utils/useIsLargeText';
 
 import {RecordHeader} from './RecordHeader';
 import {RecordSheets} from './RecordSheets';
@@ -18,6 +19,7 @@ const SKELETON_CARD_HEIGHTS = [170, 130];
 
 export function ModerationRecordScene(props: SceneProps<'ModerationRecord'>) {
   const viewModel = useModerationRecordViewModel(props);
+  const isLargeText = useIsLargeText();
   const {query, record, playerId, selection, setSheet} = viewModel;
   const title = translateMessage('moderation.record.title');
 
@@ -51,8 +53,9 @@ export function ModerationRecordScene(props: SceneProps<'ModerationRecord'>) {
   }
 
   const selectionFooter = (
-    <Row gap="sm" align="stretch">
+    <Row isWrapping={isLargeText} gap="sm" align="stretch">
       <Button
+        isFlexible={isLargeText}
         size="large"
         variant="outline"
         label={translateMessage('common.cancel')}
