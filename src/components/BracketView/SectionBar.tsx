@@ -4,6 +4,7 @@ import {Button} from '../Button';
 import {Chip} from '../Chip';
 import {Row} from '../Row';
 import type {Section} from './columns';
+import {useStyles} from './styles';
 
 interface SectionBarProps {
   sections: Section[];
@@ -19,6 +20,7 @@ export function SectionBar({
   onChange,
   onFindMe,
 }: SectionBarProps) {
+  const styles = useStyles();
   const hasSections = sections.length > 1;
   return (
     <Row
@@ -27,6 +29,8 @@ export function SectionBar({
       justify={hasSections ? 'space-between' : 'flex-end'}>
       {hasSections && (
         <Row
+          isWrapping
+          style={styles.sectionChips}
           role="radiogroup"
           aria-label={translateMessage('brackets.sections.label')}
           gap="xs">

@@ -12,6 +12,7 @@ import {CARD_HEIGHT, COLUMN_GAP} from './geometry';
 export const LINE_WIDTH = 1.5;
 
 export const useStyles = createStyles(({colors}) => ({
+  sectionChips: {maxWidth: '100%'},
   // Cancels the padding of `Screen`, so that connectors reach its edges.
   container: {flex: 1, marginHorizontal: -spacing.lg, marginTop: -spacing.sm},
   content: {flexGrow: 1},

@@ -44,14 +44,14 @@ export function ResultRow({
     .join(' · ');
 
   const subtitle = (
-    <>
+    <Text variant="small" tone="mutedText">
       {summary}
       {note && (
         <Text variant="smallStrong" tone={note.tone}>
           {`\n${note.text}`}
         </Text>
       )}
-    </>
+    </Text>
   );
   const score = hasScore ? (
     <ScoreSummary
