@@ -79,7 +79,7 @@ export async function playRemainingMatches(
   while (!step.endsWith('Finish')) {
     await getNextStep(page).getByRole('button').click();
     if (step.endsWith('Result')) {
-      const [, pairing] = step.match(/Match \d+(.*)Result$/);
+      const [, pairing] = step.match(/Match\s\d+(.*)Result$/);
       await saveScore(page, selectWinner(pairing.split(' vs ')));
       resultCount += 1;
     }
