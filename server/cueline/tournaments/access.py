@@ -2,6 +2,8 @@
 
 from uuid import UUID
 
+from sqlalchemy.orm.attributes import set_committed_value
+
 from cueline.accounts.models import User
 from cueline.core.database import db, get_row, lock_row
 from cueline.core.errors import NOT_FOUND, RefusalError
@@ -35,8 +37,11 @@ def lock_own_tournament(tournament_id: UUID, organizer: User) -> Tournament:
 
 def lock_parent_tournament(tournament_match_id: UUID) -> TournamentMatch:
     """Lock the tournament of the row and return the row as it is under that lock."""
-    lock_tournament(get_row(TournamentMatch, tournament_match_id).tournament_id)
-    return get_row(TournamentMatch, tournament_match_id)
+    tournament = lock_tournament(get_row(TournamentMatch, tournament_match_id).tournament_id)
+    row = get_row(TournamentMatch, tournament_match_id)
+    # The session holds objects weakly, and would load the tournament again.
+    set_committed_value(row, "tournament", tournament)
+    return row
 
 
 def lock_tournament_match(tournament_match_id: UUID) -> TournamentMatch:
