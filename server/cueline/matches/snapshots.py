@@ -12,7 +12,7 @@ from cueline.matches.history import iterate_played_matches, load_snapshot
 from cueline.matches.models import HistorySnapshot
 from cueline.rules.history import History
 
-SNAPSHOT_INTERVAL = 100
+SNAPSHOT_INTERVAL = 25
 """The number of matches after a player's snapshot at which the next one is due."""
 SNAPSHOT_BATCH_SIZE = 500
 
