@@ -3,7 +3,8 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfig} from 'react-native-toast-message';
 
 import {dismissToast, type ToastType} from '@/services/toasts';
-import {sizes, spacing, type Tone} from '@/theme';
+import {spacing, type Tone} from '@/theme';
+import {useIsLargeText} from '@/utils/useIsLargeText';
 
 import {Icon, type IconName} from '../Icon';
 import {Text} from '../Text';
@@ -21,12 +22,13 @@ const APPEARANCES: Record<ToastType, {name: IconName; tone: Tone}> = {
   info: {name: 'information', tone: 'gold'},
 };
 
-/** Below the header, so that Back and the header's actions stay reachable. */
-const TOP_OFFSET = spacing.sm + sizes.header + spacing.sm;
-
-/** It covers content, so a tap dismisses it. */
+/**
+ * A success covers only the header's title, because the next action often follows at once. Longer
+ * messages go below the header. Either way Back stays reachable, and a tap dismisses the toast.
+ */
 function ToastCard({type, text1, isVisible}: ToastCardProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   if (!text1) {
     return null;
   }
@@ -36,7 +38,12 @@ function ToastCard({type, text1, isVisible}: ToastCardProps) {
       tabIndex={-1}
       onPress={dismissToast}
       aria-hidden={!isVisible}
-      style={styles.toast}>
+      style={[
+        styles.toast,
+        type === 'success' && !isLargeText
+          ? styles.overTitle
+          : styles.belowHeader,
+      ]}>
       <Icon {...APPEARANCES[type]} />
       <Text style={styles.message}>{text1}</Text>
     </Pressable>
@@ -51,5 +58,5 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + TOP_OFFSET} />;
+  return <Toast config={TOAST_CONFIG} topOffset={insets.top + spacing.sm} />;
 }
