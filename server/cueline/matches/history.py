@@ -10,9 +10,10 @@ from uuid import UUID
 
 from sqlalchemy import Select, Text, bindparam, select
 
-from cueline.core.database import db
+from cueline.core.database import db, inline_constant
 from cueline.matches.models import HistorySnapshot, Match, MatchStatus
 from cueline.matches.queries import select_player_matches
+from cueline.rules.game_types import GameType
 from cueline.rules.history import GameSummary, History, PlayedMatch
 
 
@@ -20,7 +21,9 @@ from cueline.rules.history import GameSummary, History, PlayedMatch
 def select_played_matches() -> Select[*tuple[Any, ...]]:
     match = select_player_matches(
         bindparam("user_id"),
-        Match.status == MatchStatus.CONFIRMED,
+        # Otherwise a cached plan may take the history index, and read every match of the player.
+        Match.status == inline_constant(MatchStatus.CONFIRMED),
+        Match.game_type.in_([inline_constant(game_type) for game_type in GameType]),
         Match.confirmation_sequence > bindparam("after_sequence"),
     ).c
     return select(
