@@ -107,14 +107,18 @@ def lock_row(model: type[Model], row_id: UUID) -> Model:
     return row
 
 
+def get_driver_connection() -> Connection[Any]:
+    """Return the psycopg connection of the session's transaction. Flush before using it."""
+    return cast(Connection[Any], db.session.connection().connection.driver_connection)
+
+
 def copy_records(model: type[Base], records: Sequence[Mapping[str, Any]]) -> None:
     """Insert `records`, which have equal keys in equal order, with COPY and no model default."""
     db.session.flush()
     statement = sql.SQL("COPY {} ({}) FROM STDIN").format(
         sql.Identifier(model.__tablename__), sql.SQL(", ").join(map(sql.Identifier, records[0]))
     )
-    connection = cast(Connection[Any], db.session.connection().connection.driver_connection)
-    with connection.cursor() as cursor, cursor.copy(statement) as copy:
+    with get_driver_connection().cursor() as cursor, cursor.copy(statement) as copy:
         for record in records:
             values = record.values()
             copy.write_row([item.value if isinstance(item, enum.Enum) else item for item in values])

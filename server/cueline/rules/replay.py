@@ -146,17 +146,20 @@ class _IncrementalReplay:
             player_b.state if player_b else stored.state_b,
         )
         self._result.record_change(stored, replayed)
-        for player_id, player, state, stored_state in (
-            (stored.player_a_id, player_a, replayed.state_after_a, stored.state_after_a),
-            (stored.player_b_id, player_b, replayed.state_after_b, stored.state_after_b),
+        for player_id, player, stored_state, stored_delta, delta in (
+            (stored.player_a_id, player_a, stored.state_a, stored.delta_a, replayed.delta_a),
+            (stored.player_b_id, player_b, stored.state_b, stored.delta_b, replayed.delta_b),
         ):
             if player is None:
-                if state != stored_state:
-                    self._follow_player(player_id, state, stored.sequence)
-            elif state == stored_state:
+                if delta != stored_delta:
+                    self._follow_player(
+                        player_id, advance_state(stored_state, delta), stored.sequence
+                    )
+                continue
+            player.state = advance_state(player.state, delta)
+            if player.state == advance_state(stored_state, stored_delta):
                 del self._followed[player_id]
             else:
-                player.state = state
                 self._enqueue_next_match(player)
 
     def _follow_player(self, player_id: UUID, state: RatingState, sequence: int) -> None:
