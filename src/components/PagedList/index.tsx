@@ -1,5 +1,5 @@
 import {FlashList} from '@shopify/flash-list';
-import {useLayoutEffect, useRef, type ReactNode} from 'react';
+import {useEffect, useLayoutEffect, useRef, type ReactNode} from 'react';
 import {ActivityIndicator, View} from 'react-native';
 
 import {translateMessage} from '@/i18n';
@@ -65,11 +65,19 @@ export function PagedList<Item>({
   // A footer follows an empty list directly; any other empty or error state is centred.
   const isFooterAttached = visibleItems !== undefined && Boolean(footer);
 
+  // The end is reported once, so a request that a refetch would ignore waits for it to finish.
+  const isNextPageDeferred = useRef(false);
   function loadNextPage() {
+    isNextPageDeferred.current = query.isFetching && !query.isFetchingNextPage;
     if (query.hasNextPage && !query.isFetching) {
       query.fetchNextPage?.();
     }
   }
+  useEffect(() => {
+    if (isNextPageDeferred.current) {
+      loadNextPage();
+    }
+  });
 
   function renderCell({item, index}: {item: Item; index: number}) {
     const isLast = index + 1 === items?.length;

@@ -88,7 +88,8 @@ export function TournamentSection({
         <Button
           variant="link"
           label={translateMessage('players.profile.earlierTournaments')}
-          isLoading={tournamentQuery.isFetchingNextPage}
+          // A request for the next page is ignored during a refetch too.
+          isLoading={tournamentQuery.isFetching}
           onPress={tournamentQuery.fetchNextPage}
         />
       )}

@@ -1,4 +1,5 @@
-import {screen} from '@testing-library/react-native';
+import {FlashList} from '@shopify/flash-list';
+import {act, screen} from '@testing-library/react-native';
 
 import {PagedList} from '@/components/PagedList';
 import {Text} from '@/components/Text';
@@ -7,10 +8,10 @@ import {renderComponent} from './renderComponent';
 
 const query = {isError: false, isFetching: false, refetch: jest.fn()};
 
-function buildList(names: string[]) {
+function buildList(names: string[], queryValues = {}) {
   return (
     <PagedList
-      query={query}
+      query={{...query, ...queryValues}}
       items={names}
       getKey={name => name}
       renderItem={name => <Text>{name}</Text>}
@@ -18,6 +19,8 @@ function buildList(names: string[]) {
     />
   );
 }
+
+beforeEach(() => jest.useFakeTimers());
 
 function getCellLayoutHandler(text: string) {
   let element = screen.getByText(text);
@@ -36,4 +39,15 @@ test('a layout event of a removed row does not throw', () => {
   expect(() =>
     handleLayout({nativeEvent: {layout: {width: 390, height: 60}}}),
   ).not.toThrow();
+});
+
+test('an end reached during a refetch loads the next page afterwards', () => {
+  const unchangedNames = ['Ann'];
+  const paging = {hasNextPage: true, fetchNextPage: jest.fn()};
+  renderComponent(buildList(unchangedNames, {...paging, isFetching: true}));
+  act(() => screen.UNSAFE_getByType(FlashList).props.onEndReached());
+
+  screen.rerender(buildList(unchangedNames, paging));
+
+  expect(paging.fetchNextPage).toHaveBeenCalledTimes(1);
 });
