@@ -24,6 +24,7 @@ test('a tournament created from the hub is listed there', async ({
   await pressButton(page, 'Create tournament');
   await page.getByRole('textbox', {name: 'Name'}).fill('Friday Flyer');
   await pressButton(page, 'Create tournament');
+  await page.getByRole('heading', {name: 'Friday Flyer'}).waitFor();
   await pressButton(page, 'Back');
 
   await expect(page.getByRole('button', {name: /Friday Flyer/})).toBeVisible();
